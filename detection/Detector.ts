@@ -1,0 +1,161 @@
+import { type GapReason, type Measurements, SAMPLE_RATE } from '@/types/detection';
+
+import { type DetectorOptions, Pipeline } from './Pipeline';
+import { MAX_WRITE_SAMPLES } from './RecentSound';
+import { toSec, toTicks } from './ticks';
+
+export type { DetectorOptions };
+
+/** Once this much audio waits for the classifier, more is dropped and becomes a gap. */
+const MAX_BACKLOG_SAMPLES = 10 * SAMPLE_RATE;
+const DONE = Promise.resolve();
+
+type Work =
+  | { kind: 'audio'; samples: Float32Array }
+  | { kind: 'gap'; seconds: number; reason: GapReason }
+  | { kind: 'finish' };
+
+/**
+ * Turns a night's audio into measurements and clips. Audio and gaps are analysed strictly in
+ * order, so the result depends neither on buffer sizes nor on how soon the classifier answers.
+ */
+export class Detector {
+  private readonly pipeline: Pipeline;
+  private readonly backlog: Work[] = [];
+  private backlogSamples = 0;
+  /** Set while the classifier is being waited for. It resolves when the backlog is empty. */
+  private working: Promise<void> | null = null;
+  private pushedSamples = 0;
+  private skippedSec = 0;
+
+  constructor(options: DetectorOptions) {
+    this.pipeline = new Pipeline(options);
+  }
+
+  /** All audio pushed and all gaps, whether or not they have been analysed yet. */
+  get elapsedSec(): number {
+    return (this.pushedSamples + Math.round(this.skippedSec * SAMPLE_RATE)) / SAMPLE_RATE;
+  }
+
+  /** Includes the episode under way. */
+  get episodeCount(): number {
+    return this.pipeline.episodes.count;
+  }
+
+  /** The level of the latest 100 ms. */
+  get levelDb(): number {
+    return this.pipeline.levelDb;
+  }
+
+  /** The level above which the classifier wakes. */
+  get thresholdDb(): number {
+    return this.pipeline.thresholdDb;
+  }
+
+  /** When a sound last passed the gate. */
+  get lastSoundSec(): number | null {
+    const tick = this.pipeline.gate.lastLoudTick;
+    return tick === null ? null : toSec(tick + 1);
+  }
+
+  get framesClassified(): number {
+    return this.pipeline.framesClassified;
+  }
+
+  /** Takes audio of any length, which the caller may reuse at once. Never rejects. */
+  push(samples: Float32Array): Promise<void> {
+    this.pushedSamples += samples.length;
+    if (this.backlogSamples >= MAX_BACKLOG_SAMPLES) {
+      this.queueGap(samples.length / SAMPLE_RATE, 'detectorFailed');
+      return DONE;
+    }
+    if (this.working || samples.length > MAX_WRITE_SAMPLES) {
+      this.backlog.push({ kind: 'audio', samples: samples.slice() });
+      this.backlogSamples += samples.length;
+    } else {
+      this.pipeline.sound.write(samples);
+    }
+    return this.work();
+  }
+
+  /** Marks time without audio to analyse. An episode under way ends here and is kept. */
+  skip(seconds: number, reason: GapReason): void {
+    if (!Number.isFinite(seconds) || seconds <= 0) return;
+    this.skippedSec += seconds;
+    this.queueGap(seconds, reason);
+    void this.work();
+  }
+
+  /** Settles every verdict, closes the episode under way and hands over its clip. */
+  finish(): Promise<void> {
+    this.backlog.push({ kind: 'finish' });
+    return this.work();
+  }
+
+  /**
+   * The night so far, with the episode under way. It ends where the analysis stands, unless a gap
+   * or the finish is stuck behind the classifier: then all that lacks a verdict counts as a gap.
+   */
+  measurements(): Measurements {
+    const isHeldUp = this.backlog.some(({ kind }) => kind !== 'audio');
+    const timeline = isHeldUp ? this.timelineWithBacklog() : this.pipeline.timeline;
+    return { ...timeline.measurements(), episodes: this.pipeline.episodes.list() };
+  }
+
+  private timelineWithBacklog() {
+    const timeline = this.pipeline.timeline.copy();
+    timeline.failSince(this.pipeline.unjudgedSince);
+    let endSec = toSec(timeline.now);
+    const addGap = (seconds: number, reason: GapReason) => {
+      endSec += seconds;
+      timeline.addGap(toTicks(endSec) - timeline.now, reason);
+    };
+    addGap(this.pipeline.sound.samplesFrom(timeline.now) / SAMPLE_RATE, 'detectorFailed');
+    for (const work of this.backlog) {
+      if (work.kind === 'audio') addGap(work.samples.length / SAMPLE_RATE, 'detectorFailed');
+      if (work.kind === 'gap') addGap(work.seconds, work.reason);
+    }
+    return timeline;
+  }
+
+  private queueGap(seconds: number, reason: GapReason): void {
+    const last = this.backlog.at(-1);
+    if (last?.kind === 'gap' && last.reason === reason) last.seconds += seconds;
+    else this.backlog.push({ kind: 'gap', seconds, reason });
+  }
+
+  private work(): Promise<void> {
+    if (!this.working) {
+      const asking = this.workUntilAsking();
+      if (asking) this.working = this.workAfter(asking);
+    }
+    return this.working ?? DONE;
+  }
+
+  private async workAfter(first: Promise<void>): Promise<void> {
+    for (let asking: Promise<void> | null = first; asking; asking = this.workUntilAsking()) {
+      await asking;
+    }
+    this.working = null;
+  }
+
+  /** Stays synchronous until the classifier is needed, so a quiet room costs no promises. */
+  private workUntilAsking(): Promise<void> | null {
+    for (;;) {
+      const asking = this.pipeline.analyse();
+      const next = this.backlog[0];
+      if (asking || !next) return asking;
+      if (next.kind === 'audio') {
+        const piece = next.samples.subarray(0, MAX_WRITE_SAMPLES);
+        this.pipeline.sound.write(piece);
+        this.backlogSamples -= piece.length;
+        next.samples = next.samples.subarray(piece.length);
+        if (next.samples.length === 0) this.backlog.shift();
+      } else {
+        this.backlog.shift();
+        if (next.kind === 'gap') this.pipeline.skip(next.seconds, next.reason);
+        else this.pipeline.settleAll();
+      }
+    }
+  }
+}

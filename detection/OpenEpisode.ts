@@ -1,0 +1,105 @@
+import type { Episode } from '@/types/detection';
+
+import { type GatedFrame, snoresIn } from './edges';
+import { roundDb } from './meter';
+import type { Levels } from './RecentSound';
+import { type Stretch, toSpan, toTicks } from './ticks';
+
+const MIN_EPISODE_TICKS = toTicks(1);
+/** Unbroken snoring is measured in pieces, before its levels leave memory. */
+const MAX_RUN_FRAMES = 10;
+const REMEMBERED_TICKS = toTicks(60);
+
+interface Loudness {
+  energy: number;
+  ticks: number;
+  peakDb: number;
+  peakTick: number;
+  countedUntil: number;
+}
+
+/** The episode under way. Its memory does not grow with its length. */
+export class OpenEpisode implements Stretch {
+  readonly start: number;
+  end: number;
+  lastFrameEnd: number;
+  /** The measured snores of the last minute, in order and apart from each other. */
+  readonly snores: Stretch[] = [];
+  private run: GatedFrame[] = [];
+  private runIsNew = true;
+  private loudness: Loudness = { energy: 0, ticks: 0, peakDb: -1, peakTick: 0, countedUntil: 0 };
+  private confidenceSum = 0;
+  private frameCount = 0;
+
+  constructor(
+    private readonly levels: Levels,
+    first: GatedFrame,
+  ) {
+    this.start = first.sound.start;
+    this.end = first.sound.end;
+    this.lastFrameEnd = first.end;
+  }
+
+  get isLongEnough(): boolean {
+    return this.end - this.start >= MIN_EPISODE_TICKS;
+  }
+
+  /** The loudest tick of the measured snores. */
+  get peak(): { tick: number; db: number } {
+    return { tick: this.loudness.peakTick, db: roundDb(this.loudness.peakDb) };
+  }
+
+  add(frame: GatedFrame, confidence: number): void {
+    const isApart = frame.start > this.lastFrameEnd;
+    if (isApart || this.run.length === MAX_RUN_FRAMES) {
+      this.measureRun();
+      this.runIsNew = isApart;
+    }
+    this.run.push(frame);
+    this.end = Math.max(this.end, frame.sound.end);
+    this.lastFrameEnd = frame.end;
+    this.confidenceSum += confidence;
+    this.frameCount++;
+  }
+
+  /** Brings `snores` and `peak` up to the latest frame. */
+  measureRun(): void {
+    const snores = this.snoresOfRun();
+    this.loudness = this.loudnessWith(snores);
+    this.run = [];
+    for (const snore of snores) {
+      const last = this.snores.at(-1);
+      if (last && snore.start <= last.end) last.end = Math.max(last.end, snore.end);
+      else this.snores.push(snore);
+    }
+    while (this.snores[0] && this.snores[0].end < this.end - REMEMBERED_TICKS) this.snores.shift();
+  }
+
+  toEpisode(): Episode {
+    const { energy, ticks, peakDb } = this.loudnessWith(this.snoresOfRun());
+    return {
+      ...toSpan(this),
+      peakDb: roundDb(peakDb),
+      meanDb: roundDb(Math.min(peakDb, 10 * Math.log10(energy / ticks))),
+      confidence: Math.round((100 * this.confidenceSum) / this.frameCount) / 100,
+    };
+  }
+
+  private snoresOfRun(): Stretch[] {
+    return snoresIn(this.levels, this.run, this.runIsNew);
+  }
+
+  private loudnessWith(snores: Stretch[]): Loudness {
+    const sum = { ...this.loudness };
+    for (const { start, end } of snores) {
+      for (let tick = Math.max(start, sum.countedUntil); tick < end; tick++) {
+        const db = this.levels.levelAt(tick);
+        sum.energy += 10 ** (db / 10);
+        sum.ticks++;
+        sum.countedUntil = tick + 1;
+        if (db > sum.peakDb) [sum.peakDb, sum.peakTick] = [db, tick];
+      }
+    }
+    return sum;
+  }
+}

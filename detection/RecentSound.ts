@@ -1,0 +1,85 @@
+import { levelOf } from './meter';
+import { TICK_SAMPLES, toTicks } from './ticks';
+
+/** Room for a whole clip, the pause that ends its episode and the latest verdict allowed. */
+const RING_TICKS = toTicks(70);
+const RING_SAMPLES = RING_TICKS * TICK_SAMPLES;
+
+/** The most that may be written before its ticks are metered. */
+export const MAX_WRITE_SAMPLES = toTicks(2) * TICK_SAMPLES;
+
+export interface Levels {
+  levelAt(tick: number): number;
+}
+
+/** The audio that is still needed and its level per tick, in a ring that lives only in memory. */
+export class RecentSound implements Levels {
+  private readonly samples = new Float32Array(RING_SAMPLES);
+  private readonly levels = new Float64Array(RING_TICKS);
+  private written = 0;
+  private forgotten = 0;
+
+  constructor(private readonly dbOffset: number) {}
+
+  /** How many samples have been written from `tick` on. */
+  samplesFrom(tick: number): number {
+    return this.written - tick * TICK_SAMPLES;
+  }
+
+  write(samples: Float32Array): void {
+    const at = this.written % RING_SAMPLES;
+    const room = RING_SAMPLES - at;
+    if (samples.length <= room) {
+      this.samples.set(samples, at);
+    } else {
+      this.samples.set(samples.subarray(0, room), at);
+      this.samples.set(samples.subarray(room));
+    }
+    this.written += samples.length;
+  }
+
+  /** Forgets all audio. The next sample written is the first of `tick`. */
+  restartAt(tick: number): void {
+    this.forgetBefore(Math.ceil(this.written / TICK_SAMPLES));
+    this.written = tick * TICK_SAMPLES;
+    this.forgotten = tick;
+  }
+
+  forgetBefore(tick: number): void {
+    for (; this.forgotten < tick; this.forgotten++) {
+      const from = offsetOf(this.forgotten);
+      this.samples.fill(0, from, from + TICK_SAMPLES);
+    }
+  }
+
+  /** Reads a newly written tick's level. Samples that are not numbers become silence. */
+  meter(tick: number): number {
+    const from = offsetOf(tick);
+    const to = from + TICK_SAMPLES;
+    let db = levelOf(this.samples, from, to, this.dbOffset);
+    if (Number.isNaN(db)) {
+      for (let i = from; i < to; i++) if (!Number.isFinite(this.samples[i])) this.samples[i] = 0;
+      db = levelOf(this.samples, from, to, this.dbOffset);
+    }
+    this.levels[tick % RING_TICKS] = db;
+    return db;
+  }
+
+  levelAt(tick: number): number {
+    return this.levels[tick % RING_TICKS]!;
+  }
+
+  /** Fills `target` with the audio from `tick` on. */
+  read(tick: number, target: Float32Array): void {
+    const from = offsetOf(tick);
+    const head = this.samples.subarray(from, from + target.length);
+    target.set(head);
+    if (head.length < target.length) {
+      target.set(this.samples.subarray(0, target.length - head.length), head.length);
+    }
+  }
+}
+
+function offsetOf(tick: number): number {
+  return (tick % RING_TICKS) * TICK_SAMPLES;
+}

@@ -1,0 +1,20 @@
+import { SAMPLE_RATE, type Span } from '@/types/detection';
+
+/** The detector counts time in whole meter readings, so nothing drifts over a night. */
+export const TICKS_PER_SEC = 10;
+export const TICK_SAMPLES = SAMPLE_RATE / TICKS_PER_SEC;
+export const FRAME_TICKS = TICKS_PER_SEC;
+export const HOP_TICKS = FRAME_TICKS / 2;
+
+/** Ticks from the night's start. The end is not included. */
+export interface Stretch {
+  start: number;
+  end: number;
+}
+
+export const toTicks = (sec: number) => Math.round(sec * TICKS_PER_SEC);
+export const toSec = (ticks: number) => ticks / TICKS_PER_SEC;
+
+export function toSpan({ start, end }: Stretch): Span {
+  return { startSec: toSec(start), durationSec: toSec(end - start) };
+}
