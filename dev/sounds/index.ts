@@ -1,0 +1,6 @@
+export * from './night';
+export * from './random';
+export * from './room';
+export * from './scene';
+export * from './signal';
+export * from './voices';
