@@ -1,0 +1,15 @@
+import { getLocales } from 'expo-localization';
+
+import type { Settings } from '@/types/records';
+
+import { i18n, resources } from './index';
+
+function phoneLanguage(): string {
+  const codes = getLocales().map((locale) => locale.languageCode);
+  return codes.find((code) => code !== null && code in resources) ?? 'en';
+}
+
+export function applyLanguage(choice: Settings['language']): void {
+  const language = choice === 'system' ? phoneLanguage() : choice;
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}

@@ -1,0 +1,33 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/platform/'],
+      // Node runs modern syntax as it is, and several times faster than the phones' transform.
+      transform: {
+        '\\.ts$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+      // Looking up a global through Jest's sandbox is too slow for per-sample loops.
+      sandboxInjectedGlobals: ['Math'],
+      moduleNameMapper,
+    },
+    {
+      displayName: 'phone',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/platform/**/*.test.{ts,tsx}'],
+      moduleNameMapper,
+    },
+  ],
+};

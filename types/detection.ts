@@ -1,0 +1,73 @@
+/** All audio in the app is mono float32 at this rate. */
+export const SAMPLE_RATE = 16_000;
+
+export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
+export type Sensitivity = (typeof SENSITIVITIES)[number];
+
+export type SoundLabel = 'snore' | 'breathing' | 'other';
+export type Confidences = Record<SoundLabel, number>;
+
+/** The bundled network: one level-normalised second in, raw probabilities out. */
+export type SoundModel = (samples: Float32Array) => Confidences | Promise<Confidences>;
+
+/** One second of raw audio. The samples are reused once `classify` resolves. */
+export interface Frame {
+  startSec: number;
+  samples: Float32Array;
+}
+
+export interface Verdict extends Confidences {
+  startSec: number;
+}
+
+/**
+ * Gives every frame exactly one verdict, in frame order. A verdict may come some seconds late,
+ * because snores come in rhythm and later frames are evidence too.
+ */
+export interface Classifier {
+  /** Takes the next frame and returns the verdicts that are now settled. */
+  classify(frame: Frame): Promise<Verdict[]>;
+  /** Promises that no further frame starts before `sec`, and returns what that settles. */
+  advance(sec: number): Verdict[];
+  /** Settles every waiting frame on the evidence so far. More frames may follow. */
+  flush(): Verdict[];
+}
+
+/** Times count from the night's start, in steps of 0.1 s. Levels come in steps of 0.5 dB. */
+export interface Span {
+  startSec: number;
+  durationSec: number;
+}
+
+export interface Episode extends Span {
+  peakDb: number;
+  meanDb: number;
+  /** 0 to 1, in hundredths. */
+  confidence: number;
+}
+
+/** Stored by position, so only append. */
+export const GAP_REASONS = ['microphoneBusy', 'noAudio', 'detectorFailed', 'chime'] as const;
+export type GapReason = (typeof GAP_REASONS)[number];
+
+/** Time that was not analysed. */
+export interface Gap extends Span {
+  reason: GapReason;
+}
+
+/** Everything that the detector has measured. Lists are in time order and never overlap. */
+export interface Measurements {
+  elapsedSec: number;
+  /** Time really analysed: no delay and no gaps. */
+  listenedSec: number;
+  /** The loudest 100 ms of each minute, or null where nothing was analysed. */
+  minuteMaxDb: (number | null)[];
+  episodes: Episode[];
+  gaps: Gap[];
+}
+
+/** The sound of one episode, ready to encode. Its span lies within that episode's. */
+export interface ClipAudio extends Span {
+  peakDb: number;
+  samples: Float32Array;
+}

@@ -1,0 +1,69 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { PermissionState } from './adapters';
+import type { GapReason, SoundLabel } from './detection';
+import type { Factor, Settings } from './records';
+
+export type PauseReason = Exclude<GapReason, 'chime'>;
+
+export interface ActiveNight {
+  id: string;
+  state: 'delaying' | 'listening';
+  /** Whole seconds. */
+  elapsedSec: number;
+  delayLeftSec: number;
+  /** The status line. A pause gives its reason. */
+  status: 'listening' | 'waiting' | PauseReason;
+  snoreCount: number;
+}
+
+export type StartProblem =
+  | 'onboarding'
+  | 'microphoneDenied'
+  | 'microphoneUnavailable'
+  | 'detectorUnavailable'
+  | 'storageUnavailable';
+
+export interface SessionState {
+  phase: 'idle' | 'starting' | 'running' | 'stopping';
+  /** Set while running or stopping. */
+  night: ActiveNight | null;
+  /** Rises as each Start is answered, so that the screens show the night or the problem. */
+  startsAnswered: number;
+  /** Why the last Start, from a screen or a system surface, began no night. */
+  startProblem: StartProblem | null;
+  /** An ended night whose Report has not been opened yet. */
+  unreadNightId: string | null;
+  /** An ended night is waiting in memory because storage refuses it. Saving is retried. */
+  savePending: boolean;
+}
+
+export interface PermissionsState {
+  microphone: PermissionState;
+  notifications: PermissionState;
+}
+
+export interface PlaybackState {
+  clipId: string | null;
+  status: 'stopped' | 'playing' | 'paused' | 'failed';
+  positionSec: number;
+}
+
+/** The services write these stores and the screens read them. */
+export interface Stores {
+  session: StoreApi<SessionState>;
+  settings: StoreApi<Settings>;
+  /** In the user's order, hidden ones included. */
+  factors: StoreApi<{ factors: Factor[] }>;
+  /** The revision rises whenever an ended night is added, changed or removed. */
+  nights: StoreApi<{ revision: number }>;
+  permissions: StoreApi<PermissionsState>;
+  playback: StoreApi<PlaybackState>;
+}
+
+export interface SoundCheckReading {
+  levelDb: number;
+  /** The level above which the detector wakes. */
+  thresholdDb: number;
+  heard: SoundLabel | 'quiet';
+}
