@@ -1,0 +1,31 @@
+import { BUILT_IN_FACTORS, saveFactors } from '@/data/factors';
+import { deleteAllNights } from '@/data/nightWrites';
+import { DEFAULT_SETTINGS, saveSettings } from '@/data/settings';
+import { attempt } from '@/utils/attempt';
+
+import { announceNightsChanged, type ServiceContext } from './context';
+import type { Playback } from './playback';
+import type { Session } from './session/session';
+
+/** Leaves the app as new, but for its language and the first-launch cards. */
+export async function deleteAllData(
+  { database, stores, clipFolders }: ServiceContext,
+  session: Session,
+  playback: Playback,
+): Promise<void> {
+  playback.stop();
+  await session.whileErasing(async () => {
+    const { language, onboardingDone } = stores.settings.getState();
+    const settings = { ...DEFAULT_SETTINGS, language, onboardingDone };
+    await database.write(async (db) => {
+      await deleteAllNights(db);
+      await saveFactors(db, BUILT_IN_FACTORS);
+      await saveSettings(db, settings);
+    });
+    stores.settings.setState(settings);
+    stores.factors.setState({ factors: BUILT_IN_FACTORS });
+    announceNightsChanged(stores);
+  });
+  await clipFolders.tidy();
+  await attempt(database.shrink);
+}

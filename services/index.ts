@@ -1,0 +1,75 @@
+import { openDatabase, type Database } from '@/data/database';
+import { loadFactors } from '@/data/factors';
+import { loadSettings } from '@/data/settings';
+import type { Adapters } from '@/types/adapters';
+import type { Stores } from '@/types/state';
+import { attempt } from '@/utils/attempt';
+
+import { createAccess } from './access';
+import { createClipFolders } from './clipFolders';
+import type { ServiceContext } from './context';
+import { deleteAllData } from './deleteAllData';
+import { createFactors } from './factors';
+import { createNights } from './nights';
+import { createPlayback } from './playback';
+import { createReadiness } from './readiness';
+import { createSession } from './session/session';
+import { createSettings } from './settings';
+import { createSoundCheck } from './soundCheck';
+import { createStatistics } from './statistics';
+import { obeySurfaces } from './surfaceCommands';
+import { feedSurfaces } from './surfaceFeed';
+import { createTransfer } from './transfer';
+
+export type Services = Awaited<ReturnType<typeof openServices>>;
+
+async function openAndLoad(adapters: Adapters, stores: Stores): Promise<Database> {
+  const connection = await adapters.connect();
+  try {
+    const database = await openDatabase(connection);
+    stores.settings.setState(await database.read(loadSettings));
+    stores.factors.setState({ factors: await database.read(loadFactors) });
+    return database;
+  } catch (error) {
+    await attempt(() => connection.close());
+    throw error;
+  }
+}
+
+/**
+ * Launches the app's logic, with or without a screen. It rejects, leaving storage untouched, if
+ * the database cannot be read or is newer than this release (`NewerDatabaseError`).
+ */
+export async function openServices(adapters: Adapters, stores: Stores) {
+  const database = await openAndLoad(adapters, stores);
+  const clipFolders = createClipFolders(database, adapters.clipStore);
+  const context: ServiceContext = { ...adapters, database, stores, clipFolders };
+
+  const access = createAccess(context);
+  const playback = createPlayback(context);
+  const nights = createNights(context, playback);
+  const soundCheck = createSoundCheck(context, access);
+  const surfaceFeed = feedSurfaces(context);
+  const session = createSession(context, { access, playback, soundCheck, surfaceFeed });
+
+  await Promise.all([access.refresh(), session.recover()]);
+  await attempt(nights.applyRetention);
+  await clipFolders.tidy();
+  adapters.device.onForeground(() => void access.refresh());
+  obeySurfaces(context, session);
+
+  return {
+    context,
+    access,
+    playback,
+    nights,
+    soundCheck,
+    session,
+    settings: createSettings(context),
+    factors: createFactors(context),
+    readiness: createReadiness(context),
+    statistics: createStatistics(context),
+    transfer: createTransfer(context),
+    deleteAllData: () => deleteAllData(context, session, playback),
+  };
+}

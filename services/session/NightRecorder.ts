@@ -1,0 +1,98 @@
+import { updateNight } from '@/data/nightWrites';
+import { Detector } from '@/detection/Detector';
+import type { Classifier } from '@/types/detection';
+import type { NightFacts, NightRecord, NightState } from '@/types/records';
+import type { ActiveNight } from '@/types/state';
+import { coalesce } from '@/utils/coalesce';
+
+import type { ServiceContext } from '../context';
+import { AudioTimeline } from './AudioTimeline';
+import { ClipWriter } from './ClipWriter';
+
+// With the wait for a verdict, and one failed write, this keeps a kill's loss under 30 s.
+const SAVE_EVERY_SEC = 15;
+const RETRY_AFTER_SEC = 2;
+const LISTENING_SHOWN_SEC = 10;
+
+/** One night's detector, clips and saved row. */
+export class NightRecorder {
+  readonly timeline: AudioTimeline;
+  private readonly detector: Detector;
+  private readonly clips: ClipWriter;
+  private saveDueSec = SAVE_EVERY_SEC;
+  private closed = false;
+
+  private readonly saveOrRetrySoon = coalesce(async () => {
+    const savedAtSec = this.elapsedSec;
+    await this.save();
+    this.saveDueSec = savedAtSec + SAVE_EVERY_SEC;
+  });
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly facts: NightFacts,
+    classifier: Classifier,
+  ) {
+    this.clips = new ClipWriter(facts.id, context, () => this.save());
+    this.detector = new Detector({
+      classifier,
+      sensitivity: facts.sensitivity,
+      dbOffset: context.microphone.dbOffset,
+      delaySec: facts.delayMin * 60,
+      onClip: (clip, replaces) => this.clips.add(clip, replaces),
+    });
+    this.timeline = new AudioTimeline(this.detector, context.clock);
+  }
+
+  get elapsedSec(): number {
+    return this.detector.elapsedSec;
+  }
+
+  view(): ActiveNight {
+    const elapsedSec = Math.floor(this.elapsedSec);
+    const delaySec = this.facts.delayMin * 60;
+    const { pause, resumedAtSec } = this.timeline;
+    const alertedAtSec = Math.max(delaySec, resumedAtSec, this.detector.lastSoundSec ?? 0);
+    return {
+      id: this.facts.id,
+      state: elapsedSec < delaySec ? 'delaying' : 'listening',
+      elapsedSec,
+      delayLeftSec: Math.max(0, delaySec - elapsedSec),
+      status: pause ?? (elapsedSec - alertedAtSec < LISTENING_SHOWN_SEC ? 'listening' : 'waiting'),
+      snoreCount: this.detector.episodeCount,
+    };
+  }
+
+  record(state: NightState = this.view().state): NightRecord {
+    return {
+      facts: { ...this.facts, state },
+      measurements: this.detector.measurements(),
+      clips: this.clips.stored,
+    };
+  }
+
+  saveIfDue(): void {
+    if (this.elapsedSec < this.saveDueSec) return;
+    this.saveDueSec = this.elapsedSec + RETRY_AFTER_SEC;
+    void this.saveOrRetrySoon();
+  }
+
+  /** Settles the last verdicts and writes the last clips. */
+  async finish(): Promise<void> {
+    this.timeline.markMissingTime();
+    await this.detector.finish();
+    await this.clips.drain();
+  }
+
+  /** From here on the recorder writes nothing more. */
+  close(): void {
+    this.closed = true;
+    this.clips.close();
+  }
+
+  private save(): Promise<void> {
+    return this.context.database.write(async (db) => {
+      if (!this.closed) await updateNight(db, this.record());
+    });
+  }
+}

@@ -1,0 +1,107 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { MicrophoneListener, Unsubscribe } from '@/types/adapters';
+import { MAX_NIGHT_SEC } from '@/types/records';
+import { coalesce } from '@/utils/coalesce';
+
+import type { Access } from '../access';
+import type { ServiceContext } from '../context';
+import { NightChimes } from './NightChimes';
+import type { NightRecorder } from './NightRecorder';
+import type { Notices } from './Notices';
+
+const STOPPED_NOTICE_AFTER_MS = 5 * 60_000;
+const POSTPONE_EVERY_MS = 60_000;
+const PLAYBACK_ECHO_SEC = 1;
+
+export type Ending = 'finished' | 'interrupted';
+
+interface Collaborators {
+  recorder: NightRecorder;
+  notices: Notices;
+  access: Access;
+  end(ending: Ending): void;
+}
+
+/**
+ * Drives a night from audio buffers and the native tick. It sets no JavaScript timer, because
+ * those stop on a locked Android phone.
+ */
+export class RunningNight {
+  private readonly chimes: NightChimes;
+  private readonly recheckPermission: () => Promise<void>;
+  private subscriptions: Unsubscribe[] | null = null;
+  private halted = false;
+  private postponedAtMs = -Infinity;
+
+  readonly listener: MicrophoneListener = {
+    onAudio: async (samples) => {
+      if (this.halted) return;
+      const { timeline } = this.parts.recorder;
+      // An old clip played during the night is not tonight's snoring.
+      const { status } = this.context.stores.playback.getState();
+      if (status === 'playing') timeline.muteFor(PLAYBACK_ECHO_SEC);
+      const analysed = timeline.hear(samples);
+      this.step();
+      await analysed;
+    },
+    onBusy: () => {
+      this.parts.recorder.timeline.pause = 'microphoneBusy';
+      this.step();
+    },
+  };
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly parts: Collaborators,
+  ) {
+    this.chimes = new NightChimes(context, parts.notices, parts.recorder.timeline);
+    this.recheckPermission = coalesce(parts.access.refreshMicrophone);
+  }
+
+  /** Call once the night's row exists. */
+  begin(): void {
+    const { clock, stores } = this.context;
+    this.subscriptions = [
+      clock.onTick(() => {
+        this.parts.recorder.timeline.markMissingTime();
+        this.step();
+      }),
+      stores.settings.subscribe(() => this.chimes.update()),
+      stores.permissions.subscribe(({ microphone }) => {
+        if (microphone !== 'granted') this.parts.end('interrupted');
+      }),
+    ];
+    void this.chimes.ringBedtime();
+    this.step();
+  }
+
+  halt(): void {
+    this.halted = true;
+    this.subscriptions?.forEach((unsubscribe) => unsubscribe());
+    this.subscriptions = null;
+  }
+
+  /** Does its work about once a second, when the night looks different. */
+  private step(): void {
+    if (!this.subscriptions) return;
+    const { recorder, end } = this.parts;
+    const { session } = this.context.stores;
+    const night = recorder.view();
+    if (shallow(night, session.getState().night)) return;
+    session.setState({ night });
+    if (night.elapsedSec >= MAX_NIGHT_SEC) return end('finished');
+    recorder.saveIfDue();
+    this.chimes.update();
+    if (recorder.timeline.pause) void this.recheckPermission();
+    else this.postponeStoppedNotice();
+  }
+
+  /** The notice appears only if audio stops for good, when nothing may be left to send it. */
+  private postponeStoppedNotice(): void {
+    const nowMs = this.context.clock.now();
+    if (Math.abs(nowMs - this.postponedAtMs) < POSTPONE_EVERY_MS) return;
+    this.postponedAtMs = nowMs;
+    void this.parts.notices.listeningStopped.set(nowMs + STOPPED_NOTICE_AFTER_MS, null);
+  }
+}

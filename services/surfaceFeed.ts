@@ -1,0 +1,53 @@
+import { findLastScoredNight } from '@/data/nightQueries';
+import type { ActiveNight } from '@/types/state';
+import { coalesce } from '@/utils/coalesce';
+
+import type { ServiceContext } from './context';
+
+const RENEW_EVERY_SEC = 5 * 60;
+
+export type SurfaceFeed = ReturnType<typeof feedSurfaces>;
+
+export function isPaused({ status }: ActiveNight): boolean {
+  return status !== 'listening' && status !== 'waiting';
+}
+
+/** Changes exactly when the live status needs sending; the system runs the timer itself. */
+function liveKey(night: ActiveNight | null): string | null {
+  if (!night) return null;
+  const period = Math.floor(night.elapsedSec / RENEW_EVERY_SEC);
+  return `${night.id} ${night.snoreCount} ${isPaused(night)} ${period}`;
+}
+
+/** Keeps the Lock Screen and the widgets in step with the stores. */
+export function feedSurfaces({ surfaces, stores, database, clock, device }: ServiceContext) {
+  const sendLiveStatus = coalesce(() => {
+    const { night } = stores.session.getState();
+    if (!night) return surfaces.endLiveStatus();
+    return surfaces.showLiveStatus({
+      startedAtMs: clock.now() - night.elapsedSec * 1000,
+      snoreCount: night.snoreCount,
+      paused: isPaused(night),
+    });
+  });
+  const sendSnapshot = coalesce(async () => {
+    const night = await database.read(findLastScoredNight);
+    await surfaces.publishSnapshot({
+      score: night?.score ?? null,
+      nightDate: night?.nightDate ?? null,
+    });
+  });
+
+  let liveStatusSent = sendLiveStatus();
+  let snapshotSent = Promise.resolve();
+  stores.session.subscribe((now, before) => {
+    if (liveKey(now.night) !== liveKey(before.night)) liveStatusSent = sendLiveStatus();
+  });
+  stores.nights.subscribe(() => (snapshotSent = sendSnapshot()));
+  stores.settings.subscribe((now, before) => {
+    if (now.language !== before.language) void Promise.all([sendSnapshot(), sendLiveStatus()]);
+  });
+  device.onForeground(() => void sendLiveStatus());
+
+  return { settled: () => Promise.all([liveStatusSent, snapshotSent]) };
+}
