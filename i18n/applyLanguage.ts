@@ -1,7 +1,8 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import type { Settings } from '@/types/records';
 
+import { setRegion } from './formats';
 import { i18n, resources } from './index';
 
 function phoneLanguage(): string {
@@ -10,6 +11,10 @@ function phoneLanguage(): string {
 }
 
 export function applyLanguage(choice: Settings['language']): void {
+  setRegion({
+    code: getLocales()[0].regionCode,
+    uses24hourClock: getCalendars()[0].uses24hourClock,
+  });
   const language = choice === 'system' ? phoneLanguage() : choice;
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { attempt } from '@/utils/attempt';
+
+import { Button } from './Button';
+import { Dialog, type DialogProps } from './Dialog';
+import { ErrorText } from './ErrorText';
+
+interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  /** The dialog waits for it, then calls `onClose`, or stays open and says that it failed. */
+  onConfirm(): unknown;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { confirmLabel, cancelLabel, danger, onConfirm, onClose, children, ...dialog } = props;
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<'asking' | 'working' | 'failed'>('asking');
+  const working = status === 'working';
+
+  function close(): void {
+    setStatus('asking');
+    onClose();
+  }
+
+  async function confirm(): Promise<void> {
+    setStatus('working');
+    if (await attempt(onConfirm)) close();
+    else setStatus('failed');
+  }
+
+  return (
+    <Dialog {...dialog} onClose={() => working || close()}>
+      {children}
+      {status === 'failed' && <ErrorText>{t('saveFailed')}</ErrorText>}
+      <YStack gap="1" marginBottom={-8}>
+        <Button
+          label={confirmLabel}
+          variant={danger ? 'danger' : 'primary'}
+          busy={working}
+          onPress={() => void confirm()}
+        />
+        <Button
+          label={cancelLabel ?? t('cancel')}
+          variant="text"
+          disabled={working}
+          onPress={close}
+        />
+      </YStack>
+    </Dialog>
+  );
+}

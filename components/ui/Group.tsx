@@ -1,0 +1,22 @@
+import { Children, isValidElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Card } from './Card';
+import { Section, type SectionProps } from './Section';
+
+/** A titled glass card of rows, with a hairline between them. */
+export function Group({ children, ...section }: SectionProps) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Section {...section}>
+      <Card borderRadius="hero" paddingHorizontal={0} paddingVertical="1" gap={0} overflow="hidden">
+        {rows.map((row, index) => (
+          <YStack key={row.key}>
+            {index > 0 && <YStack height={1} marginHorizontal="4" backgroundColor="hairline" />}
+            {row}
+          </YStack>
+        ))}
+      </Card>
+    </Section>
+  );
+}
