@@ -1,0 +1,30 @@
+import { connectToExpoSqlite } from '@/data/expoSqlite';
+import type { Adapters } from '@/types/adapters';
+
+import { createClassifier } from './classifier';
+import { clipStore } from './clipStore';
+import { clock } from './clock';
+import { device } from './device';
+import { documents } from './documents';
+import { microphone } from './microphone';
+import { notifier } from './notifier';
+import { permissions } from './permissions';
+import { chimePlayer, clipPlayer } from './players';
+import { surfaces } from './surfaces';
+
+export const browserAdapters: Adapters = {
+  connect: connectToExpoSqlite,
+  createClassifier,
+  newId: () => crypto.randomUUID(),
+  sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes.slice()),
+  microphone,
+  clock,
+  clipStore,
+  clipPlayer,
+  chimePlayer,
+  notifier,
+  permissions,
+  surfaces,
+  device,
+  documents,
+};

@@ -1,0 +1,52 @@
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+
+import type { Controls } from '../controls';
+import { chooseFile } from '../standIns/documents';
+import { phoneTimeMs } from '../standIns/phone';
+import { decodeAudioFile } from './decodeAudioFile';
+
+/** Long enough for the bedtime chime to end and the room's level to be known. */
+const SETTLING_MIN = 0.1;
+
+/** Feeds the microphone if it is open. Otherwise the sound gets a night of its own. */
+async function inANight(app: Controls, feed: () => Promise<void>): Promise<void> {
+  const { microphoneOpen, phone, settings } = app.state();
+  if (microphoneOpen) return feed();
+  await app.setSettings({ onboardingDone: true });
+  app.setPhone({ quietRoom: true });
+  try {
+    const problem = await app.start();
+    if (problem) throw new Error(`The night did not start: ${problem}.`);
+    await app.feedQuiet(settings.delayMin + SETTLING_MIN);
+    await feed();
+  } finally {
+    await app.stop();
+    app.setPhone({ quietRoom: phone.quietRoom });
+  }
+}
+
+function skipToBedtime(app: Controls): void {
+  const today = set(phoneTimeMs(), { hours: 23, minutes: 0, seconds: 0 });
+  const bedtime = +today > phoneTimeMs() ? today : addDays(today, 1);
+  app.setPhone({ clockAheadMs: +bedtime - Date.now() });
+}
+
+export const ACTIONS: Record<string, (app: Controls) => Promise<unknown>> = {
+  'Run a whole night': (app) => {
+    if (!app.state().microphoneOpen) skipToBedtime(app);
+    const seed = Math.ceil(Math.random() * 1000);
+    return inANight(app, () =>
+      app.feedNight({ hours: 7.5, snoreShare: 0.06 + seed / 10_000, seed }),
+    );
+  },
+  'Load sample history': (app) =>
+    Promise.all([app.setSettings({ onboardingDone: true }), app.loadSampleHistory()]),
+  'Snore for 10 s': (app) => inANight(app, () => app.feedSound('snoring', 10)),
+  'Feed an audio file': async (app) => {
+    const file = await chooseFile('audio/*');
+    if (!file) return;
+    const samples = await decodeAudioFile(file);
+    await inANight(app, () => app.feedSamples(samples));
+  },
+};
