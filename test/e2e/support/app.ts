@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import type { Controls } from '@/dev/controls';
+import type { PhoneState } from '@/dev/standIns/phone';
+import type { Settings } from '@/types/records';
+
+export interface Setup {
+  path?: string;
+  /** Leaves the first-launch cards unseen and the permissions unasked. */
+  fresh?: boolean;
+  phone?: Partial<PhoneState>;
+  settings?: Partial<Settings>;
+  nights?: Parameters<Controls['addNights']>[0];
+  /** How many nights of the sample history to load. */
+  history?: number;
+}
+
+type RemoteControls = {
+  [Name in keyof Controls]: (
+    ...args: Parameters<Controls[Name]>
+  ) => Promise<Awaited<ReturnType<Controls[Name]>>>;
+};
+
+export type App = ReturnType<typeof driveApp>;
+
+/** Every member of `window.hushmoon`, called from Node, and the ways to launch the app. */
+export function driveApp(page: Page) {
+  async function launchAt(url: string): Promise<void> {
+    await page.goto(url);
+    await page.waitForFunction(() => Boolean(window.hushmoon));
+  }
+
+  const launcher = {
+    /** Resolves with the ids of the nights that it added. */
+    async open({ path, fresh, phone, settings, nights, history }: Setup = {}): Promise<string[]> {
+      await launchAt('/');
+      const allowed = fresh ? 'undetermined' : 'granted';
+      await app.setPhone({
+        quietRoom: true,
+        microphone: allowed,
+        notifications: allowed,
+        ...phone,
+      });
+      const ids = [
+        ...(nights ? await app.addNights(nights) : []),
+        ...(history ? await app.loadSampleHistory(history) : []),
+      ];
+      await app.setSettings({ onboardingDone: !fresh, ...settings });
+      await launchAt(path ?? '/');
+      return ids;
+    },
+    /** Force-quits the app. The phone's Lock Screen, widget and notices stay as they were. */
+    relaunch: (path = '/') => launchAt(path),
+  };
+
+  const app = new Proxy(launcher as typeof launcher & RemoteControls, {
+    get(target, name: string) {
+      if (name in target || name === 'then') return Reflect.get(target, name);
+      return (...args: unknown[]) =>
+        page.evaluate((call) => Reflect.get(window.hushmoon!, call.name)(...call.args), {
+          name,
+          args,
+        });
+    },
+  });
+  return app;
+}
