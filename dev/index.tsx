@@ -20,6 +20,7 @@ function showWorkbench(): void {
   const followLanguage = () => void i18n.changeLanguage(phone.getState().language);
   followLanguage();
   phone.subscribe((now, before) => now.language !== before.language && followLanguage());
+  Object.defineProperty(window, 'hushmoon', { get: () => window.frames[0]?.hushmoon });
   registerRootComponent(Workbench);
 }
 

@@ -4,12 +4,12 @@ import type { Controls } from '../controls';
 import { ACTIONS } from './actions';
 import styles from './workbench.module.css';
 
-export function SoundActions({ getControls }: { getControls(): Controls | undefined }) {
+export function SoundActions() {
   const [busy, setBusy] = useState(false);
   const [outcome, setOutcome] = useState('Sound joins the running night, or starts one.');
 
   async function run(action: (app: Controls) => Promise<unknown>): Promise<void> {
-    const app = getControls();
+    const app = window.hushmoon;
     if (!app) return setOutcome('Open the app first.');
     setBusy(true);
     setOutcome(await action(app).then(() => 'Done.', String));

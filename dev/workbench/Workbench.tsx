@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { useRef, useState, type CSSProperties, type Ref } from 'react';
+import { useState, type CSSProperties } from 'react';
 import { useStore } from 'zustand';
 
 import { fontFiles } from '@/theme/fonts';
@@ -19,7 +19,7 @@ const colours: CSSProperties = Object.fromEntries(
 );
 
 /** The app has a window of its own, so its dialogs and measurements are those of a phone. */
-function AppFrame({ ref }: { ref: Ref<HTMLIFrameElement> }) {
+function AppFrame() {
   const [src] = useState(location.href);
 
   /** The address bar follows the app, so that a reload comes back to the same screen. */
@@ -30,19 +30,13 @@ function AppFrame({ ref }: { ref: Ref<HTMLIFrameElement> }) {
   }
 
   return (
-    <iframe
-      ref={ref}
-      title="Hushmoon"
-      src={src}
-      onLoad={(event) => followAddress(event.currentTarget)}
-    />
+    <iframe title="Hushmoon" src={src} onLoad={(event) => followAddress(event.currentTarget)} />
   );
 }
 
 /** What a wide window shows: a phone with the app on it, and the panel of stand-ins. */
 export function Workbench() {
   useFonts(fontFiles);
-  const frame = useRef<HTMLIFrameElement>(null);
   const [running, setRunning] = useState(true);
   const locked = useStore(phone, (state) => state.locked);
 
@@ -62,7 +56,7 @@ export function Workbench() {
     <main className={styles.workbench} style={colours}>
       <div className={styles.phone}>
         <div inert={locked}>
-          {running ? <AppFrame ref={frame} /> : <HomeScreen onOpen={() => setRunning(true)} />}
+          {running ? <AppFrame /> : <HomeScreen onOpen={() => setRunning(true)} />}
         </div>
         {locked && <LockScreen onStop={() => command('stop')} />}
       </div>
@@ -72,10 +66,7 @@ export function Workbench() {
           <h1>Hushmoon in the browser</h1>
           <p>The real app, detector and database, on a stand-in phone.</p>
         </header>
-        <SoundActions
-          key={String(running)}
-          getControls={() => frame.current?.contentWindow?.hushmoon}
-        />
+        <SoundActions key={String(running)} />
         <section>
           <h2>System</h2>
           <div className={styles.pair}>

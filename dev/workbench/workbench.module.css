@@ -35,7 +35,7 @@
 .workbench p {
   color: var(--textMuted);
 }
-.workbench time {
+.workbench h3 time {
   font-variant-numeric: tabular-nums;
 }
 .workbench button {
@@ -107,7 +107,8 @@
   display: grid;
   gap: 14px;
   width: 356px;
-  max-height: calc(100vh - 24px);
+  height: min(860px, 100vh - 24px);
+  align-content: start;
   overflow-y: auto;
 }
 .panel section {

@@ -4,6 +4,9 @@ import type { Controls } from '@/dev/controls';
 import type { PhoneState } from '@/dev/standIns/phone';
 import type { Settings } from '@/types/records';
 
+/** Wide enough for the panel and the Lock Screen. */
+export const WORKBENCH_VIEWPORT = { width: 900, height: 900 };
+
 export interface Setup {
   path?: string;
   /** Leaves the first-launch cards unseen and the permissions unasked. */
@@ -25,15 +28,20 @@ export type App = ReturnType<typeof driveApp>;
 
 /** Every member of `window.hushmoon`, called from Node, and the ways to launch the app. */
 export function driveApp(page: Page) {
+  const inWorkbench = page.viewportSize()?.width === WORKBENCH_VIEWPORT.width;
+  const screen = (inWorkbench ? page.frameLocator('iframe') : page).locator('body');
+
   async function launchAt(url: string): Promise<void> {
     await page.goto(url);
     await page.waitForFunction(() => Boolean(window.hushmoon));
   }
 
   const launcher = {
+    /** The app's own window: the page, or the phone in the workbench. */
+    screen,
     /** Resolves with the ids of the nights that it added. */
     async open({ path, fresh, phone, settings, nights, history }: Setup = {}): Promise<string[]> {
-      await launchAt('/');
+      await launchAt((fresh && path) || '/');
       const allowed = fresh ? 'undetermined' : 'granted';
       await app.setPhone({
         quietRoom: true,
@@ -46,7 +54,9 @@ export function driveApp(page: Page) {
         ...(history ? await app.loadSampleHistory(history) : []),
       ];
       await app.setSettings({ onboardingDone: !fresh, ...settings });
-      await launchAt(path ?? '/');
+      if (fresh) return ids;
+      await screen.getByRole('tablist').first().waitFor();
+      if (path) await app.goTo(path);
       return ids;
     },
     /** Force-quits the app. The phone's Lock Screen, widget and notices stay as they were. */
