@@ -1,0 +1,56 @@
+import { Platform } from 'react-native';
+
+import { NightWatch } from '@/modules/night-watch';
+import type { Microphone, Unsubscribe } from '@/types/adapters';
+import { attempt } from '@/utils/attempt';
+import { statusCard } from '@/widgets/cards';
+
+import { linger, onForeground } from './appState';
+import type { AudioSession } from './AudioSession';
+import { Capture } from './Capture';
+import { clock } from './clock';
+
+// Android's Compatibility Definition, 5.4.2: VOICE_RECOGNITION hears 90 dB at an RMS of 2500.
+const ANDROID_DB_OFFSET = 112.4;
+// An estimate for measurement mode, good to about 10 dB. The device checklist calibrates it.
+const IPHONE_DB_OFFSET = 120;
+
+export function createMicrophone(session: AudioSession): Microphone {
+  let capture: Capture | null = null;
+  let subscriptions: Unsubscribe[] = [];
+
+  async function close(): Promise<void> {
+    for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
+    linger();
+    await attempt(() => capture?.stop());
+    capture = null;
+    session.capturing = false;
+    await NightWatch.endNight();
+  }
+
+  return {
+    dbOffset: Platform.OS === 'ios' ? IPHONE_DB_OFFSET : ANDROID_DB_OFFSET,
+
+    async open(listener, purpose) {
+      await attempt(() => session.prepare());
+      session.capturing = true;
+      try {
+        if (purpose === 'night') {
+          const card = statusCard({ startedAtMs: clock.now(), snoreCount: 0, paused: false });
+          await NightWatch.beginNight(JSON.stringify(card));
+        }
+        capture = new Capture(listener);
+        await capture.start();
+      } catch (error) {
+        await close();
+        throw error;
+      }
+      subscriptions = [
+        clock.onTick(() => capture?.restartIfDead()),
+        onForeground(() => capture?.restartUnlessHearing()),
+      ];
+    },
+
+    close,
+  };
+}

@@ -1,0 +1,109 @@
+import { Emitter } from './Emitter';
+
+const ACTIVITY_LIFETIME_MS = 8 * 3_600_000;
+
+interface Host {
+  os: string;
+  inFront: boolean;
+  steadyMs: number;
+  files: { save(uri: string, bytes: Uint8Array): void };
+}
+
+/** Our native module, as its Swift and Kotlin behave. */
+export class FakeNightWatch extends Emitter {
+  ticking = false;
+  lingers = 0;
+  liveActivitiesOn = true;
+  score: any = null;
+  lastPcm?: Uint8Array;
+  readonly outsideBackups: string[] = [];
+  private shown: { card: any; sinceMs: number } | null = null;
+  private commands: object[] = [];
+
+  constructor(private readonly host: Host) {
+    super();
+  }
+
+  /** What the Live Activity or the service's notification shows. */
+  get status() {
+    const ageMs = this.host.steadyMs - (this.shown?.sinceMs ?? 0);
+    const expired = this.host.os === 'ios' && ageMs >= ACTIVITY_LIFETIME_MS;
+    return this.shown && !expired ? this.shown.card : null;
+  }
+
+  issue(name: string) {
+    this.commands.push({ name, issuedAtMs: Date.now() });
+    this.emit('command');
+  }
+
+  steadyMs() {
+    return this.host.steadyMs;
+  }
+
+  async beginNight(card: string) {
+    if (this.host.os === 'android') {
+      if (!this.host.inFront) throw new Error('Not allowed to start service');
+      this.begin(card);
+    }
+    this.ticking = true;
+  }
+
+  async endNight() {
+    if (this.host.os === 'android') this.shown = null;
+    this.ticking = false;
+  }
+
+  async showStatus(card: string) {
+    if (this.status) {
+      this.shown!.card = JSON.parse(card);
+      return 'updated';
+    }
+    if (this.host.os !== 'ios' || !this.host.inFront || !this.liveActivitiesOn) {
+      return 'unavailable';
+    }
+    this.begin(card);
+    return 'started';
+  }
+
+  async encodeClip(pcm: Uint8Array, sampleRate: number, bitRate: number, uri: string) {
+    this.lastPcm = pcm;
+    const seconds = pcm.length / 2 / sampleRate;
+    this.host.files.save(uri, new Uint8Array(Math.ceil((seconds * bitRate) / 8)));
+  }
+
+  async saveScore(card: string) {
+    this.score = JSON.parse(card);
+  }
+
+  async takeCommands() {
+    return JSON.stringify(this.commands.splice(0));
+  }
+
+  async readScore() {
+    this.onlyOn('android');
+    return this.score && JSON.stringify(this.score);
+  }
+
+  async endStatus() {
+    this.onlyOn('ios');
+    this.shown = null;
+  }
+
+  linger() {
+    this.onlyOn('ios');
+    this.lingers++;
+  }
+
+  excludeFromBackup(uri: string) {
+    this.onlyOn('ios');
+    this.outsideBackups.push(uri);
+  }
+
+  private begin(card: string) {
+    this.shown = { card: JSON.parse(card), sinceMs: this.host.steadyMs };
+  }
+
+  private onlyOn(os: string) {
+    if (this.host.os !== os) throw new TypeError('undefined is not a function');
+  }
+}

@@ -1,0 +1,82 @@
+import { lastReport, sessionOf, stopAndReport, tone } from '../support/app';
+import { BOTH, settle, type Os } from './libraries';
+import { launchedPhone } from './support';
+
+async function lockedNight(os: Os, settings = {}) {
+  const { system, app } = await launchedPhone(os, settings);
+  expect(await app.session.start()).toBeNull();
+  await settle();
+  await system.moveApp('background');
+  const at = (db: number) => tone(db + 100 - app.context.microphone.dbOffset);
+  return { system, app, room: at(30), snore: at(55) };
+}
+
+describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) => {
+  test('acceptance check 7: a whole night is stopped from the Lock Screen, and the widget shows its score', async () => {
+    const { system, app, room, snore } = await lockedNight(os, {
+      delayMin: 15,
+      wakeChime: '04:15',
+    });
+    const { audio, nightWatch, notifications } = system;
+    audio.players[0]!.finish();
+
+    for (let hour = 0; hour < 6; hour++) {
+      await system.pass(1800, room);
+      for (let breath = 0; breath < 5; breath++) {
+        await system.pass(2, snore);
+        await system.pass(2, room);
+      }
+      audio.refusing = hour === 2;
+      if (hour === 2) audio.stream!.interrupt();
+      if (hour === 3) audio.dieSilently();
+      await system.pass(60, hour === 4 ? new Float32Array(16_000) : room);
+      audio.refusing = false;
+      await system.pass(1720, room);
+    }
+    expect(nightWatch.status).toMatchObject({ title: 'Listening', detail: 'Snore count: 6' });
+    nightWatch.issue('stop');
+    await settle();
+
+    const { night, elapsedSec, episodes, clips, gaps } = await lastReport(app);
+    expect(night).toMatchObject({ state: 'finished', peakDb: 55, score: 21 });
+    expect(elapsedSec).toBe(6 * 3600);
+    expect([episodes.length, clips.length, system.files.contents.size]).toEqual([6, 6, 6]);
+    expect(gaps.map(({ reason, durationSec }) => [reason, durationSec])).toEqual([
+      ['microphoneBusy', 65],
+      ['noAudio', 5],
+      ['microphoneBusy', 60],
+    ]);
+    expect(audio.players.map(({ source }) => source)).toEqual(['bedtime.wav', 'wake.wav']);
+    expect(notifications.everShown).toEqual(['bedtime', 'wake']);
+    expect(notifications.shown.size + notifications.waiting.size).toBe(0);
+    expect(nightWatch).toMatchObject({ ticking: false, status: null, score: { score: 21 } });
+    expect(audio.stream).toMatchObject({ delivering: false, released: true });
+    expect(sessionOf(app).unreadNightId).toBe(night.id);
+  });
+
+  test('a microphone that never comes back says so, and opening the app resumes', async () => {
+    const { system, app, room } = await lockedNight(os, { chimesOn: false });
+    await system.pass(10, room);
+    system.audio.refusing = true;
+    system.audio.stream!.interrupt();
+    await system.pass(400, room);
+    expect(system.nightWatch.status.title).toBe('Listening paused');
+    expect(system.notifications.shown.has('listeningStopped')).toBe(true);
+
+    system.audio.refusing = false;
+    await system.moveApp('active');
+    await system.pass(10, room);
+    expect(system.notifications.shown.has('listeningStopped')).toBe(false);
+    expect((await stopAndReport(app)).listenedSec).toBe(20);
+  });
+
+  test('a revoked permission interrupts the night', async () => {
+    const { system, app, room } = await lockedNight(os);
+    await system.pass(10, room);
+    system.audio.permission = { status: 'denied', canAskAgain: false };
+    system.audio.dieSilently();
+    await system.pass(10, room);
+    expect((await lastReport(app)).night.state).toBe('interrupted');
+    expect(system.nightWatch).toMatchObject({ ticking: false, status: null });
+  });
+});
