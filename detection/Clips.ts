@@ -1,4 +1,5 @@
 import type { ClipAudio, Span } from '@/types/detection';
+import { attempt } from '@/utils/attempt';
 
 import { clipAudio } from './clipAudio';
 import type { OpenEpisode } from './OpenEpisode';
@@ -26,8 +27,7 @@ export class Clips {
   /** Cuts the stretch around a long episode's peak while that audio is still in memory. */
   follow(episode: OpenEpisode): void {
     const start = Math.max(episode.start, episode.peak.tick - MAX_CLIP_TICKS / 2);
-    const measuredUntil = episode.snores.at(-1)?.end ?? 0;
-    if (measuredUntil >= start + MAX_CLIP_TICKS) this.cut(episode, start);
+    if (episode.measuredUntil >= start + MAX_CLIP_TICKS) this.cut(episode, start);
   }
 
   close(episode: OpenEpisode): void {
@@ -41,11 +41,7 @@ export class Clips {
     const { startSec, durationSec, peakDb } = clip;
     this.kept.push({ span: { startSec, durationSec }, peakDb });
     this.kept.sort((a, b) => b.peakDb - a.peakDb || a.span.startSec - b.span.startSec);
-    try {
-      this.onClip(clip, replaced?.span ?? null);
-    } catch {
-      // Scoring goes on without the clip.
-    }
+    void attempt(() => this.onClip(clip, replaced?.span ?? null));
   }
 
   private cut(episode: OpenEpisode, start: number): void {

@@ -1,7 +1,7 @@
 import type { Episode } from '@/types/detection';
 
 import type { Clips } from './Clips';
-import type { GatedFrame } from './edges';
+import type { SnoreFrame } from './edges';
 import { OpenEpisode } from './OpenEpisode';
 import type { Levels } from './RecentSound';
 import { toTicks } from './ticks';
@@ -11,9 +11,8 @@ const JOIN_TICKS = toTicks(3);
 
 /** Joins snore frames into episodes. */
 export class Episodes {
-  /** Where the last closed episode ends. */
-  closedUntil = 0;
   private readonly closed: Episode[] = [];
+  private closedUntil = 0;
   private open: OpenEpisode | null = null;
 
   constructor(
@@ -25,6 +24,11 @@ export class Episodes {
     return this.closed.length + (this.open?.isLongEnough ? 1 : 0);
   }
 
+  /** Where the last episode ends. */
+  get until(): number {
+    return this.open?.isLongEnough ? this.open.end : this.closedUntil;
+  }
+
   get openSince(): number | undefined {
     return this.open?.start;
   }
@@ -33,7 +37,7 @@ export class Episodes {
     return this.closed.concat(this.open?.isLongEnough ? this.open.toEpisode() : []);
   }
 
-  addSnoreFrame(frame: GatedFrame, confidence: number): void {
+  addSnoreFrame(frame: SnoreFrame, confidence: number): void {
     this.advance(frame.start);
     this.open ??= new OpenEpisode(this.levels, frame);
     this.open.add(frame, confidence);

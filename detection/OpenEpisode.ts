@@ -1,6 +1,6 @@
 import type { Episode } from '@/types/detection';
 
-import { type GatedFrame, snoresIn } from './edges';
+import { type SnoreFrame, snoresIn } from './edges';
 import { roundDb } from './meter';
 import type { Levels } from './RecentSound';
 import { type Stretch, toSpan, toTicks } from './ticks';
@@ -25,7 +25,7 @@ export class OpenEpisode implements Stretch {
   lastFrameEnd: number;
   /** The measured snores of the last minute, in order and apart from each other. */
   readonly snores: Stretch[] = [];
-  private run: GatedFrame[] = [];
+  private run: SnoreFrame[] = [];
   private runIsNew = true;
   private loudness: Loudness = { energy: 0, ticks: 0, peakDb: -1, peakTick: 0, countedUntil: 0 };
   private confidenceSum = 0;
@@ -33,7 +33,7 @@ export class OpenEpisode implements Stretch {
 
   constructor(
     private readonly levels: Levels,
-    first: GatedFrame,
+    first: SnoreFrame,
   ) {
     this.start = first.sound.start;
     this.end = first.sound.end;
@@ -44,12 +44,16 @@ export class OpenEpisode implements Stretch {
     return this.end - this.start >= MIN_EPISODE_TICKS;
   }
 
+  get measuredUntil(): number {
+    return this.run[0]?.start ?? this.end;
+  }
+
   /** The loudest tick of the measured snores. */
   get peak(): { tick: number; db: number } {
     return { tick: this.loudness.peakTick, db: roundDb(this.loudness.peakDb) };
   }
 
-  add(frame: GatedFrame, confidence: number): void {
+  add(frame: SnoreFrame, confidence: number): void {
     const isApart = frame.start > this.lastFrameEnd;
     if (isApart || this.run.length === MAX_RUN_FRAMES) {
       this.measureRun();

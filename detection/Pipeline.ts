@@ -8,7 +8,7 @@ import {
 
 import { Baseline } from './Baseline';
 import { type ClipListener, Clips } from './Clips';
-import { type GatedFrame, gatedFrame } from './edges';
+import { snoreFrame } from './edges';
 import { Episodes } from './Episodes';
 import { Gate, GATE_MARGIN_DB } from './Gate';
 import { RecentSound } from './RecentSound';
@@ -46,7 +46,8 @@ export class Pipeline {
   private readonly baseline = new Baseline();
   private readonly retry = new Retry();
   private readonly frameSamples = new Float32Array(FRAME_TICKS * TICK_SAMPLES);
-  private readonly awaitingVerdict: GatedFrame[] = [];
+  /** The starts of the frames that the classifier has not settled yet. */
+  private readonly awaitingVerdict: number[] = [];
   private snoreFramesUntil = 0;
   /** The part of the gaps so far that did not make a whole tick. */
   private gapSamples = 0;
@@ -66,7 +67,7 @@ export class Pipeline {
 
   /** Where the listened time that still lacks a verdict begins. */
   get unjudgedSince(): number {
-    return Math.max(this.awaitingVerdict[0]?.start ?? this.timeline.now, this.episodes.closedUntil);
+    return Math.max(this.awaitingVerdict[0] ?? this.timeline.now, this.episodes.until);
   }
 
   /**
@@ -105,7 +106,7 @@ export class Pipeline {
 
   private step(tick: number): Promise<void> | null {
     const db = (this.levelDb = this.sound.meter(tick));
-    const neededSince = this.episodes.openSince ?? this.awaitingVerdict[0]?.start ?? tick;
+    const neededSince = this.episodes.openSince ?? this.awaitingVerdict[0] ?? tick;
     this.sound.forgetBefore(Math.min(neededSince, tick + 1 - PRE_BUFFER_TICKS));
 
     const isListening = tick >= this.delayTicks && !this.retry.isWaiting;
@@ -129,7 +130,7 @@ export class Pipeline {
   }
 
   private async classify(start: number): Promise<void> {
-    this.awaitingVerdict.push(gatedFrame(this.sound, start, this.baseline, this.thresholdDb));
+    this.awaitingVerdict.push(start);
     try {
       this.settle(await this.ask(start));
       this.framesClassified++;
@@ -147,8 +148,8 @@ export class Pipeline {
     const { now } = this.timeline;
     const nextStart = this.gate.earliestStart(now);
     const oldest = this.awaitingVerdict[0];
-    if (oldest) {
-      const isOverdue = now - oldest.start > MAX_VERDICT_WAIT_TICKS;
+    if (oldest !== undefined) {
+      const isOverdue = now - oldest > MAX_VERDICT_WAIT_TICKS;
       try {
         this.settle(
           isOverdue ? this.classifier.flush() : this.classifier.advance(toSec(nextStart)),
@@ -158,24 +159,25 @@ export class Pipeline {
         this.fail();
       }
     }
-    this.episodes.advance(this.awaitingVerdict[0]?.start ?? nextStart);
+    this.episodes.advance(this.awaitingVerdict[0] ?? nextStart);
   }
 
   private settle(verdicts: Verdict[]): void {
     for (const { startSec, snore } of verdicts) {
-      const frame = this.awaitingVerdict[0];
-      if (frame?.start !== toTicks(startSec) || !Number.isFinite(snore)) {
+      const start = toTicks(startSec);
+      if (start !== this.awaitingVerdict[0] || !Number.isFinite(snore)) {
         throw new Error(`The classifier gave no usable verdict at ${startSec} s.`);
       }
       this.awaitingVerdict.shift();
       if (snore >= SNORE_CONFIDENCE) {
-        this.baseline.leaveOut(frame.start, frame.end);
+        const frame = snoreFrame(this.sound, start, this.baseline, this.thresholdDb);
+        this.baseline.leaveOut(start, frame.end);
         this.snoreFramesUntil = frame.end;
         this.episodes.addSnoreFrame(frame, snore);
       } else {
         // Sound in the second half is also in the next frame, which decides on it.
-        const middle = frame.start + HOP_TICKS;
-        for (let tick = Math.max(frame.start, this.snoreFramesUntil); tick < middle; tick++) {
+        const middle = start + HOP_TICKS;
+        for (let tick = Math.max(start, this.snoreFramesUntil); tick < middle; tick++) {
           this.baseline.include(tick, this.sound.levelAt(tick));
         }
       }

@@ -46,6 +46,8 @@ export class RecentSound implements Levels {
   }
 
   forgetBefore(tick: number): void {
+    // Newer audio has already taken the place of a long episode's beginning.
+    this.forgotten = Math.max(this.forgotten, Math.ceil(this.written / TICK_SAMPLES) - RING_TICKS);
     for (; this.forgotten < tick; this.forgotten++) {
       const from = offsetOf(this.forgotten);
       this.samples.fill(0, from, from + TICK_SAMPLES);

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 import type { Levels } from './RecentSound';
 import { FRAME_TICKS, HOP_TICKS, type Stretch } from './ticks';
 
@@ -7,13 +9,13 @@ const MIN_EDGE_DB = 1;
 const MAX_EDGE_DB = 3;
 /** A sound's body stands this far over its edges, where the room never reaches by chance. */
 const BODY_OVER_EDGE_DB = 2;
-/** Anything this far under the peak is echo, which must not tie two sounds together. */
-const BODY_UNDER_PEAK_DB = 25;
-const MAX_DIP_TICKS = 1;
+/** Anything this far under a sound is its echo, which must not tie it to the next sound. */
+const BODY_DEPTH_DB = 20;
+/** A sound that crosses a frame's middle this far under its own peak does so only as an echo. */
+const ECHO_DB = 10;
 const MAX_SKIRT_TICKS = 2;
 
-/** A frame that passed the gate, with the room as it was then. */
-export interface GatedFrame extends Stretch {
+export interface SnoreFrame extends Stretch {
   /** Above this level a tick is more than the room. */
   edgeDb: number;
   /** From where sound rises out of the room to where it sinks back, within the frame. */
@@ -25,18 +27,15 @@ interface Room {
   deviationDb: number;
 }
 
-export function gatedFrame(levels: Levels, start: number, room: Room, gateDb: number): GatedFrame {
+export function snoreFrame(levels: Levels, start: number, room: Room, gateDb: number): SnoreFrame {
   const end = start + FRAME_TICKS;
-  const edgeDb =
-    room.db + Math.min(MAX_EDGE_DB, Math.max(MIN_EDGE_DB, EDGE_DEVIATIONS * room.deviationDb));
+  const edgeDb = room.db + clamp(EDGE_DEVIATIONS * room.deviationDb, MIN_EDGE_DB, MAX_EDGE_DB);
   // The threshold may have risen since the gate opened.
-  const loudDb = Math.min(gateDb, peakOf(levels, { start, end }));
+  const loudDb = Math.min(gateDb, peakOf(levels, { start, end }).db);
   const sound = { start, end };
   while (levels.levelAt(sound.start) < loudDb) sound.start++;
   while (levels.levelAt(sound.end - 1) < loudDb) sound.end--;
-  while (sound.start > start && levels.levelAt(sound.start - 1) > edgeDb) sound.start--;
-  while (sound.end < end && levels.levelAt(sound.end) > edgeDb) sound.end++;
-  return { start, end, edgeDb, sound };
+  return { start, end, edgeDb, sound: widen(levels, sound, { start, end }, edgeDb) };
 }
 
 /**
@@ -45,51 +44,51 @@ export function gatedFrame(levels: Levels, start: number, room: Room, gateDb: nu
  * A frame vouches only for the sound across its middle. All of a frame is within half a second of
  * its middle, so speech that far from the snore can never be that sound.
  */
-export function snoresIn(levels: Levels, run: GatedFrame[], needsOne: boolean): Stretch[] {
+export function snoresIn(levels: Levels, run: SnoreFrame[], needsOne: boolean): Stretch[] {
   const [first, last] = [run[0], run.at(-1)];
   if (!first || !last) return [];
   const whole = { start: first.sound.start, end: Math.max(...run.map(({ sound }) => sound.end)) };
-  const peakDb = peakOf(levels, whole);
-  const bodyDb = Math.max(first.edgeDb + BODY_OVER_EDGE_DB, peakDb - BODY_UNDER_PEAK_DB);
-  const bodies = stretchesFrom(levels, whole, Math.min(peakDb, bodyDb));
+  const floorDb = first.edgeDb + BODY_OVER_EDGE_DB;
+  const bodyAround = (tick: number, db: number) =>
+    widen(levels, { start: tick, end: tick + 1 }, whole, Math.max(floorDb, db - BODY_DEPTH_DB));
 
-  const snores = bodies.filter((body) =>
-    run.some(({ start }) => body.start < start + HOP_TICKS && start + HOP_TICKS < body.end),
-  );
-  if (snores.length === 0 && needsOne) {
+  const bodies = run.flatMap(({ start }) => {
+    const middle = start + HOP_TICKS;
+    if (middle <= whole.start || middle >= whole.end) return [];
+    // One tick more after the middle, where an earlier sound would linger.
+    const db = Math.min(...[middle - 1, middle, middle + 1].map((tick) => levels.levelAt(tick)));
+    const body = bodyAround(middle, db);
+    return db > Math.max(floorDb, peakOf(levels, body).db - ECHO_DB) ? [body] : [];
+  });
+  if (bodies.length === 0 && needsOne) {
     // A very short snore can fall between two middles.
-    const offCentre = ({ start, end }: Stretch) => Math.abs(start + end - first.start - last.end);
-    snores.push(bodies.reduce((best, body) => (offCentre(body) < offCentre(best) ? body : best)));
+    const inner = peakOf(levels, {
+      start: Math.max(whole.start, first.start + HOP_TICKS),
+      end: Math.min(whole.end, last.end - HOP_TICKS),
+    });
+    const { tick, db } = inner.db > floorDb ? inner : peakOf(levels, whole);
+    bodies.push(bodyAround(tick, db));
   }
-  return snores.map(({ start, end }) => ({
-    start: start - skirtTicks(levels, start, -1, start - whole.start, first.edgeDb),
-    end: end + skirtTicks(levels, end - 1, 1, whole.end - end, first.edgeDb),
-  }));
+  return bodies
+    .map((body) => {
+      const start = Math.max(whole.start, body.start - MAX_SKIRT_TICKS);
+      const end = Math.min(whole.end, body.end + MAX_SKIRT_TICKS);
+      return widen(levels, body, { start, end }, first.edgeDb);
+    })
+    .sort((a, b) => a.start - b.start);
 }
 
-function peakOf(levels: Levels, { start, end }: Stretch): number {
-  let peakDb = 0;
-  for (let tick = start; tick < end; tick++) peakDb = Math.max(peakDb, levels.levelAt(tick));
-  return peakDb;
+function peakOf(levels: Levels, { start, end }: Stretch): { tick: number; db: number } {
+  let peak = { tick: start, db: -Infinity };
+  for (let tick = start; tick < end; tick++) {
+    if (levels.levelAt(tick) > peak.db) peak = { tick, db: levels.levelAt(tick) };
+  }
+  return peak;
 }
 
-function stretchesFrom(levels: Levels, within: Stretch, minDb: number): Stretch[] {
-  const found: Stretch[] = [];
-  for (let tick = within.start; tick < within.end; tick++) {
-    if (levels.levelAt(tick) < minDb) continue;
-    const last = found.at(-1);
-    if (last && tick - last.end <= MAX_DIP_TICKS) last.end = tick + 1;
-    else found.push({ start: tick, end: tick + 1 });
-  }
-  return found;
-}
-
-/** How many ticks a sound takes to fade into the room, going outwards from its body's `edge`. */
-function skirtTicks(levels: Levels, edge: number, step: number, space: number, edgeDb: number) {
-  let ticks = 0;
-  while (ticks < Math.min(space, MAX_SKIRT_TICKS)) {
-    if (levels.levelAt(edge + step * (ticks + 1)) <= edgeDb) break;
-    ticks++;
-  }
-  return ticks;
+/** Follows a sound both ways, up to `limits`, for as long as it stays above `db`. */
+function widen(levels: Levels, { start, end }: Stretch, limits: Stretch, db: number): Stretch {
+  while (start > limits.start && levels.levelAt(start - 1) > db) start--;
+  while (end < limits.end && levels.levelAt(end) > db) end++;
+  return { start, end };
 }

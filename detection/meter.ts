@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 const MAX_DB = 127;
 /** About the rounding noise of 16-bit audio. Digital silence reads as this. */
 const MIN_POWER = 1e-10;
@@ -17,6 +19,6 @@ export function levelOf(samples: Float32Array, from: number, to: number, dbOffse
     squares += sample * sample;
   }
   const mean = sum / (to - from);
-  const power = Math.min(1, Math.max(MIN_POWER, squares / (to - from) - mean * mean));
-  return Math.min(MAX_DB, Math.max(0, 10 * Math.log10(power) + dbOffset));
+  const power = clamp(squares / (to - from) - mean * mean, MIN_POWER, 1);
+  return clamp(10 * Math.log10(power) + dbOffset, 0, MAX_DB);
 }

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE, type Span } from '@/types/detection';
+import { toTenths } from '@/utils/spans';
 
 /** The detector counts time in whole meter readings, so nothing drifts over a night. */
 export const TICKS_PER_SEC = 10;
@@ -12,7 +13,7 @@ export interface Stretch {
   end: number;
 }
 
-export const toTicks = (sec: number) => Math.round(sec * TICKS_PER_SEC);
+export const toTicks = toTenths;
 export const toSec = (ticks: number) => ticks / TICKS_PER_SEC;
 
 export function toSpan({ start, end }: Stretch): Span {
