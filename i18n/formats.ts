@@ -101,16 +101,18 @@ export function createFormats(language: string, region: Region) {
       return seconds > 0 && seconds < 60 ? t('seconds', { seconds }) : minutes(sec / 60);
     },
 
-    /** "4:05", "7:12:05". */
-    timer(sec: number): string {
+    /** "4:05", "7:12:05". Showing a zero for the hours keeps it from reading as a clock time. */
+    timer(sec: number, withHours = sec >= 3600): string {
       const whole = Math.floor(sec);
       const hours = Math.floor(whole / 3600);
       const mins = Math.floor(whole / 60) % 60;
-      return `${hours > 0 ? `${hours}:${twoDigits(mins)}` : mins}:${twoDigits(whole % 60)}`;
+      return `${withHours ? `${hours}:${twoDigits(mins)}` : mins}:${twoDigits(whole % 60)}`;
     },
 
     /** Takes 0 to 100. Under 1 it keeps a decimal, so that a little does not read as none. */
-    percent: (pct: number) => `${number(pct, pct < 1 ? 1 : 0)}%`,
+    percent: (pct: number) =>
+      pct > 0 && pct < 0.1 ? `<${number(0.1, 1)}%` : `${number(pct, pct < 1 ? 1 : 0)}%`,
+
     decibels: (db: number) => `${number(db)} dB`,
 
     /** "+12", "−3.5", "0". */

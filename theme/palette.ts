@@ -21,8 +21,9 @@ export const palette = {
   text: '#ffffff',
   textSoft: '#d5dbec',
   textMuted: '#adb5cb',
-  /** The faintest grey that still meets WCAG AA on black. Only for the Sleep screen. */
   textUnlit: '#73778a',
+  /** Secondary text on paper. */
+  slate: '#52586b',
 
   blue: '#456eea',
   /** White text on `blue` falls just short of WCAG AA, so filled controls use this. */

@@ -1,6 +1,10 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 
+import { useAppStore } from '@/hooks/useAppStore';
+import { useMotion } from '@/hooks/useMotion';
 import { palette } from '@/theme/palette';
+
+import { SessionNavigator } from './SessionNavigator';
 
 const navigationTheme = {
   ...DarkTheme,
@@ -8,9 +12,28 @@ const navigationTheme = {
 };
 
 export function RootStack() {
+  const onboardingDone = useAppStore('settings', (settings) => settings.onboardingDone);
+  const animation = useMotion() ? 'default' : 'fade';
+
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack.Protected guard={onboardingDone}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="sleep" options={{ animation: 'fade', gestureEnabled: false }} />
+          <Stack.Screen name="sound-check" />
+          <Stack.Screen name="night/[id]" />
+          <Stack.Screen name="factors" />
+          <Stack.Screen name="transfer" />
+          <Stack.Screen name="summary" />
+          <Stack.Screen name="privacy" />
+          <Stack.Screen name="about" />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboardingDone}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+      <SessionNavigator />
     </ThemeProvider>
   );
 }

@@ -1,8 +1,14 @@
 import { Children, isValidElement } from 'react';
-import { YStack } from 'tamagui';
+import { styled, YStack } from 'tamagui';
 
 import { Card } from './Card';
 import { Section, type SectionProps } from './Section';
+
+export const RowDivider = styled(YStack, {
+  height: 1,
+  marginHorizontal: '4',
+  backgroundColor: 'hairline',
+});
 
 /** A titled glass card of rows, with a hairline between them. */
 export function Group({ children, ...section }: SectionProps) {
@@ -12,7 +18,7 @@ export function Group({ children, ...section }: SectionProps) {
       <Card borderRadius="hero" paddingHorizontal={0} paddingVertical="1" gap={0} overflow="hidden">
         {rows.map((row, index) => (
           <YStack key={row.key}>
-            {index > 0 && <YStack height={1} marginHorizontal="4" backgroundColor="hairline" />}
+            {index > 0 && <RowDivider />}
             {row}
           </YStack>
         ))}

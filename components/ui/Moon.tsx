@@ -11,8 +11,8 @@ export function MoonShapes({ halo = true }: { halo?: boolean }) {
     <G>
       <Defs>
         <RadialGradient id={`${id}halo`}>
-          <Stop offset={0.2} stopColor={palette.periwinkle} stopOpacity={0.26} />
-          <Stop offset={0.65} stopColor={palette.blueBright} stopOpacity={0.11} />
+          <Stop offset={0.2} stopColor={palette.blueBright} stopOpacity={0.36} />
+          <Stop offset={0.65} stopColor={palette.blue} stopOpacity={0.15} />
           <Stop offset={1} stopColor={palette.blue} stopOpacity={0} />
         </RadialGradient>
         <LinearGradient id={`${id}body`} x1="15%" y1="10%" x2="80%" y2="100%">

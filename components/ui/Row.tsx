@@ -24,7 +24,7 @@ export interface RowProps {
 export function Row(props: RowProps) {
   const { icon, label, hint, value, danger, disabled, onPress, trailing, children } = props;
   const line = (
-    <XStack minHeight={56} alignItems="center" gap="3" paddingHorizontal="4" paddingVertical="2">
+    <XStack minHeight={56} alignItems="center" gap="3" paddingHorizontal="4" paddingVertical="3">
       {icon && <Icon name={icon} color={danger ? 'heavyText' : 'periwinkle'} />}
       <YStack flex={1}>
         <Body color={danger ? 'heavyText' : 'text'}>{label}</Body>

@@ -2,7 +2,13 @@ import { router } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
@@ -99,12 +105,28 @@ export function Screen({ scroll = true, scrollRef, footer, children, ...header }
             <YStack flex={1}>{children}</YStack>
           )}
           {footer ? (
-            <YStack gap="3" paddingHorizontal={SCREEN_MARGIN} paddingTop="3" paddingBottom="4">
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.footer}
+              contentContainerStyle={styles.footerContent}
+            >
               {footer}
-            </YStack>
+            </ScrollView>
           ) : null}
         </YStack>
       </KeyboardAvoidingView>
     </YStack>
   );
 }
+
+const styles = StyleSheet.create({
+  // It scrolls only when very large text would otherwise push it off the screen.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  footerContent: {
+    gap: CARD_GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    paddingBottom: 16,
+  },
+});

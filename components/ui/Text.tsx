@@ -1,4 +1,4 @@
-import { styled, Text } from 'tamagui';
+import { isWeb, styled, Text } from 'tamagui';
 
 // Tamagui reads a numeric line height as a ratio, so it follows any font size given in place.
 export const Body = styled(Text, {
@@ -7,8 +7,11 @@ export const Body = styled(Text, {
   fontSize: 15,
   lineHeight: 1.47,
   color: 'textSoft',
+  textAlign: 'left',
   maxFontSizeMultiplier: 2,
+  // Korean wraps between words, not within them.
   lineBreakStrategyIOS: 'hangul-word',
+  ...(isWeb && { wordBreak: 'keep-all' }),
 });
 
 export const Caption = styled(Body, { fontSize: 13, lineHeight: 1.4, color: 'textMuted' });

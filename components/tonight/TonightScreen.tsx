@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { YStack } from 'tamagui';
+
+import {
+  Body,
+  Card,
+  ErrorState,
+  Heading,
+  Icon,
+  MoonScene,
+  Screen,
+  Strong,
+  Touch,
+} from '@/components/ui';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useMotion } from '@/hooks/useMotion';
+import { useNightsQuery } from '@/hooks/useNightsQuery';
+
+import { BatteryTip } from './BatteryTip';
+import { LastNightCard } from './LastNightCard';
+import { loadRecentNights } from './recentNights';
+import { StartPanel } from './StartPanel';
+import { TagBeforeBed } from './TagBeforeBed';
+
+const MOON_SHARE_OF_HEIGHT = 0.2;
+
+function SoundCheckLink() {
+  const { t } = useTranslation('soundCheck');
+  return (
+    <Touch onPress={() => router.push('/sound-check')} style={{ maxWidth: '50%' }}>
+      <Card
+        flexDirection="row"
+        alignItems="center"
+        gap={6}
+        paddingVertical="2"
+        paddingHorizontal="3"
+      >
+        <Icon name="pulse" size={16} color="periwinkle" />
+        <Strong fontSize={13} flexShrink={1} maxFontSizeMultiplier={1.3}>
+          {t('title')}
+        </Strong>
+      </Card>
+    </Touch>
+  );
+}
+
+function NoNightsYet() {
+  const { t } = useTranslation('tonight');
+  return (
+    <YStack gap="2" alignItems="center" paddingBottom="6" flexGrow={0.25}>
+      <Heading role="heading" aria-level={2} textAlign="center">
+        {t('noNights.title')}
+      </Heading>
+      <Body color="textMuted" textAlign="center" maxWidth={290}>
+        {t('noNights.message')}
+      </Body>
+    </YStack>
+  );
+}
+
+export function TonightScreen() {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const motion = useMotion();
+  const running = useAppStore('session', ({ night }) => night !== null);
+  const { data, failed, retry } = useNightsQuery(loadRecentNights);
+
+  return (
+    <Screen
+      title={t('tabs.tonight')}
+      action={!running && <SoundCheckLink />}
+      footer={<StartPanel />}
+    >
+      {failed && !data && <ErrorState onRetry={retry} />}
+      {data && (
+        <>
+          <MoonScene minHeight={height * MOON_SHARE_OF_HEIGHT} floating={motion} />
+          {data.report ? <LastNightCard report={data.report} /> : <NoNightsYet />}
+          {!running && <TagBeforeBed lastFactorIds={data.lastFactorIds} />}
+          <BatteryTip />
+        </>
+      )}
+    </Screen>
+  );
+}
