@@ -1,0 +1,16 @@
+import type { NightFacts } from '@/types/records';
+
+import { nightRecord } from '../support/records';
+
+/** A night whose episodes really add up to the score. */
+export function scoredNight(score: number, shape: Partial<NightFacts> & { minutes?: number } = {}) {
+  const minutes = shape.minutes ?? 100;
+  const timePoints = Math.min(score, 60);
+  return nightRecord({
+    minutes,
+    episodes: score > 0 ? 1 : 0,
+    episodeSec: timePoints * minutes * 0.3,
+    meanDb: 40 + (score - timePoints) * 0.75,
+    ...shape,
+  });
+}
