@@ -1,0 +1,73 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { YStack } from 'tamagui';
+
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Screen,
+  screenContentStyle,
+  Section,
+} from '@/components/ui';
+import { useFormats } from '@/hooks/useFormats';
+import { useNightsQuery } from '@/hooks/useNightsQuery';
+import type { Services } from '@/services';
+import type { Night } from '@/types/records';
+
+import { NightRow } from './NightRow';
+import { TrendCard } from './TrendCard';
+
+const FIRST_PAGE = 30;
+
+const monthOf = (night: Night | undefined) => night?.nightDate.slice(0, 7);
+
+function NightList() {
+  const { t } = useTranslation('history');
+  const formats = useFormats();
+  // Each page doubles the list. Read in one query, it can never skip or repeat a night.
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const {
+    data: nights,
+    failed,
+    retry,
+  } = useNightsQuery(useCallback((app: Services) => app.nights.list(limit), [limit]));
+
+  if (failed) return <ErrorState onRetry={retry} />;
+  if (!nights) return <LoadingState />;
+
+  return (
+    <FlatList
+      testID="nights"
+      data={nights}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <YStack paddingTop="2">
+          {monthOf(item) === monthOf(nights[index - 1]) ? (
+            <NightRow night={item} />
+          ) : (
+            <Section title={formats.date(item.nightDate, 'monthYear')}>
+              <NightRow night={item} />
+            </Section>
+          )}
+        </YStack>
+      )}
+      ListHeaderComponent={TrendCard}
+      ListEmptyComponent={<EmptyState title={t('empty.title')} message={t('empty.message')} />}
+      initialNumToRender={8}
+      windowSize={7}
+      onEndReached={() => nights.length === limit && setLimit(limit * 2)}
+      contentContainerStyle={screenContentStyle}
+    />
+  );
+}
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('tabs.history')} scroll={false}>
+      <NightList />
+    </Screen>
+  );
+}

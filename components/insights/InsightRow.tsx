@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { Caption, Card, factorIcon, Heading, Icon, Subheading, Tag, TONES } from '@/components/ui';
+import { useFormats } from '@/hooks/useFormats';
+import { factorLabel } from '@/i18n/factorNames';
+import type { FactorInsight } from '@/services/statistics/insights';
+import type { ColorName } from '@/theme/palette';
+
+import { differenceText, MARKS } from './difference';
+import { Doubt } from './Doubt';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  detail: string;
+  color?: ColorName;
+}
+
+function Figure({ label, value, detail, color = 'text' }: FigureProps) {
+  return (
+    <View accessible style={{ flexGrow: 1, minWidth: '30%' }}>
+      <Caption color="textSoft">{label}</Caption>
+      <Heading color={color}>{value}</Heading>
+      <Caption>{detail}</Caption>
+    </View>
+  );
+}
+
+export function InsightRow({ row }: { row: FactorInsight }) {
+  const { t, i18n } = useTranslation('insights');
+  const formats = useFormats();
+  const { factor, mark } = row;
+
+  return (
+    <Card testID={`insight-${factor.id}`}>
+      <XStack alignItems="center" gap="2">
+        <Icon name={factorIcon(factor.icon)} color="periwinkle" />
+        <Subheading role="heading" aria-level={2} flex={1} minWidth={0}>
+          {factorLabel(factor, i18n.language)}
+        </Subheading>
+        {mark && <Tag {...MARKS[mark]} label={t(mark)} />}
+      </XStack>
+      <XStack flexWrap="wrap" gap="2">
+        {(['tagged', 'untagged'] as const).map((side) => (
+          <Figure
+            key={side}
+            label={t(side)}
+            value={formats.number(row[side].meanScore, 1)}
+            detail={t('nights', { count: row[side].nights })}
+          />
+        ))}
+        <Figure
+          label={t('difference')}
+          value={differenceText(row, formats)}
+          detail={t('points')}
+          color={mark ? TONES[MARKS[mark].tone].ink : 'text'}
+        />
+      </XStack>
+      <Doubt row={row} />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Tile, TileGrid } from '@/components/ui';
+import { useFormats } from '@/hooks/useFormats';
+import type { NightReport } from '@/types/records';
+
+export function Figures({ report }: { report: NightReport }) {
+  const { t } = useTranslation('report', { keyPrefix: 'figures' });
+  const formats = useFormats();
+  const { night, episodes, listenedSec } = report;
+  const level = (db: number | null) => (db === null ? '—' : formats.decibels(db));
+
+  const tiles = [
+    ['snoring', 'time-outline', 'peach', formats.duration(night.snoreMin * 60)],
+    ['share', 'pie-chart-outline', 'peach', formats.percent(night.snorePct)],
+    ['mean', 'volume-medium-outline', 'periwinkle', level(night.meanDb)],
+    ['peak', 'volume-high-outline', 'periwinkle', level(night.peakDb)],
+    ['episodes', 'pulse-outline', 'blueBright', formats.number(episodes.length)],
+    [
+      'listened',
+      'ear-outline',
+      'blueBright',
+      formats.duration(night.listenedMin * 60 || listenedSec),
+    ],
+  ] as const;
+
+  return (
+    <TileGrid>
+      {tiles.map(([name, icon, color, value]) => (
+        <Tile key={name} testID={name} icon={icon} color={color} value={value} label={t(name)} />
+      ))}
+    </TileGrid>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmDialog, Section, TextField } from '@/components/ui';
+import { MAX_NOTE_LENGTH, type Night } from '@/types/records';
+
+import { useNote } from './useNote';
+
+export function NightNote({ night }: { night: Night }) {
+  const { t } = useTranslation(['report', 'common']);
+  const { text, status, edit, flush } = useNote(night);
+  const failed = status === 'failed';
+  const length = [...text].length;
+  const count = `${length} / ${MAX_NOTE_LENGTH}`;
+
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(failed, ({ data }) => setLeaving(data.action));
+
+  return (
+    <Section>
+      <TextField
+        multiline
+        // The field grows, and the page scrolls to keep its caret above the keyboard.
+        scrollEnabled={false}
+        label={t('note.label')}
+        placeholder={t('note.placeholder')}
+        hint={status === 'saved' ? `${t('note.saved')} · ${count}` : count}
+        error={failed ? t('note.failed') : null}
+        // The system counts an emoji as two characters.
+        maxLength={MAX_NOTE_LENGTH + text.length - length}
+        value={text}
+        onChangeText={edit}
+        onBlur={() => void flush()}
+      />
+      {failed && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('common:tryAgain')}
+          onPress={() => void flush()}
+        />
+      )}
+      <ConfirmDialog
+        danger
+        visible={leaving !== null}
+        title={t('note.leave.title')}
+        message={t('note.leave.message')}
+        confirmLabel={t('note.leave.confirm')}
+        onConfirm={() => leaving && navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,83 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { snoreSecWithin } from '@/services/statistics/snoring';
+import { stretchAround } from '@/services/statistics/stretch';
+import { timelineOf } from '@/services/statistics/timeline';
+import type { Span } from '@/types/detection';
+import type { NightReport } from '@/types/records';
+
+import { NotMySnoreDialog } from '../NotMySnoreDialog';
+import { StretchPicker } from './StretchPicker';
+import { TimelineLegend } from './TimelineLegend';
+import { TimelineReader } from './TimelineReader';
+
+export function TimelineCard({ report }: { report: NightReport }) {
+  const { t } = useTranslation(['report', 'common']);
+  const timeline = useMemo(() => timelineOf(report), [report]);
+  const [cursorSec, setCursorSec] = useState<number | null>(null);
+  const [stretch, setStretch] = useState<Span | null>(null);
+  const [disowned, setDisowned] = useState<Span | null>(null);
+
+  return (
+    <TitledCard title={t(stretch ? 'notMySnore.action' : 'timeline.title')}>
+      {stretch ? (
+        <>
+          <StretchPicker
+            report={report}
+            timeline={timeline}
+            stretch={stretch}
+            onChange={setStretch}
+          />
+          <YStack gap="1" marginTop="1" marginBottom={-8}>
+            <Button
+              compact
+              variant="danger"
+              label={t('stretch.remove')}
+              disabled={snoreSecWithin(report.episodes, stretch) === 0}
+              onPress={() => setDisowned(stretch)}
+            />
+            <Button
+              compact
+              variant="text"
+              label={t('common:cancel')}
+              onPress={() => setStretch(null)}
+            />
+          </YStack>
+        </>
+      ) : (
+        <>
+          <TimelineReader
+            report={report}
+            timeline={timeline}
+            cursorSec={cursorSec}
+            onCursor={setCursorSec}
+          />
+          <TimelineLegend timeline={timeline} />
+          {report.episodes.length > 0 && (
+            <Button
+              compact
+              variant="text"
+              icon="person-remove-outline"
+              label={t('notMySnore.action')}
+              accessibilityHint={t('stretch.opens')}
+              onPress={() =>
+                setStretch(stretchAround(timeline.stops, report.episodes, cursorSec ?? 0))
+              }
+              style={{ marginVertical: -8 }}
+            />
+          )}
+        </>
+      )}
+      <NotMySnoreDialog
+        report={report}
+        stretch={disowned}
+        onRemoved={() => setStretch(null)}
+        onClose={() => setDisowned(null)}
+      />
+    </TitledCard>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { AXIS_HEIGHT, AXIS_LABEL_WIDTH, ChartAxis, ChartLabel } from '@/components/ui/ChartAxis';
+import { Measured } from '@/components/ui/Measured';
+import { useFormats } from '@/hooks/useFormats';
+import type { Formats } from '@/i18n/formats';
+import { roundTimes, type NightTimeline } from '@/services/statistics/timeline';
+import type { NightReport } from '@/types/records';
+
+import { CURVE_HEIGHT, decibelScale, PLOT_HEIGHT } from './scale';
+
+const GUTTER = 22;
+// A time this close to the night's end would reach the card's edge.
+const END_CLEARANCE = 16;
+
+function timeLabels(report: NightReport, timeline: NightTimeline, width: number, formats: Formats) {
+  const { stepSec, times } = roundTimes(report, width / AXIS_LABEL_WIDTH);
+  function textAt(sec: number): string {
+    if (timeline.countsSeconds) return formats.timer(sec);
+    return (stepSec < 3600 ? formats.nightTime : formats.nightHour)(report.night, sec);
+  }
+  return times
+    .map((sec) => ({ x: (width * sec) / timeline.lengthSec, text: textAt(sec) }))
+    .filter(({ x }) => x <= width - END_CLEARANCE);
+}
+
+interface TimelineFrameProps {
+  report: NightReport;
+  timeline: NightTimeline;
+  /** The height of whatever the children put above the plot. */
+  headroom: number;
+  children(width: number): ReactNode;
+}
+
+/** Decibels down the left and clock times along the bottom. */
+export function TimelineFrame({ report, timeline, headroom, children }: TimelineFrameProps) {
+  const formats = useFormats();
+  return (
+    <XStack>
+      <YStack position="relative" width={GUTTER} marginTop={headroom} aria-hidden>
+        {decibelScale(timeline.levelsDb).rules.map(({ db, y }) => (
+          <ChartLabel key={db} x={8} top={y - 8} text={String(db)} />
+        ))}
+        <ChartLabel x={8} top={CURVE_HEIGHT + 4} text="dB" />
+      </YStack>
+      <Measured height={headroom + PLOT_HEIGHT + AXIS_HEIGHT} style={{ flex: 1 }}>
+        {(width) => (
+          <>
+            {children(width)}
+            <ChartAxis labels={timeLabels(report, timeline, width, formats)} />
+          </>
+        )}
+      </Measured>
+    </XStack>
+  );
+}

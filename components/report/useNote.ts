@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useSave } from '@/components/ui';
+import { onFrontChange } from '@/hooks/useInFront';
+import { useServices } from '@/hooks/useServices';
+import { MAX_NOTE_LENGTH, type Night } from '@/types/records';
+
+const PAUSE_MS = 800;
+
+/** A note that saves itself when typing pauses, and when the field, screen or app is left. */
+export function useNote(night: Night) {
+  const { nights } = useServices();
+  const save = useSave();
+  const [text, setText] = useState(night.note);
+  const [status, setStatus] = useState<'idle' | 'saved' | 'failed'>('idle');
+  const unsaved = useRef<string | null>(null);
+
+  async function flush(): Promise<void> {
+    const note = unsaved.current;
+    if (note === null) return;
+    const saved = await save(nights.setNote(night.id, note));
+    if (!saved) return setStatus('failed');
+    if (unsaved.current !== note) return;
+    unsaved.current = null;
+    setStatus('saved');
+  }
+  const flushNow = useEffectEvent(() => void flush());
+
+  useEffect(() => {
+    const timer = setTimeout(() => flushNow(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  useEffect(() => {
+    const unsubscribe = onFrontChange(() => flushNow());
+    return () => {
+      unsubscribe();
+      flushNow();
+    };
+  }, []);
+
+  function edit(typed: string): void {
+    unsaved.current = [...typed].slice(0, MAX_NOTE_LENGTH).join('');
+    setText(unsaved.current);
+    if (status === 'saved') setStatus('idle');
+  }
+
+  return { text, status, edit, flush };
+}

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { YStack } from 'tamagui';
+
+import { AXIS_HEIGHT, ChartAxis, ChartLabel } from './ChartAxis';
+import { BarPlot } from './Plot';
+
+const PLOT_HEIGHT = 88;
+const FIGURE_HEIGHT = 21;
+const FIGURE_WIDTH = 15;
+export const BARS_HEIGHT = FIGURE_HEIGHT + PLOT_HEIGHT + AXIS_HEIGHT;
+
+export interface Bar {
+  value: number;
+  color: string;
+  label: string;
+  /** Written above the bar, where there is room. */
+  figure: string | null;
+}
+
+interface BarsProps {
+  bars: Bar[];
+  max: number;
+  width: number;
+  /** The room that one label needs. Where bars are closer, only some are labelled. */
+  labelWidth: number;
+  /** The index of a bar that stands out while the others dim. */
+  stressed?: number;
+}
+
+export const Bars = memo(function Bars({ bars, max, width, labelWidth, stressed }: BarsProps) {
+  const share = width / bars.length;
+  const placed = bars.map((bar, index) => ({ ...bar, x: (index + 0.5) * share }));
+  const every = Math.ceil(labelWidth / share);
+  const labelled = placed.filter((_, index) => index % every === Math.floor((every - 1) / 2));
+
+  return (
+    <YStack position="relative" paddingTop={FIGURE_HEIGHT} aria-hidden>
+      <BarPlot
+        bars={bars}
+        max={max}
+        maxBarWidth={26}
+        stressed={stressed}
+        width={width}
+        height={PLOT_HEIGHT}
+      />
+      {share >= FIGURE_WIDTH &&
+        placed.map(({ x, value, figure }) =>
+          figure ? (
+            <ChartLabel key={x} x={x} top={PLOT_HEIGHT * (1 - value / max)} text={figure} />
+          ) : null,
+        )}
+      <ChartAxis labels={labelled.map(({ x, label }) => ({ x, text: label }))} />
+    </YStack>
+  );
+});

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View, type NativeSyntheticEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { clamp } from '@/utils/numbers';
+
+type Action = 'increment' | 'decrement' | 'activate';
+
+const KEY_ACTIONS: Partial<Record<string, Action>> = {
+  ArrowRight: 'increment',
+  ArrowLeft: 'decrement',
+  Enter: 'activate',
+};
+
+/** Positions run from 0 at the left to 1 at the right. */
+interface ScrubberProps {
+  width: number;
+  label: string;
+  position: number;
+  /** What a screen reader says at this position. */
+  spoken: string;
+  onTap(position: number): void;
+  onDragStart?(position: number): void;
+  onDrag(position: number): void;
+  onDragEnd?(): void;
+  /** A screen reader's swipe, or an arrow key. */
+  onStep(direction: 1 | -1): void;
+  onActivate?(): void;
+  children: ReactNode;
+}
+
+/** Lets a chart be read by touch. It takes only sideways drags, so the page still scrolls. */
+export function Scrubber({ width, label, position, spoken, children, ...on }: ScrubberProps) {
+  const positionOf = ({ x }: { x: number }) => clamp(x / width, 0, 1);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-8, 8])
+    .failOffsetY([-10, 10])
+    .onStart((event) => on.onDragStart?.(positionOf(event)))
+    .onUpdate((event) => on.onDrag(positionOf(event)))
+    .onEnd(() => on.onDragEnd?.());
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(8)
+    .onEnd((event, success) => success && on.onTap(positionOf(event)));
+
+  function act(action: string | undefined): void {
+    if (action === 'increment') on.onStep(1);
+    if (action === 'decrement') on.onStep(-1);
+    if (action === 'activate') on.onActivate?.();
+  }
+  // React Native's types do not list this prop yet.
+  const keyboard = {
+    onKeyDown: (event: NativeSyntheticEvent<{ key: string }>) =>
+      act(KEY_ACTIONS[event.nativeEvent.key]),
+  };
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <View
+        accessible
+        collapsable={false}
+        tabIndex={0}
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(position * 100)}
+        aria-valuetext={spoken}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }]}
+        onAccessibilityAction={(event) => act(event.nativeEvent.actionName)}
+        {...keyboard}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
