@@ -37,6 +37,11 @@ export class Detector {
     return (this.pushedSamples + Math.round(this.skippedSec * SAMPLE_RATE)) / SAMPLE_RATE;
   }
 
+  /** Time analysed so far: no delay and no gaps. */
+  get listenedSec(): number {
+    return toSec(this.pipeline.timeline.listened);
+  }
+
   /** Includes the episode under way. */
   get episodeCount(): number {
     return this.pipeline.episodes.count;

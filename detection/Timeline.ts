@@ -9,7 +9,7 @@ const MINUTE_TICKS = toTicks(60);
 export class Timeline {
   /** The ticks accounted for, which is also the number of the next one. */
   now = 0;
-  private listened = 0;
+  listened = 0;
   private minuteMaxDb: (number | undefined)[] = [];
   private gaps: (Stretch & { reason: GapReason })[] = [];
 

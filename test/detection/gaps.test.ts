@@ -14,6 +14,7 @@ describe('a gap', () => {
     await detector.push(tones(30));
     detector.skip(160, 'microphoneBusy');
     await detector.push(tones(20, [10, 12, 60]));
+    expect(detector.listenedSec).toBe(50);
     expect(detector.measurements()).toMatchObject({
       elapsedSec: 210,
       listenedSec: 50,
