@@ -76,7 +76,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
-      backgroundColor: palette.ground,
+      backgroundColor: palette.skyNavy,
     },
   },
 

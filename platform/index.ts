@@ -25,7 +25,7 @@ export function createPhoneAdapters(): Adapters {
     connect,
     createClassifier: async () => createRhythmClassifier((model ??= await loadSoundModel())),
     newId: randomUUID,
-    sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+    sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes.slice()),
     microphone: createMicrophone(audioSession),
     clock,
     clipStore,

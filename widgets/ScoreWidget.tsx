@@ -21,8 +21,9 @@ export function ScoreWidget({ card }: { card: ScoreCard }) {
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        justifyContent: 'space-between',
-        padding: 12,
+        justifyContent: 'space-evenly',
+        paddingHorizontal: 14,
+        paddingVertical: 4,
         borderRadius: 24,
         backgroundGradient: { from: palette.skyIndigo, to: palette.ground, orientation: 'TL_BR' },
       }}
