@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { NightChart } from '@/components/report/NightChart';
 import {
   Caption,
   Card,
@@ -73,6 +74,7 @@ export function LastNightCard({ report }: { report: NightReport }) {
         </XStack>
         <Score night={night} />
       </Touch>
+      {night.score !== null && night.snoreMin > 0 && <NightChart report={report} />}
     </Card>
   );
 }

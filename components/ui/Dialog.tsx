@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
@@ -23,12 +24,14 @@ export interface DialogProps {
 export function Dialog({ visible, title, message, onClose, onHidden, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
+  // A system surface can start or stop a night, and so change the screen under a dialog.
+  const focused = useIsFocused();
   // The library reads a duration of 0 as its default.
   const fadeMs = useMotion() ? 180 : 1;
 
   return (
     <ReactNativeModal
-      isVisible={visible}
+      isVisible={visible && focused}
       aria-label={title}
       animationIn="fadeIn"
       animationOut="fadeOut"
