@@ -10,7 +10,7 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/platform/'],
       // Node runs modern syntax as it is, and several times faster than the phones' transform.
       transform: {
-        '\\.ts$': [
+        '\\.[jt]s$': [
           'babel-jest',
           {
             configFile: false,
@@ -19,6 +19,7 @@ module.exports = {
           },
         ],
       },
+      transformIgnorePatterns: ['/node_modules/(?!@litertjs/)'],
       // Looking up a global through Jest's sandbox is too slow for per-sample loops.
       sandboxInjectedGlobals: ['Math'],
       moduleNameMapper,

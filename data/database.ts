@@ -55,6 +55,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       if (method === 'get') throw new Error('Select with limit(1) instead of get().');
       return { rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
   const lock = new Mutex();

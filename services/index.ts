@@ -1,5 +1,6 @@
 import { openDatabase, type Database } from '@/data/database';
 import { loadFactors } from '@/data/factors';
+import { listNights } from '@/data/nightQueries';
 import { loadSettings } from '@/data/settings';
 import type { Adapters } from '@/types/adapters';
 import type { Stores } from '@/types/state';
@@ -29,6 +30,8 @@ async function openAndLoad(adapters: Adapters, stores: Stores): Promise<Database
     const database = await openDatabase(connection);
     stores.settings.setState(await database.read(loadSettings));
     stores.factors.setState({ factors: await database.read(loadFactors) });
+    // Damaged nights should show as a damaged database now, not as failures on every screen.
+    await database.read((db) => listNights(db, 1));
     return database;
   } catch (error) {
     await attempt(() => connection.close());

@@ -33,6 +33,10 @@ export function createNights(context: ServiceContext, playback: Playback) {
 
   const isRunning = (id: string) => stores.session.getState().night?.id === id;
 
+  const daysAgo = (days: number) => new Date(clock.now() - days * millisecondsInDay);
+  const idsWithClipsBefore = (time: Date) =>
+    database.read((db) => listIdsWithClipsBefore(db, time));
+
   async function save(work: (db: Sql) => Promise<void>): Promise<void> {
     await database.write(work);
     announceNightsChanged(stores);
@@ -82,12 +86,15 @@ export function createNights(context: ServiceContext, playback: Playback) {
       await markRead(id);
     },
 
+    /** How many nights would lose clips if they were kept for this many days. */
+    countLosingClips: async (days: number) => (await idsWithClipsBefore(daysAgo(days))).length,
+
     /** Deletes the clips that are older than the setting allows. Numbers stay. */
     async applyRetention(): Promise<void> {
       const days = stores.settings.getState().clipRetentionDays;
       if (days === null) return;
-      const cutoff = new Date(clock.now() - days * millisecondsInDay);
-      const ids = await database.read((db) => listIdsWithClipsBefore(db, cutoff));
+      const cutoff = daysAgo(days);
+      const ids = await idsWithClipsBefore(cutoff);
       if (ids.length === 0) return;
       const withFreshClips = (record: NightRecord) => ({
         ...record,

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { Detector } from '@/detection/Detector';
+import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
 import type { Classifier, Verdict } from '@/types/detection';
 import type { SoundCheckReading, StartProblem } from '@/types/state';
 import { attempt } from '@/utils/attempt';
@@ -9,7 +10,6 @@ import type { Access } from './access';
 import type { ServiceContext } from './context';
 import { orRefuse, problemOf, StartRefused } from './session/startRefused';
 
-const SNORE_CONFIDENCE = 0.6;
 const VERDICT_SHOWN_SEC = 2.5;
 
 export type SoundCheck = ReturnType<typeof createSoundCheck>;

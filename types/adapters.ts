@@ -159,6 +159,7 @@ export interface Adapters {
   /** A classifier that has heard nothing yet. */
   createClassifier(): Promise<Classifier>;
   newId(): string;
+  sha256(bytes: Uint8Array): Promise<ArrayBuffer>;
   microphone: Microphone;
   clock: Clock;
   clipStore: ClipStore;

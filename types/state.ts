@@ -12,6 +12,7 @@ export interface ActiveNight {
   /** Whole seconds. */
   elapsedSec: number;
   delayLeftSec: number;
+  listenedMin: number;
   /** The status line. A pause gives its reason. */
   status: 'listening' | 'waiting' | PauseReason;
   snoreCount: number;

@@ -1,11 +1,11 @@
 import { clipPath } from '@/data/nightReport';
+import { MAX_CLIPS } from '@/detection/Clips';
 import type { Adapters } from '@/types/adapters';
 import type { ClipAudio, Span } from '@/types/detection';
 import type { StoredClip } from '@/types/records';
 import { attempt } from '@/utils/attempt';
 import { coalesce } from '@/utils/coalesce';
 
-const MAX_CLIPS = 20;
 // Clips stop before the disk is quite full, which leaves room for the night's numbers.
 const RESERVED_BYTES = 10e6;
 

@@ -58,6 +58,7 @@ export class NightRecorder {
       state: elapsedSec < delaySec ? 'delaying' : 'listening',
       elapsedSec,
       delayLeftSec: Math.max(0, delaySec - elapsedSec),
+      listenedMin: Math.floor(this.detector.listenedSec / 60),
       status: pause ?? (elapsedSec - alertedAtSec < LISTENING_SHOWN_SEC ? 'listening' : 'waiting'),
       snoreCount: this.detector.episodeCount,
     };

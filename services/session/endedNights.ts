@@ -16,20 +16,14 @@ export function createEndedNights({ database, stores }: ServiceContext) {
       await database.write((db) => updateNight(db, unsaved?.record ?? partial));
     }
     const unread = await database.read(findUnreadNight);
-    await release();
-    stores.session.setState({ night: null, unreadNightId: unread?.id ?? null });
-    announceNightsChanged(stores);
-  }
-
-  async function release(): Promise<void> {
     await unsaved?.afterSave();
     unsaved = null;
-    stores.session.setState({ savePending: false });
+    stores.session.setState({ night: null, unreadNightId: unread?.id ?? null, savePending: false });
+    announceNightsChanged(stores);
   }
 
   return {
     settle,
-    release,
     hold(record: NightRecord, afterSave: () => Promise<void>): void {
       unsaved = { record, afterSave };
     },

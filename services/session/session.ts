@@ -19,7 +19,7 @@ import { RunningNight, type Ending } from './RunningNight';
 import { orRefuse, problemOf, StartRefused } from './startRefused';
 
 const PATIENCE_TICKS = 8;
-const RETRY_MS = 5000;
+const SAVE_TRIES = 3;
 
 interface Collaborators {
   access: Access;
@@ -52,16 +52,21 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
   const lock = new Mutex();
   const notices = createNotices(context.notifier);
   const endedNights = createEndedNights(context);
-  let endCurrent: ((ending: Ending) => Promise<void>) | null = null;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let endCurrent: ((ending: Ending, save?: () => Promise<void>) => Promise<void>) | null = null;
 
-  async function settleOrRetry(): Promise<void> {
-    clearTimeout(retry);
-    if (endCurrent) return;
-    if ((await attempt(endedNights.settle)) || (await attempt(endedNights.settle))) return;
+  async function saveEnded(): Promise<void> {
+    for (let tries = 0; tries < SAVE_TRIES; tries++) {
+      if (await attempt(endedNights.settle)) return;
+    }
     stores.session.setState({ night: null, savePending: true });
-    retry = setTimeout(() => void lock.runExclusive(settleOrRetry), RETRY_MS);
   }
+
+  // The user may have made room, in another app or by deleting something here.
+  function retrySave(): void {
+    void lock.runExclusive(() => (stores.session.getState().savePending ? saveEnded() : undefined));
+  }
+  context.device.onForeground(retrySave);
+  stores.nights.subscribe(retrySave);
 
   async function begin(): Promise<void> {
     if (!stores.settings.getState().onboardingDone) throw new StartRefused('onboarding');
@@ -85,7 +90,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
       clipFolders.openForWriting([facts.id]),
     );
 
-    async function end(ending: Ending): Promise<void> {
+    async function end(ending: Ending, save = saveEnded): Promise<void> {
       endCurrent = null;
       stores.session.setState({ phase: 'stopping' });
       night.halt();
@@ -93,7 +98,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
       await waitBriefly(clock, recorder.finish());
       recorder.close();
       endedNights.hold(recorder.record(ending), closeFolder);
-      await settleOrRetry();
+      await save();
       await waitBriefly(clock, Promise.all([noticesCleared, surfaceFeed.settled()]));
       await attempt(() => microphone.close());
       stores.session.setState({ phase: 'idle' });
@@ -154,16 +159,16 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
     /** At launch: clears up after a kill. */
     recover(): Promise<void> {
       void clearNotices(notices);
-      return lock.runExclusive(settleOrRetry);
+      return lock.runExclusive(saveEnded);
     },
 
     /** Ends any night and lets none begin until `erase` has removed them all. */
     whileErasing: (erase: () => Promise<void>): Promise<void> =>
       lock.runExclusive(async () => {
-        await endCurrent?.('finished');
-        await erase();
-        await endedNights.release();
-        stores.session.setState({ unreadNightId: null, startProblem: null });
+        // Saving comes last, so that the Report of a night about to be erased never opens.
+        await endCurrent?.('finished', async () => stores.session.setState({ night: null }));
+        await erase().finally(saveEnded);
+        stores.session.setState({ startProblem: null });
       }),
   };
 }
