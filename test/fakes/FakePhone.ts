@@ -1,0 +1,145 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { setImmediate as idle } from 'node:timers/promises';
+
+import { openServices } from '@/services';
+import { createStores } from '@/stores';
+import type {
+  Adapters,
+  Chime,
+  PermissionState,
+  PlaybackListener,
+  SurfaceCommand,
+} from '@/types/adapters';
+import { SAMPLE_RATE, type Classifier } from '@/types/detection';
+
+import { FakeDocuments } from './FakeDocuments';
+import { FakeMicrophone } from './FakeMicrophone';
+import { FakeNotifier } from './FakeNotifier';
+import { FakeStorage } from './FakeStorage';
+import { FakeSurfaces } from './FakeSurfaces';
+import { Listeners } from './Listeners';
+import { scriptedClassifier } from './scriptedClassifier';
+
+/** Resolves once the app has done all that it can without more time or audio. */
+export { idle };
+
+/** Everything outside the app's process, so that a test can kill and relaunch the app on it. */
+export class FakePhone {
+  nowMs = +new Date(2027, 0, 7, 23);
+  steadyMs = 0;
+  microphonePermission: PermissionState = 'granted';
+  battery = { level: 1, charging: true };
+  playing: { path: string; fromSec: number; listener: PlaybackListener } | null = null;
+  /** By default, whatever passes the gate is a snore. */
+  createClassifier = async (): Promise<Classifier> => scriptedClassifier(() => 'snore');
+  readonly chimesPlayed: { chime: Chime; atMs: number }[] = [];
+  readonly microphone = new FakeMicrophone();
+  readonly notifier = new FakeNotifier();
+  readonly surfaces = new FakeSurfaces();
+  readonly documents = new FakeDocuments();
+  readonly ticks = new Listeners();
+  readonly foreground = new Listeners();
+  private process = 0;
+
+  private constructor(readonly storage: FakeStorage) {}
+
+  static async create(databaseFile?: Uint8Array): Promise<FakePhone> {
+    return new FakePhone(await FakeStorage.create(databaseFile));
+  }
+
+  /** Starts the app, ending any earlier run of it without warning. */
+  async launch(replacements: Partial<Adapters> = {}) {
+    if (this.process++ > 0) this.kill();
+    const app = await openServices({ ...this.adapters(), ...replacements }, createStores());
+    await idle();
+    return app;
+  }
+
+  kill() {
+    this.process++;
+    this.storage.closeDatabase();
+    this.microphone.listener = null;
+    for (const listeners of [this.ticks, this.foreground, this.surfaces.listeners]) {
+      listeners.clear();
+    }
+  }
+
+  /** Sound in the room, delivered a second at a time as the clocks run. */
+  async hear(samples: Float32Array, repeats = 1) {
+    for (let repeat = 0; repeat < repeats; repeat++) {
+      for (let at = 0; at < samples.length; at += SAMPLE_RATE) {
+        const buffer = samples.subarray(at, at + SAMPLE_RATE);
+        this.advance(buffer.length / SAMPLE_RATE);
+        void this.microphone.listener?.onAudio(buffer);
+        await this.tick();
+      }
+    }
+  }
+
+  /** Time passes and ticks come, but no audio does. */
+  async wait(seconds: number, stepSec = 1) {
+    for (let waited = 0; waited < seconds; waited += stepSec) {
+      this.advance(stepSec);
+      await this.tick();
+    }
+  }
+
+  /** Time passes with the app suspended. */
+  advance(seconds: number) {
+    this.nowMs += seconds * 1000;
+    this.steadyMs += seconds * 1000;
+    this.notifier.fireDue(this.nowMs);
+  }
+
+  async tap(name: SurfaceCommand['name'], secondsAgo = 0) {
+    this.surfaces.issue({ name, issuedAtMs: this.nowMs - secondsAgo * 1000 });
+    await idle();
+  }
+
+  private tick() {
+    if (this.microphone.listener) this.ticks.call();
+    return idle();
+  }
+
+  private adapters(): Adapters {
+    const { process } = this;
+    const { connection, clipStore } = this.storage.adapters(() =>
+      process === this.process ? Promise.resolve() : new Promise(() => {}),
+    );
+    return {
+      clipStore,
+      microphone: this.microphone,
+      notifier: this.notifier,
+      surfaces: this.surfaces,
+      documents: this.documents,
+      connect: async () => connection,
+      createClassifier: () => this.createClassifier(),
+      newId: randomUUID,
+      sha256: async (bytes) => Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
+      clock: { now: () => this.nowMs, steadyMs: () => this.steadyMs, onTick: this.ticks.add },
+      clipPlayer: {
+        play: async (path, fromSec, listener) => {
+          await clipStore.read(path);
+          this.playing = { path, fromSec, listener };
+        },
+        stop: () => (this.playing = null),
+      },
+      chimePlayer: {
+        play: async (chime) => void this.chimesPlayed.push({ chime, atMs: this.nowMs }),
+      },
+      permissions: {
+        microphone: async () => this.microphonePermission,
+        requestMicrophone: async () => (this.microphonePermission = 'granted'),
+        requestNotifications: async () => (this.notifier.state = 'granted'),
+        openSettings: async () => {},
+      },
+      device: {
+        battery: async () => this.battery,
+        freeBytes: async () => this.storage.freeBytes,
+        isBatteryOptimised: async () => false,
+        openBatterySettings: async () => {},
+        onForeground: this.foreground.add,
+      },
+    };
+  }
+}

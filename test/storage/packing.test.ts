@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+
+import { packSound, unpackSound } from '@/data/packedSound';
+import { GAP_REASONS } from '@/types/detection';
+
+import { freshApp } from '../support/app';
+import { addNights, nightRecord } from '../support/records';
+
+const db = fc.nat(254).map((halves) => halves / 2);
+const tenths = fc.nat(20_000);
+
+const spans = (fields) =>
+  fc.array(fc.tuple(tenths, tenths, fields)).map((parts) => {
+    let end = 0;
+    return parts.map(([pause, length, rest]) => {
+      end += pause + length;
+      return { startSec: (end - length) / 10, durationSec: length / 10, ...rest };
+    });
+  });
+
+const loudness = fc.tuple(db, db, fc.nat(100)).map(([a, b, percent]) => ({
+  meanDb: Math.min(a, b),
+  peakDb: Math.max(a, b),
+  confidence: percent / 100,
+}));
+
+test('packing loses nothing', () => {
+  const sound = fc.record({
+    measurements: fc.record({
+      elapsedSec: fc.nat(504_000).map((n) => n / 10),
+      listenedSec: fc.nat(504_000).map((n) => n / 10),
+      minuteMaxDb: fc.array(fc.option(db)),
+      episodes: spans(loudness),
+      gaps: spans(fc.record({ reason: fc.constantFrom(...GAP_REASONS) })),
+    }),
+    clips: spans(fc.record({ sizeBytes: fc.nat(2e6) })),
+  });
+  fc.assert(
+    fc.property(sound, (night) => void expect(unpackSound(packSound(night))).toEqual(night)),
+    { seed: 1 },
+  );
+});
+
+test('each further episode takes at most 8 bytes', () => {
+  const size = (episodes) =>
+    packSound(nightRecord({ minutes: 840, episodes, episodeSec: 13 })).length;
+  expect((size(1900) - size(1000)) / 900).toBeLessThanOrEqual(8);
+});
+
+test.each([
+  [1000, 10_000],
+  [200, 4096],
+])(
+  'an 8 h night with %i episodes grows the database by at most %i bytes',
+  async (episodes, limit) => {
+    const { phone, app } = await freshApp();
+    const before = phone.storage.closeDatabase().length;
+    const shape = { episodes, episodeSec: 14, clips: 20 };
+    await addNights(
+      app,
+      Array.from({ length: 50 }, () => nightRecord(shape)),
+    );
+    expect((phone.storage.closeDatabase().length - before) / 50).toBeLessThanOrEqual(limit);
+  },
+);
