@@ -18,6 +18,7 @@ import type { Night } from '@/types/records';
 
 import { NightRow } from './NightRow';
 import { TrendCard } from './TrendCard';
+import { useTrend } from './useTrend';
 
 const FIRST_PAGE = 30;
 
@@ -26,6 +27,7 @@ const monthOf = (night: Night | undefined) => night?.nightDate.slice(0, 7);
 function NightList() {
   const { t } = useTranslation('history');
   const formats = useFormats();
+  const trend = useTrend();
   // Each page doubles the list. Read in one query, it can never skip or repeat a night.
   const [limit, setLimit] = useState(FIRST_PAGE);
   const {
@@ -35,7 +37,8 @@ function NightList() {
   } = useNightsQuery(useCallback((app: Services) => app.nights.list(limit), [limit]));
 
   if (failed) return <ErrorState onRetry={retry} />;
-  if (!nights) return <LoadingState />;
+  // Waiting for both keeps the trend from pushing the list down as it arrives.
+  if (!nights || (trend.data === undefined && !trend.failed)) return <LoadingState />;
 
   return (
     <FlatList
@@ -53,7 +56,7 @@ function NightList() {
           )}
         </YStack>
       )}
-      ListHeaderComponent={TrendCard}
+      ListHeaderComponent={<TrendCard {...trend} />}
       ListEmptyComponent={<EmptyState title={t('empty.title')} message={t('empty.message')} />}
       initialNumToRender={8}
       windowSize={7}

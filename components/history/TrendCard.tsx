@@ -1,31 +1,26 @@
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
 import { Card, ErrorState, IconButton, Segments, Strong } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
-import { useNightsQuery } from '@/hooks/useNightsQuery';
-import type { Services } from '@/services';
-import { TREND_PERIODS, type TrendBar, type TrendPeriod } from '@/services/statistics/trends';
+import { TREND_PERIODS, type TrendBar } from '@/services/statistics/trends';
 
 import { TrendChart } from './TrendChart';
+import type { TrendQuery } from './useTrend';
 
-export function TrendCard() {
+export function TrendCard({ data: trend, failed, retry, view, setView }: TrendQuery) {
   const { t } = useTranslation('history', { keyPrefix: 'trend' });
   const formats = useFormats();
-  const [view, setView] = useState<{ period: TrendPeriod; until?: string }>({ period: 'week' });
-  const {
-    data: trend,
-    failed,
-    retry,
-  } = useNightsQuery(
-    useCallback((app: Services) => app.statistics.trend(view.period, view.until), [view]),
-  );
   if (failed) return <ErrorState onRetry={retry} />;
   if (!trend) return null;
 
   const { period, from, to, earlier, later } = trend;
+  const withinOneYear = from.slice(0, 4) === to.slice(0, 4);
+  const datesOf = (date: string) => ({
+    short: formats.date(date, 'short'),
+    withYear: formats.date(date, 'withYear'),
+  });
   const show = (until: string | null) => until && setView({ period, until });
   function open(bar: TrendBar): void {
     if (period === 'year') setView({ period: 'month', until: bar.to });
@@ -49,7 +44,10 @@ export function TrendCard() {
           onPress={() => show(earlier)}
         />
         <Strong flex={1} fontSize={13} color="textSoft" textAlign="center">
-          {`${formats.date(from, period === 'year' ? 'withYear' : 'short')} – ${formats.date(to, 'withYear')}`}
+          {t(withinOneYear ? 'withinYear' : 'acrossYears', {
+            from: datesOf(from),
+            to: datesOf(to),
+          })}
         </Strong>
         <IconButton
           plain

@@ -2,14 +2,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { haptics } from '@/components/ui';
-import { Bars, BARS_HEIGHT } from '@/components/ui/Bars';
+import { Bars, BARS_HEIGHT, type Bar } from '@/components/ui/Bars';
 import { Measured } from '@/components/ui/Measured';
 import { Scrubber } from '@/components/ui/Scrubber';
 import { useFormats } from '@/hooks/useFormats';
 import type { DateStyle } from '@/i18n/formats';
 import type { Trend, TrendBar, TrendPeriod } from '@/services/statistics/trends';
 import { TOUCH_TARGET } from '@/theme/metrics';
-import { palette, scoreColor } from '@/theme/palette';
+import { HEAVY_FROM_SCORE, scoreBand } from '@/theme/palette';
 import { clamp } from '@/utils/numbers';
 
 import { TrendChange, TrendFigure } from './TrendFigure';
@@ -32,9 +32,9 @@ export function TrendChart({ trend, onOpen }: TrendChartProps) {
   const labels = LABELS[trend.period];
   const bars = useMemo(
     () =>
-      trend.bars.map(({ from, meanScore }) => ({
+      trend.bars.map(({ from, meanScore }): Bar => ({
         value: meanScore ?? 0,
-        color: meanScore === null ? palette.glassEdge : scoreColor(Math.round(meanScore)),
+        tone: meanScore === null ? 'empty' : scoreBand(Math.round(meanScore)),
         label: formats.date(from, labels.axis),
         figure: meanScore === null ? null : formats.number(meanScore),
       })),
@@ -86,7 +86,7 @@ export function TrendChart({ trend, onOpen }: TrendChartProps) {
           >
             <Bars
               bars={bars}
-              max={100}
+              max={Math.max(HEAVY_FROM_SCORE, ...bars.map(({ value }) => value))}
               width={width}
               labelWidth={labels.width}
               stressed={read && trend.bars.indexOf(read)}

@@ -5,12 +5,11 @@ import { XStack, YStack } from 'tamagui';
 import { Caption, Strong } from '@/components/ui';
 import { AXIS_HEIGHT, ChartAxis } from '@/components/ui/ChartAxis';
 import { Measured } from '@/components/ui/Measured';
-import { BarPlot } from '@/components/ui/Plot';
+import { BarPlot, type PlottedBar } from '@/components/ui/Plot';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useFormats } from '@/hooks/useFormats';
 import { factorLabel } from '@/i18n/factorNames';
 import { MARKED_FROM_POINTS, type FactorInsight } from '@/services/statistics/insights';
-import { palette } from '@/theme/palette';
 
 import { differenceText, MARKS } from './difference';
 
@@ -21,9 +20,9 @@ function SidewaysBars({ rows, width }: { rows: FactorInsight[]; width: number })
   const formats = useFormats();
   const height = rows.length * ROW_HEIGHT;
   const max = Math.max(2 * MARKED_FROM_POINTS, ...rows.map((row) => Math.abs(row.difference)));
-  const bars = rows.map(({ difference, mark }) => ({
+  const bars = rows.map(({ difference, mark }): PlottedBar => ({
     value: difference,
-    color: palette[mark ? MARKS[mark].tone : 'textMuted'],
+    tone: mark ? MARKS[mark].tone : 'neutral',
   }));
   const shift = (width - height) / 2;
 

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
 import { Caption } from '@/components/ui';
-import { Bars, BARS_HEIGHT } from '@/components/ui/Bars';
+import { Bars, BARS_HEIGHT, type Bar } from '@/components/ui/Bars';
 import { Measured } from '@/components/ui/Measured';
 import { useFormats } from '@/hooks/useFormats';
 import { snoringByHour } from '@/services/statistics/snoring';
-import { palette } from '@/theme/palette';
 import type { NightReport } from '@/types/records';
 
 // A minute of snoring should not fill the chart just because the other hours had none.
@@ -17,16 +16,17 @@ const LEAST_FULL_SCALE_MIN = 10;
 export function NightChart({ report }: { report: NightReport }) {
   const { t } = useTranslation('report', { keyPrefix: 'nightChart' });
   const formats = useFormats();
-  const bars = useMemo(() => {
+  const bars = useMemo((): Bar[] => {
     const figureOf = (min: number) => (min < 1 ? '<1' : formats.number(min));
     return snoringByHour(report).map(({ startSec, snoreSec }) => ({
       value: snoreSec / 60,
-      color: snoreSec > 0 ? palette.blueBright : palette.glassEdge,
+      tone: snoreSec > 0 ? 'blue' : 'empty',
       label: formats.nightHour(report.night, startSec),
       figure: snoreSec > 0 ? figureOf(snoreSec / 60) : null,
     }));
   }, [report, formats]);
-  const max = Math.max(LEAST_FULL_SCALE_MIN, ...bars.map(({ value }) => value));
+  const leastMax = Math.min(LEAST_FULL_SCALE_MIN, report.elapsedSec / 60);
+  const max = Math.max(leastMax, ...bars.map(({ value }) => value));
   const hours = bars.map(({ label, value }) => `${label} ${formats.duration(value * 60)}`);
 
   return (

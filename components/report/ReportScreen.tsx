@@ -27,9 +27,10 @@ function useHeading(report: NightReport | null | undefined) {
   if (!report) return { title: t('title') };
   const { night, elapsedSec } = report;
   const thisYear = night.nightDate.startsWith(String(new Date(clock.now()).getFullYear()));
+  const [from, to] = [formats.nightTime(night), formats.nightTime(night, elapsedSec)];
   return {
     title: formats.date(night.nightDate, thisYear ? 'medium' : 'withYear'),
-    subtitle: `${formats.nightTime(night)} – ${formats.nightTime(night, elapsedSec)}`,
+    subtitle: from === to ? from : `${from} – ${to}`,
   };
 }
 

@@ -74,9 +74,9 @@ const styles = StyleSheet.create({
   dial: { width: WIDTH, height: HEIGHT },
   face: {
     position: 'absolute',
-    top: 44,
+    top: 36,
     right: 28,
-    bottom: 28,
+    bottom: 34,
     left: 28,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,16 +2,14 @@ import { memo } from 'react';
 import { YStack } from 'tamagui';
 
 import { AXIS_HEIGHT, ChartAxis, ChartLabel } from './ChartAxis';
-import { BarPlot } from './Plot';
+import { BarPlot, type PlottedBar } from './Plot';
 
 const PLOT_HEIGHT = 88;
 const FIGURE_HEIGHT = 21;
 const FIGURE_WIDTH = 15;
 export const BARS_HEIGHT = FIGURE_HEIGHT + PLOT_HEIGHT + AXIS_HEIGHT;
 
-export interface Bar {
-  value: number;
-  color: string;
+export interface Bar extends PlottedBar {
   label: string;
   /** Written above the bar, where there is room. */
   figure: string | null;

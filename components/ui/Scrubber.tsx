@@ -20,7 +20,8 @@ interface ScrubberProps {
   /** What a screen reader says at this position. */
   spoken: string;
   onTap(position: number): void;
-  onDragStart?(position: number): void;
+  /** A finger has come down, before it is known whether it will tap, drag or scroll. */
+  onTouch?(position: number): void;
   onDrag(position: number): void;
   onDragEnd?(): void;
   /** A screen reader's swipe, or an arrow key. */
@@ -36,7 +37,7 @@ export function Scrubber({ width, label, position, spoken, children, ...on }: Sc
     .runOnJS(true)
     .activeOffsetX([-8, 8])
     .failOffsetY([-10, 10])
-    .onStart((event) => on.onDragStart?.(positionOf(event)))
+    .onBegin((event) => on.onTouch?.(positionOf(event)))
     .onUpdate((event) => on.onDrag(positionOf(event)))
     .onEnd(() => on.onDragEnd?.());
   const tap = Gesture.Tap()

@@ -5,7 +5,7 @@ import { clamp } from '@/utils/numbers';
 import { endOf, overlaps } from '@/utils/spans';
 
 import { clockMarks, roundStepSec } from './clockMarks';
-import { snoringIn } from './snoring';
+import { snoringIn, type SnoringSlot } from './snoring';
 
 /** Every night is drawn from this many slots, so a long one costs no more than a short one. */
 export const TIMELINE_SLOTS = 120;
@@ -25,6 +25,8 @@ export interface NightTimeline {
   lengthSec: number;
   /** The loudest minute of each slot, so that no peak is lost. Null where none was analysed. */
   levelsDb: (number | null)[];
+  intensities: (Intensity | null)[];
+  /** Runs of slots with the same intensity. */
   bands: SnoreBand[];
   /** Empty without a delay. */
   delay: Span[];
@@ -51,10 +53,10 @@ function pausesOf({ night, elapsedSec, gaps }: NightReport): Pause[] {
   return delaySec > 0 ? [delay, ...afterDelay] : afterDelay;
 }
 
-function bandsOf(report: NightReport, slots: Span[]): SnoreBand[] {
+function bandsOf(slots: SnoringSlot[]): SnoreBand[] {
   const bands: SnoreBand[] = [];
   let open: SnoreBand | null = null;
-  for (const { startSec, durationSec, intensity } of snoringIn(report.episodes, slots)) {
+  for (const { startSec, durationSec, intensity } of slots) {
     if (!intensity) open = null;
     else if (open && open.intensity === intensity) open.durationSec += durationSec;
     else bands.push((open = { startSec, durationSec, intensity }));
@@ -80,6 +82,7 @@ export function timelineOf(report: NightReport): NightTimeline {
     startSec: index * durationSec,
     durationSec,
   }));
+  const snoring = snoringIn(report.episodes, slots);
   const pauses = pausesOf(report);
   const slotAt = (sec: number) => Math.min(TIMELINE_SLOTS, (sec * TIMELINE_SLOTS) / lengthSec);
 
@@ -96,7 +99,8 @@ export function timelineOf(report: NightReport): NightTimeline {
   return {
     lengthSec,
     levelsDb,
-    bands: bandsOf(report, slots),
+    intensities: snoring.map(({ intensity }) => intensity),
+    bands: bandsOf(snoring),
     delay: pauses.filter(({ reason }) => reason === 'delay'),
     gaps: pauses.filter(({ reason }) => reason !== 'delay'),
     countsSeconds: lengthSec < COUNTS_SECONDS_UNDER_SEC,

@@ -57,7 +57,6 @@ export function StretchPicker({ report, timeline, stretch, onChange }: StretchPi
   const drag = (position: number) => move(held.current, position * lengthSec);
   function grab(position: number): void {
     held.current = nearerEdge(stretch, position * lengthSec);
-    drag(position);
   }
 
   const timeOf = (edge: Edge) =>
@@ -81,8 +80,8 @@ export function StretchPicker({ report, timeline, stretch, onChange }: StretchPi
             label={t('spoken')}
             position={edgeOf(stretch, 'end') / lengthSec}
             spoken={spoken}
-            onTap={grab}
-            onDragStart={grab}
+            onTouch={grab}
+            onTap={drag}
             onDrag={drag}
             onStep={(direction) => step('end', direction)}
           >

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui';
 import { TitledCard } from '@/components/ui/TitledCard';
@@ -21,6 +20,8 @@ export function TimelineCard({ report }: { report: NightReport }) {
   const [cursorSec, setCursorSec] = useState<number | null>(null);
   const [stretch, setStretch] = useState<Span | null>(null);
   const [disowned, setDisowned] = useState<Span | null>(null);
+  const togglePicker = () =>
+    setStretch(stretch ? null : stretchAround(timeline.stops, report.episodes, cursorSec ?? 0));
 
   return (
     <TitledCard title={t(stretch ? 'notMySnore.action' : 'timeline.title')}>
@@ -32,21 +33,13 @@ export function TimelineCard({ report }: { report: NightReport }) {
             stretch={stretch}
             onChange={setStretch}
           />
-          <YStack gap="1" marginTop="1" marginBottom={-8}>
-            <Button
-              compact
-              variant="danger"
-              label={t('stretch.remove')}
-              disabled={snoreSecWithin(report.episodes, stretch) === 0}
-              onPress={() => setDisowned(stretch)}
-            />
-            <Button
-              compact
-              variant="text"
-              label={t('common:cancel')}
-              onPress={() => setStretch(null)}
-            />
-          </YStack>
+          <Button
+            compact
+            variant="danger"
+            label={t('stretch.remove')}
+            disabled={snoreSecWithin(report.episodes, stretch) === 0}
+            onPress={() => setDisowned(stretch)}
+          />
         </>
       ) : (
         <>
@@ -57,20 +50,19 @@ export function TimelineCard({ report }: { report: NightReport }) {
             onCursor={setCursorSec}
           />
           <TimelineLegend timeline={timeline} />
-          {report.episodes.length > 0 && (
-            <Button
-              compact
-              variant="text"
-              icon="person-remove-outline"
-              label={t('notMySnore.action')}
-              accessibilityHint={t('stretch.opens')}
-              onPress={() =>
-                setStretch(stretchAround(timeline.stops, report.episodes, cursorSec ?? 0))
-              }
-              style={{ marginVertical: -8 }}
-            />
-          )}
         </>
+      )}
+      {/* One button both opens and closes the picker, so a screen reader keeps its place. */}
+      {report.episodes.length > 0 && (
+        <Button
+          compact
+          variant="text"
+          icon={stretch ? undefined : 'person-remove-outline'}
+          label={t(stretch ? 'common:cancel' : 'notMySnore.action')}
+          accessibilityHint={stretch ? undefined : t('stretch.opens')}
+          onPress={togglePicker}
+          style={{ marginVertical: -8 }}
+        />
       )}
       <NotMySnoreDialog
         report={report}

@@ -1,14 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
-import { BARE_PLOT, Plot } from '@/components/ui/Plot';
 import type { NightTimeline } from '@/services/statistics/timeline';
 import { palette } from '@/theme/palette';
 import type { Span } from '@/types/detection';
 
 import { BAND_THICKNESS, INTENSITIES } from '../IntensityMark';
+import { LoudnessCurve } from './LoudnessCurve';
 import { PauseFill } from './PauseFill';
 import { CURVE_HEIGHT, decibelScale, LANE_HEIGHT, PLOT_HEIGHT } from './scale';
 
@@ -23,7 +22,7 @@ interface TimelinePlotProps {
 /** Loudness as a curve, over the snore bands and pauses. */
 export const TimelinePlot = memo(function TimelinePlot({ timeline, width }: TimelinePlotProps) {
   const { lengthSec, levelsDb, bands, delay, gaps } = timeline;
-  const { floorDb, spanDb, rules } = decibelScale(levelsDb);
+  const { rules } = decibelScale(levelsDb);
 
   // One path holds all the spans of a kind, however many the night has.
   function boxes(spans: Span[], top: number, height: number): string {
@@ -42,35 +41,13 @@ export const TimelinePlot = memo(function TimelinePlot({ timeline, width }: Time
         {INTENSITIES.map((intensity) => {
           const spans = bands.filter((band) => band.intensity === intensity);
           const thickness = BAND_THICKNESS[intensity];
-          return (
-            <G key={intensity} fill={palette[intensity]}>
-              <Path d={boxes(spans, 0, CURVE_HEIGHT)} fillOpacity={0.14} />
-              <Path d={boxes(spans, LANE_MIDDLE - thickness / 2, thickness)} />
-            </G>
-          );
+          const path = boxes(spans, LANE_MIDDLE - thickness / 2, thickness);
+          return <Path key={intensity} d={path} fill={palette[intensity]} />;
         })}
         <PauseFill kind="delay" path={boxes(delay, 0, PLOT_HEIGHT)} />
         <PauseFill kind="gap" path={boxes(gaps, 0, PLOT_HEIGHT)} />
       </Svg>
-      <Plot width={width} height={CURVE_HEIGHT}>
-        <LineChart
-          {...BARE_PLOT}
-          areaChart
-          hideDataPoints
-          data={levelsDb.map((db) => ({ value: (db ?? floorDb) - floorDb }))}
-          width={width}
-          height={CURVE_HEIGHT}
-          maxValue={spanDb}
-          initialSpacing={0}
-          spacing={width / (levelsDb.length - 1)}
-          thickness={1.5}
-          color={palette.periwinkle}
-          startFillColor={palette.blueBright}
-          endFillColor={palette.blue}
-          startOpacity={0.7}
-          endOpacity={0.15}
-        />
-      </Plot>
+      <LoudnessCurve timeline={timeline} width={width} />
     </View>
   );
 });
