@@ -1,0 +1,64 @@
+import type { Adapters, FileSource } from '@/types/adapters';
+import type { NightRecord, StoredClip } from '@/types/records';
+
+import { parseFacts, parseManifest, parseSound } from './backupContents';
+import { blockBytes, FIRST_BLOCK_OFFSET, openBlocks } from './blocks';
+import { TransferError } from './problems';
+
+export interface BackupClip extends StoredClip {
+  offset: number;
+}
+
+export interface BackupNight extends NightRecord {
+  clips: BackupClip[];
+  offset: number;
+  endOffset: number;
+}
+
+export type Backup = Awaited<ReturnType<typeof openBackup>>;
+
+/** Gives a backup's parts one at a time, each checked against its digest and the app's rules. */
+export async function openBackup(source: FileSource, hasher: Pick<Adapters, 'sha256'>) {
+  const blocks = await openBlocks(source, hasher);
+  const manifestBytes = await blocks.readAt(FIRST_BLOCK_OFFSET);
+  const manifest = parseManifest(manifestBytes);
+
+  async function readNight(offset: number): Promise<BackupNight> {
+    const factsBytes = await blocks.readAt(offset);
+    const soundOffset = offset + blockBytes(factsBytes.length);
+    const soundBytes = await blocks.readAt(soundOffset);
+    const sound = parseSound(soundBytes);
+    let endOffset = soundOffset + blockBytes(soundBytes.length);
+    const clips = sound.clips.map((clip) => {
+      const placed = { ...clip, offset: endOffset };
+      endOffset += blockBytes(clip.sizeBytes);
+      return placed;
+    });
+    return { ...sound, facts: parseFacts(factsBytes), clips, offset, endOffset };
+  }
+
+  return {
+    manifest,
+    readNight,
+
+    /** Steps over the clips, so it takes as long with them as without. */
+    async forEachNight(visit: (night: BackupNight, index: number) => Promise<void>) {
+      const ids = new Set<string>();
+      let offset = FIRST_BLOCK_OFFSET + blockBytes(manifestBytes.length);
+      for (let index = 0; index < manifest.nightCount; index++) {
+        const night = await readNight(offset);
+        if (ids.has(night.facts.id)) throw new TransferError('damaged');
+        ids.add(night.facts.id);
+        await visit(night, index);
+        offset = night.endOffset;
+      }
+      if (offset !== blocks.endOffset) throw new TransferError('damaged');
+    },
+
+    async readClip(clip: BackupClip): Promise<Uint8Array> {
+      const bytes = await blocks.readAt(clip.offset);
+      if (bytes.length !== clip.sizeBytes) throw new TransferError('damaged');
+      return bytes;
+    },
+  };
+}

@@ -1,0 +1,21 @@
+export type TransferProblem =
+  | 'foreign'
+  | 'truncated'
+  | 'damaged'
+  | 'newer'
+  | 'oversized'
+  | 'unreadable'
+  | 'noSpace'
+  | 'nightRunning'
+  | 'nightsChanged'
+  | 'cancelled';
+
+/** A failure whose cause can be named to the user. */
+export class TransferError extends Error {
+  constructor(
+    readonly problem: TransferProblem,
+    cause?: unknown,
+  ) {
+    super(`The transfer stopped: ${problem}`, { cause });
+  }
+}
