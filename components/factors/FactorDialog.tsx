@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { Button, Dialog, TextField } from '@/components/ui';
+import { useServices } from '@/hooks/useServices';
+import { factorLabel } from '@/i18n/factorNames';
+import { tidyFactorName, type FactorNameProblem } from '@/services/factorNames';
+import type { FactorDraft } from '@/services/factors';
+import { MAX_FACTOR_NAME_LENGTH, type Factor } from '@/types/records';
+import { attempt } from '@/utils/attempt';
+
+import { FACTOR_ICONS } from './factorIcons';
+import { IconPicker } from './IconPicker';
+
+interface FactorDialogProps {
+  visible: boolean;
+  /** Null for a new one. The draft is read from it once, so give each opening its own key. */
+  factor: Factor | null;
+  onClose(): void;
+}
+
+function draftOf(factor: Factor | null): FactorDraft {
+  return { name: factor ? factorLabel(factor) : '', icon: factor?.icon ?? FACTOR_ICONS[0] };
+}
+
+export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
+  const { t } = useTranslation(['settings', 'common']);
+  const { factors } = useServices();
+  const original = draftOf(factor);
+  const [draft, setDraft] = useState(original);
+  const [problem, setProblem] = useState<FactorNameProblem | 'saveFailed' | null>(null);
+  const [status, setStatus] = useState<'editing' | 'saving' | 'leaving'>('editing');
+  const changed = draft.name !== original.name || draft.icon !== original.icon;
+
+  async function save(): Promise<void> {
+    if (status === 'saving') return;
+    setStatus('saving');
+    const answered = await attempt(async () => {
+      const refusal = await (factor ? factors.edit(factor.id, draft) : factors.add(draft));
+      setProblem(refusal);
+      if (!refusal) onClose();
+    });
+    if (!answered) setProblem('saveFailed');
+    setStatus('editing');
+  }
+
+  if (status === 'leaving') {
+    const keepEditing = () => setStatus('editing');
+    return (
+      <Dialog visible={visible} title={t('factors.discard.title')} onClose={keepEditing}>
+        <YStack gap="1" marginBottom={-8}>
+          <Button label={t('factors.discard.action')} variant="danger" onPress={onClose} />
+          <Button label={t('factors.discard.keep')} variant="text" onPress={keepEditing} />
+        </YStack>
+      </Dialog>
+    );
+  }
+
+  return (
+    <Dialog
+      visible={visible}
+      title={t(factor ? 'factors.edit' : 'factors.new')}
+      onClose={() => (changed ? setStatus('leaving') : onClose())}
+    >
+      <TextField
+        label={t('factors.name')}
+        hint={`${[...tidyFactorName(draft.name)].length}/${MAX_FACTOR_NAME_LENGTH}`}
+        placeholder={t('factors.example')}
+        value={draft.name}
+        onChangeText={(name) => {
+          setDraft({ ...draft, name });
+          setProblem(null);
+        }}
+        error={
+          problem === 'saveFailed'
+            ? t('common:saveFailed')
+            : problem && t(`factors.problems.${problem}`, { max: MAX_FACTOR_NAME_LENGTH })
+        }
+        autoFocus={!factor}
+        enterKeyHint="done"
+        onSubmitEditing={() => void save()}
+      />
+      <IconPicker value={draft.icon} onChange={(icon) => setDraft({ ...draft, icon })} />
+      <YStack gap="1" marginBottom={-8}>
+        <Button label={t('common:save')} busy={status === 'saving'} onPress={() => void save()} />
+        <Button label={t('common:cancel')} variant="text" onPress={onClose} />
+      </YStack>
+    </Dialog>
+  );
+}

@@ -1,0 +1,23 @@
+/** Ionicons names. The first is given to a new factor, and the built-in factors' are among them. */
+export const FACTOR_ICONS = [
+  'pricetag',
+  'wine',
+  'beer',
+  'cafe',
+  'restaurant',
+  'water',
+  'thermometer',
+  'medkit',
+  'bandage',
+  'remove-circle',
+  'bed',
+  'body',
+  'barbell',
+  'flame',
+  'flower',
+  'paw',
+  'airplane',
+  'briefcase',
+  'snow',
+  'moon',
+] as const;

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Group, Row } from '@/components/ui';
+import { LANGUAGE_CHOICES } from '@/types/records';
+
+import { ChoiceRow } from './ChoiceRow';
+import { useSetting } from './useSetting';
+
+export function GeneralGroup() {
+  const { t } = useTranslation('settings');
+  const [language, setLanguage] = useSetting('language');
+  return (
+    <Group title={t('groups.general')}>
+      <ChoiceRow
+        icon="language-outline"
+        label={t('language.label')}
+        choices={LANGUAGE_CHOICES.map((value) => ({ value, label: t(`language.${value}`) }))}
+        value={language}
+        onChange={setLanguage}
+      />
+      <Row
+        icon="information-circle-outline"
+        label={t('about.title')}
+        onPress={() => router.navigate('/about')}
+      />
+    </Group>
+  );
+}
