@@ -22,6 +22,8 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // The manifest merger implies this for LiteRT's GPU library, which names no target SDK.
+  'android.permission.READ_PHONE_STATE',
   // The rest come with expo-notifications: push, install referrer and launcher badges.
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
@@ -43,11 +45,32 @@ const BLOCKED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-const FIREBASE_SWITCHES = [
-  'firebase_messaging_auto_init_enabled',
-  'firebase_analytics_collection_enabled',
-  'firebase_data_collection_default_enabled',
-];
+// These can report through Google Play services, which needs no INTERNET permission of ours.
+const REPORTING_OFF = {
+  firebase_messaging_auto_init_enabled: 'false',
+  firebase_analytics_collection_enabled: 'false',
+  firebase_data_collection_default_enabled: 'false',
+  // A WebView draws the PDF summary.
+  'android.webkit.WebView.MetricsOptOut': 'true',
+  'android.webkit.WebView.EnableSafeBrowsing': 'false',
+};
+
+/** Firebase's start-up, its way in for a push, and a provider of widget pictures to any app. */
+const REMOVED_COMPONENTS = [
+  ['provider', 'com.google.firebase.provider.FirebaseInitProvider'],
+  ['receiver', 'com.google.firebase.iid.FirebaseInstanceIdReceiver'],
+  ['provider', 'com.reactnativeandroidwidget.RNWidgetImageProvider'],
+] as const;
+
+type Components = Partial<Record<'provider' | 'receiver', { $: { 'android:name': string } }[]>>;
+
+function removeComponents(application: Components): void {
+  for (const [kind, name] of REMOVED_COMPONENTS) {
+    const others = application[kind]?.filter(({ $ }) => $['android:name'] !== name) ?? [];
+    const removal = { $: { 'android:name': name, 'tools:node': 'remove' } };
+    application[kind] = [...others, removal];
+  }
+}
 
 const EXCLUDE_ALL = ['root', 'file', 'database', 'sharedpref', 'external']
   .map((domain) => `    <exclude domain="${domain}" path="." />`)
@@ -68,9 +91,10 @@ const withClosedApplication: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
-    for (const name of FIREBASE_SWITCHES) {
-      Manifest.addMetaDataItemToMainApplication(application, name, 'false');
+    for (const [name, value] of Object.entries(REPORTING_OFF)) {
+      Manifest.addMetaDataItemToMainApplication(application, name, value);
     }
+    removeComponents(application);
     return mod;
   });
 
