@@ -9,6 +9,7 @@ import { Resampler } from './Resampler';
 
 // A real room is never this quiet for this long: Android has given the microphone to another app.
 const MUTED_AFTER_SAMPLES = SAMPLE_RATE;
+const LATE_AFTER_MS = 1000;
 const DEAD_AFTER_MS = 5000;
 
 /** One open expo-audio stream, heard as 16 kHz audio and pauses. */
@@ -22,12 +23,15 @@ export class Capture {
   private readonly subscriptions = [
     this.stream.addListener('audioStreamBuffer', (buffer) => this.receive(buffer)),
     this.stream.addListener('audioStreamStatus', ({ isStreaming }) => {
-      if (!isStreaming) this.reportBusy();
+      if (isStreaming) return;
+      this.lingerOnce();
+      this.reportBusy();
     }),
   ];
   private resampler: Resampler | null = null;
   private zerosInARow = 0;
   private busy = false;
+  private lingering = false;
   private lastSignOfLifeMs = 0;
   private restarting: Promise<void> | null = null;
 
@@ -40,7 +44,9 @@ export class Capture {
 
   /** A dead stream may still say that it is streaming, so only its buffers count. */
   restartIfDead(): void {
-    if (NightWatch.steadyMs() - this.lastSignOfLifeMs >= DEAD_AFTER_MS) this.restart();
+    const silentMs = NightWatch.steadyMs() - this.lastSignOfLifeMs;
+    if (silentMs >= LATE_AFTER_MS) this.lingerOnce();
+    if (silentMs >= DEAD_AFTER_MS) this.restart();
   }
 
   /** In front, the system grants what it may have refused to a locked phone. */
@@ -69,6 +75,7 @@ export class Capture {
 
   private receive({ data, sampleRate }: AudioStreamBuffer): void {
     this.lastSignOfLifeMs = NightWatch.steadyMs();
+    this.lingering = false;
     const raw = new Float32Array(data);
     if (raw.every((sample) => sample === 0)) {
       this.zerosInARow += Math.round((raw.length * SAMPLE_RATE) / sampleRate);
@@ -94,7 +101,12 @@ export class Capture {
   private reportBusy(): void {
     if (this.busy) return;
     this.busy = true;
-    linger();
     this.listener.onBusy();
+  }
+
+  // Without it a locked iPhone would suspend the app before it could save or restart the stream.
+  private lingerOnce(): void {
+    if (!this.lingering) linger();
+    this.lingering = true;
   }
 }

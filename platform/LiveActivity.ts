@@ -53,8 +53,9 @@ export class LiveActivity {
   private noticeShown = false;
 
   async show(card: string): Promise<void> {
-    if (isInFront() && this.ageMs() >= RENEW_AFTER_MS) await NightWatch.endStatus();
-    const outcome = await NightWatch.showStatus(card);
+    const renewed =
+      isInFront() && this.ageMs() >= RENEW_AFTER_MS && (await NightWatch.renewStatus(card));
+    const outcome = renewed ? 'started' : await NightWatch.showStatus(card);
     if (outcome === 'started') this.begunAtMs = NightWatch.steadyMs();
 
     const needsNotice = outcome === 'unavailable' || this.ageMs() >= LIFETIME_MS;

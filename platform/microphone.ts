@@ -14,6 +14,27 @@ import { clock } from './clock';
 const ANDROID_DB_OFFSET = 112.4;
 // An estimate for measurement mode, good to about 10 dB. The device checklist calibrates it.
 const IPHONE_DB_OFFSET = 120;
+const SIRI_LETS_GO_SEC = 3;
+
+function nextTick(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = clock.onTick(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Siri may still hold the microphone when its phrase has opened the app. */
+async function startAfterSiri(capture: Capture): Promise<void> {
+  for (let second = 0; second < SIRI_LETS_GO_SEC; second++) {
+    if (await attempt(() => capture.start())) return;
+    // An app suspended here would open the microphone whenever it was next opened.
+    linger();
+    await nextTick();
+  }
+  await capture.start();
+}
 
 export function createMicrophone(session: AudioSession): Microphone {
   let capture: Capture | null = null;
@@ -40,7 +61,8 @@ export function createMicrophone(session: AudioSession): Microphone {
           await NightWatch.beginNight(JSON.stringify(card));
         }
         capture = new Capture(listener);
-        await capture.start();
+        const maybeByVoice = purpose === 'night' && Platform.OS === 'ios';
+        await (maybeByVoice ? startAfterSiri(capture) : capture.start());
       } catch (error) {
         await close();
         throw error;

@@ -1,8 +1,11 @@
+import { silenceWarnings } from '../support/faults';
 import { BOTH, type Os } from './libraries';
 import { newPhone, sine } from './support';
 
 const SOUND = sine(200, 16_000);
 const ZEROS = new Float32Array(16_000);
+
+silenceWarnings();
 
 async function openMicrophone(os: Os) {
   const phone = newPhone(os);
@@ -28,8 +31,7 @@ describe.each(BOTH)('on %s', (os) => {
 
   test('a call is one pause, with a new try every five seconds', async () => {
     const { system, heard, stream } = await openMicrophone(os);
-    system.audio.refusing = true;
-    stream.interrupt();
+    system.beginCall();
     await system.pass(60, SOUND);
     expect(heard).toEqual({ samples: 0, pauses: 1 });
     expect(stream.starts).toBe(13);
@@ -60,7 +62,10 @@ describe.each(BOTH)('on %s', (os) => {
     const { system, microphone, listener } = await openMicrophone(os);
     await microphone.close();
     system.audio.refusing = true;
-    await expect(microphone.open(listener, 'night')).rejects.toThrow('held by a call');
+    await Promise.all([
+      expect(microphone.open(listener, 'night')).rejects.toThrow('held by a call'),
+      system.pass(4),
+    ]);
     expect(system.audio.stream!.released).toBe(true);
     expect(system.nightWatch).toMatchObject({ ticking: false, status: null });
     system.audio.refusing = false;
@@ -99,8 +104,32 @@ test('a sample rate that changes in the night still gives 16,000 samples a secon
 
 test('an iPhone gets time to save when audio stops', async () => {
   const { system, microphone, stream } = await openMicrophone('ios');
+  await system.moveApp('background');
+  await system.pass(60, ZEROS);
   stream.interrupt();
-  expect(system.nightWatch.lingers).toBe(1);
+  await system.pass(15);
+  expect(system.suspended).toBe(false);
+  await system.pass(60, SOUND);
   await microphone.close();
-  expect(system.nightWatch.lingers).toBe(2);
+  await system.pass(15);
+  expect(system.suspended).toBe(false);
+});
+
+test('a locked iPhone stays awake to rebuild a stream that dies without a word', async () => {
+  const { system, stream } = await openMicrophone('ios');
+  await system.moveApp('background');
+  await system.pass(60, SOUND);
+  system.audio.dieSilently();
+  await system.pass(10, SOUND);
+  expect(stream.delivering).toBe(true);
+});
+
+test('a night begun by voice waits for Siri to let the microphone go', async () => {
+  const { system, microphone } = newPhone('ios');
+  system.audio.refusing = true;
+  const opening = microphone.open({ onAudio: async () => {}, onBusy() {} }, 'night');
+  await system.pass(2);
+  system.audio.refusing = false;
+  await Promise.all([opening, system.pass(1)]);
+  expect(system.audio.stream!.delivering).toBe(true);
 });

@@ -26,11 +26,10 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
         await system.pass(2, snore);
         await system.pass(2, room);
       }
-      audio.refusing = hour === 2;
-      if (hour === 2) audio.stream!.interrupt();
+      if (hour === 2) system.beginCall();
       if (hour === 3) audio.dieSilently();
       await system.pass(60, hour === 4 ? new Float32Array(16_000) : room);
-      audio.refusing = false;
+      if (hour === 2) await system.endCall();
       await system.pass(1720, room);
     }
     expect(nightWatch.status).toMatchObject({ title: 'Listening', detail: 'Snore count: 6' });
@@ -42,7 +41,7 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
     expect(elapsedSec).toBe(6 * 3600);
     expect([episodes.length, clips.length, system.files.contents.size]).toEqual([6, 6, 6]);
     expect(gaps.map(({ reason, durationSec }) => [reason, durationSec])).toEqual([
-      ['microphoneBusy', 65],
+      ['microphoneBusy', os === 'ios' ? 60 : 65],
       ['noAudio', 5],
       ['microphoneBusy', 60],
     ]);
@@ -57,8 +56,7 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
   test('a microphone that never comes back says so, and opening the app resumes', async () => {
     const { system, app, room } = await lockedNight(os, { chimesOn: false });
     await system.pass(10, room);
-    system.audio.refusing = true;
-    system.audio.stream!.interrupt();
+    system.beginCall();
     await system.pass(400, room);
     expect(system.nightWatch.status.title).toBe('Listening paused');
     expect(system.notifications.shown.has('listeningStopped')).toBe(true);
@@ -68,6 +66,20 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
     await system.pass(10, room);
     expect(system.notifications.shown.has('listeningStopped')).toBe(false);
     expect((await stopAndReport(app)).listenedSec).toBe(20);
+  });
+
+  test('Stop during a long call ends the night, with the call as a gap', async () => {
+    const { system, app, room } = await lockedNight(os, { chimesOn: false });
+    await system.pass(10, room);
+    system.beginCall();
+    await system.pass(600, room);
+    expect(system.suspended).toBe(os === 'ios');
+    system.nightWatch.issue('stop');
+    await settle();
+    expect(await lastReport(app)).toMatchObject({
+      night: { state: 'finished' },
+      gaps: [{ reason: 'microphoneBusy', startSec: 10, durationSec: 600 }],
+    });
   });
 
   test('a revoked permission interrupts the night', async () => {

@@ -61,6 +61,16 @@ describe('the Live Activity', () => {
     expect(system.nightWatch.status).not.toBeNull();
   });
 
+  test('stays if the phone is locked just as it is being renewed', async () => {
+    const { system, surfaces } = newPhone('ios');
+    await surfaces.showLiveStatus(STATUS);
+    system.steadyMs += 4 * HOUR_MS;
+    jest.spyOn(system.nightWatch, 'renewStatus').mockResolvedValue(false);
+    await surfaces.showLiveStatus({ ...STATUS, snoreCount: 4 });
+    expect(system.nightWatch.status.detail).toBe('Snore count: 4');
+    expect(system.notifications.everShown).toEqual([]);
+  });
+
   test('may be turned off: the night runs, and the notice stops it', async () => {
     const { system, app } = await launchedPhone('ios');
     system.nightWatch.liveActivitiesOn = false;

@@ -1,6 +1,7 @@
 import { Emitter } from './Emitter';
 
 const ACTIVITY_LIFETIME_MS = 8 * 3_600_000;
+const LINGER_MS = 20_000;
 
 interface Host {
   os: string;
@@ -12,7 +13,7 @@ interface Host {
 /** Our native module, as its Swift and Kotlin behave. */
 export class FakeNightWatch extends Emitter {
   ticking = false;
-  lingers = 0;
+  lingersUntilMs = 0;
   liveActivitiesOn = true;
   score: any = null;
   lastPcm?: Uint8Array;
@@ -33,6 +34,7 @@ export class FakeNightWatch extends Emitter {
 
   issue(name: string) {
     this.commands.push({ name, issuedAtMs: Date.now() });
+    if (this.host.os === 'ios') this.linger();
     this.emit('command');
   }
 
@@ -58,11 +60,14 @@ export class FakeNightWatch extends Emitter {
       this.shown!.card = JSON.parse(card);
       return 'updated';
     }
-    if (this.host.os !== 'ios' || !this.host.inFront || !this.liveActivitiesOn) {
-      return 'unavailable';
-    }
+    return this.host.os === 'ios' && (await this.renewStatus(card)) ? 'started' : 'unavailable';
+  }
+
+  async renewStatus(card: string) {
+    this.onlyOn('ios');
+    if (!this.host.inFront || !this.liveActivitiesOn) return false;
     this.begin(card);
-    return 'started';
+    return true;
   }
 
   async encodeClip(pcm: Uint8Array, sampleRate: number, bitRate: number, uri: string) {
@@ -91,7 +96,7 @@ export class FakeNightWatch extends Emitter {
 
   linger() {
     this.onlyOn('ios');
-    this.lingers++;
+    this.lingersUntilMs = this.host.steadyMs + LINGER_MS;
   }
 
   excludeFromBackup(uri: string) {

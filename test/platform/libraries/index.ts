@@ -26,6 +26,7 @@ export class FakeSystem {
   modelUrls: string[] = [];
   widget: any = null;
   widgetTask: any;
+  private lastRecordingMs = 0;
   private readonly appState = new Emitter();
 
   constructor(readonly os: Os) {
@@ -46,6 +47,23 @@ export class FakeSystem {
     return AppState.currentState === 'active';
   }
 
+  /** A locked iPhone runs the app only for its audio or a background task, and a moment longer. */
+  get suspended() {
+    const busyUntilMs = Math.max(this.lastRecordingMs, this.nightWatch.lingersUntilMs);
+    return this.os === 'ios' && !this.inFront && this.steadyMs > busyUntilMs + 2000;
+  }
+
+  beginCall() {
+    this.audio.refusing = true;
+    this.audio.stream!.interrupt();
+  }
+
+  /** On iOS the stream restarts natively. */
+  async endCall() {
+    this.audio.refusing = false;
+    if (this.os === 'ios') await this.audio.stream!.start();
+  }
+
   async moveApp(state: 'active' | 'background') {
     AppState.currentState = state;
     this.appState.emit('change', state);
@@ -58,7 +76,8 @@ export class FakeSystem {
       this.steadyMs += 1000;
       jest.setSystemTime(Date.now() + 1000);
       if (sound) this.audio.deliver(sound, sound.length);
-      if (this.nightWatch.ticking) this.nightWatch.emit('tick');
+      if (this.audio.stream?.delivering) this.lastRecordingMs = this.steadyMs;
+      if (this.nightWatch.ticking && !this.suspended) this.nightWatch.emit('tick');
       this.notifications.showDue();
       await settle();
     }
