@@ -19,6 +19,7 @@ const INTERNET = 'android.permission.INTERNET';
 const BLOCKED_PERMISSIONS = [
   INTERNET,
   'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
