@@ -49,6 +49,6 @@ export class Clips {
     const dbToBeat = this.kept[MAX_CLIPS - 1]?.peakDb ?? -Infinity;
     if (db <= dbToBeat || this.draft?.peakTick === tick) return;
     const window = { start, end: start + MAX_CLIP_TICKS };
-    this.draft = { clip: clipAudio(this.sound, episode.snores, window, db), peakTick: tick };
+    this.draft = { clip: clipAudio(this.sound, episode.snoresForClip, window, db), peakTick: tick };
   }
 }

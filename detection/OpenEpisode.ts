@@ -24,7 +24,7 @@ export class OpenEpisode implements Stretch {
   end: number;
   lastFrameEnd: number;
   /** The measured snores of the last minute, in order and apart from each other. */
-  readonly snores: Stretch[] = [];
+  private readonly snores: (Stretch & { isSeconded: boolean })[] = [];
   private run: SnoreFrame[] = [];
   private runIsNew = true;
   private loudness: Loudness = { energy: 0, ticks: 0, peakDb: -1, peakTick: 0, countedUntil: 0 };
@@ -53,6 +53,17 @@ export class OpenEpisode implements Stretch {
     return { tick: this.loudness.peakTick, db: roundDb(this.loudness.peakDb) };
   }
 
+  /**
+   * Every sound lies in two frames at least. One that only a single frame takes for a snore may be
+   * a word, so it is left out unless it is the peak, which a clip must hold.
+   */
+  get snoresForClip(): Stretch[] {
+    const { tick } = this.peak;
+    return this.snores.filter(
+      ({ start, end, isSeconded }) => isSeconded || (start <= tick && tick < end),
+    );
+  }
+
   add(frame: SnoreFrame, confidence: number): void {
     const isApart = frame.start > this.lastFrameEnd;
     if (isApart || this.run.length === MAX_RUN_FRAMES) {
@@ -66,16 +77,22 @@ export class OpenEpisode implements Stretch {
     this.frameCount++;
   }
 
-  /** Brings `snores` and `peak` up to the latest frame. */
+  /** Brings `snoresForClip` and `peak` up to the latest frame. */
   measureRun(): void {
     const snores = this.snoresOfRun();
     this.loudness = this.loudnessWith(snores);
-    this.run = [];
     for (const snore of snores) {
+      const frames = this.run.filter(({ start, end }) => start < snore.end && snore.start < end);
+      const isSeconded = frames.length > 1;
       const last = this.snores.at(-1);
-      if (last && snore.start <= last.end) last.end = Math.max(last.end, snore.end);
-      else this.snores.push(snore);
+      if (last && snore.start <= last.end) {
+        last.end = Math.max(last.end, snore.end);
+        last.isSeconded ||= isSeconded;
+      } else {
+        this.snores.push({ ...snore, isSeconded });
+      }
     }
+    this.run = [];
     while (this.snores[0] && this.snores[0].end < this.end - REMEMBERED_TICKS) this.snores.shift();
   }
 

@@ -89,6 +89,14 @@ describe('privacy', () => {
     expect(memory.findIndex((sample) => sample !== 0) / 16_000).toBeCloseTo(15);
   });
 
+  it('leaves out a sound that only one of its frames takes for a snore', async () => {
+    const classifier = scriptedClassifier(({ startSec }) => +(startSec < 13 || startSec > 14));
+    const audio = tones(25, [9, 11, 60], [13, 13.6, 55], [15, 17, 60]);
+    const { clips } = await listen(audio, { classifier });
+    expect(times(clips)).toEqual([[9, 17]]);
+    expect(loudestSample(clips, 11, 15)).toBe(0);
+  });
+
   /** A bedroom's echo, which falls by 60 dB in 0.4 s. */
   const withEcho = (cue: Cue) => [
     cue,

@@ -18,7 +18,7 @@ export function tones(seconds: number, ...bursts: Burst[]): Float32Array {
   const samples = new Float32Array(levels.length * 1600);
   levels.forEach((db, tick) => {
     if (!ticksByLevel.has(db)) ticksByLevel.set(db, tone(0, 0.1, db).samples);
-    samples.set(ticksByLevel.get(db), tick * 1600);
+    samples.set(ticksByLevel.get(db)!, tick * 1600);
   });
   return samples;
 }

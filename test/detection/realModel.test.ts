@@ -1,4 +1,11 @@
-import { CHIMES, nightOfSnorers, nightWithoutSnoring, quieter } from '@/bench/composedNights';
+import {
+  CHIMES,
+  nightOfSnorers,
+  nightWithoutSnoring,
+  quieter,
+  recordedTalk,
+  talkAroundSnores,
+} from '@/bench/composedNights';
 import { readAudio, readCorpus } from '@/bench/corpus';
 import { loadSoundModel } from '@/cli/nodeModel';
 import { createRhythmClassifier } from '@/detection/rhythmClassifier';
@@ -7,12 +14,15 @@ import {
   breathing,
   type Cue,
   cyclingFan,
+  endOfCue,
   render,
   setLevel,
+  snore,
   snoring,
   speech,
   synthesiseNight,
 } from '@/dev/sounds';
+import { scriptedClassifier, snoresDuring } from '@/test/fakes/scriptedClassifier';
 import { SENSITIVITIES } from '@/types/detection';
 
 import { listen, loudestSample, tone } from './listen';
@@ -44,6 +54,11 @@ function expectNoSnoring({ episodes, clips }) {
   expect(clips.length).toBe(0);
 }
 
+function expectNoTalk({ clips }, { talk }) {
+  expect(clips.length).toBeGreaterThan(0);
+  for (const cue of talk) expect(loudestSample(clips, cue.atSec, endOfCue(cue))).toBe(0);
+}
+
 describe('the real model on synthesised sounds', () => {
   it.each(SEEDS)('acceptance check 4: 10 s of snoring is one episode (seed %d)', async (seed) => {
     expectTenSecondsOfSnoring(await hear({ seconds: 20, cues: snoring(5, 10, { seed }) }));
@@ -51,6 +66,11 @@ describe('the real model on synthesised sounds', () => {
 
   it.each(SEEDS)('acceptance check 5: heavy breathing is ignored (seed %d)', async (seed) => {
     expectNoSnoring(await hear({ seconds: 40, cues: breathing(5, 30, { seed, db: 58 }) }));
+  });
+
+  it.each(SEEDS)('keeps talk between snores out of the clips (seed %d)', async (seed) => {
+    const scene = talkAroundSnores(speech(0.3 * seed, { seed }), seed);
+    expectNoTalk(await hear(scene), scene);
   });
 
   it('scores 0 for a night of talk, breathing, a cycling fan and the chimes', async () => {
@@ -109,7 +129,7 @@ describe('the real model on synthesised sounds', () => {
 });
 
 const corpus = readCorpus('test');
-const title = 'the real model on real recordings';
+const title = 'the detector on real recordings';
 if (!corpus) console.warn(`Skipped: ${title}, since SNORE_CORPUS is not set.`);
 
 (corpus ? describe : describe.skip)(title, () => {
@@ -127,6 +147,15 @@ if (!corpus) console.warn(`Skipped: ${title}, since SNORE_CORPUS is not set.`);
     const recordings = corpus.filter(({ label }) => label === 'breathing');
     for (const recording of recordings.filter((_, index) => index % 12 === 0)) {
       expectNoSnoring(await play(recording, 30));
+    }
+  });
+
+  it('keeps speech between snores out of the clips, given true verdicts', async () => {
+    for await (const samples of recordedTalk(corpus)) {
+      const scene = talkAroundSnores(samples, 1);
+      const snores = scene.cues.filter((cue) => !scene.talk.includes(cue));
+      const script = snoresDuring(...snores.map((cue) => [cue.atSec, endOfCue(cue)]));
+      expectNoTalk(await listen(scene, { classifier: scriptedClassifier(script) }), scene);
     }
   });
 
