@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 
+import { loadSettings } from '@/data/settings';
 import type { Services } from '@/services';
 import type { LaunchStore } from '@/stores/launch';
 import { SAMPLE_RATE } from '@/types/detection';
@@ -46,7 +47,7 @@ const SOUNDS = {
 
 /** What the panel, the browser tests and the console can do to the running app. */
 function createControls({ context, session, settings, nights }: Services) {
-  const { stores, clock, clipStore } = context;
+  const { stores, clock, clipStore, database } = context;
 
   async function feed(scene: Scene): Promise<void> {
     if (!stores.session.getState().night) return feedMicrophone(chunksOf(scene, BUFFER_SEC));
@@ -55,6 +56,8 @@ function createControls({ context, session, settings, nights }: Services) {
     const { locked } = phone.getState();
     changePhone({ locked: true });
     await feedMicrophone(chunksOf(scene)).finally(() => changePhone({ locked }));
+    // Saving lags behind fed audio: wait for the save under way, and for the one that it held up.
+    for (let saves = 0; saves < 2; saves++) await database.read(loadSettings);
   }
 
   /** Resolves with the nights' ids. */

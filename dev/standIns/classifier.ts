@@ -9,6 +9,7 @@ let model: SoundModel | undefined;
 
 async function loadModel(): Promise<SoundModel> {
   await (getGlobalLiteRtPromise() ?? loadLiteRt('/litert/'));
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro's way to name an asset
   const response = await fetch(Asset.fromModule(require('../../assets/models/snore.tflite')).uri);
   return createLiteRtModel(new Uint8Array(await response.arrayBuffer()));
 }

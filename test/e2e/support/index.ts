@@ -28,3 +28,13 @@ export async function expectAccessible(page: Page): Promise<void> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
   expect(serious).toEqual([]);
 }
+
+/** Ends the night from the Sleep screen, as a sleeper does. */
+export async function holdToStop({ screen }: App): Promise<void> {
+  const confirm = screen.getByRole('button', { name: 'End night' });
+  await screen.getByRole('button', { name: 'Hold to stop' }).hover();
+  await screen.page().mouse.down();
+  await confirm.waitFor();
+  await screen.page().mouse.up();
+  await confirm.click();
+}
