@@ -85,6 +85,8 @@ const config: ExpoConfig = {
     './plugins/withNativeStrings.ts',
     './plugins/withSurfaces.ts',
     'expo-router',
+    // Built with Xcode 27, an app without UIKit scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-audio',
       // Its own Android services are for its file recorder and media controls. Ours is in modules/.

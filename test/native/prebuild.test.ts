@@ -185,6 +185,14 @@ describe('iOS', () => {
     ]);
   });
 
+  test('the app starts in a scene, which the iOS 27 SDK demands', () => {
+    const info = plist.parse(made('ios/Hushmoon/Info.plist'));
+    expect(JSON.stringify(info.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
+    const delegate = made('ios/Hushmoon/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+  });
+
   test.each(['Hushmoon/Hushmoon', '.targets/Surfaces/generated'])(
     '%s.entitlements has the app group of the Swift code, and no push',
     (name) => {
