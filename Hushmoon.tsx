@@ -12,12 +12,11 @@ import { useStore } from 'zustand';
 import { ProblemScreen } from '@/components/shell/ProblemScreen';
 import { ServicesContext } from '@/hooks/useServices';
 import { i18n } from '@/i18n';
+import { routes } from '@/routes';
 import type { LaunchStore } from '@/stores/launch';
 import { fontFiles } from '@/theme/fonts';
 import { palette } from '@/theme/palette';
 import { tamaguiConfig } from '@/theme/tamagui';
-
-const routes = require.context('./app', true, /\.tsx$/);
 
 /** The whole app, around the services that an entry point has launched with its adapters. */
 export function createHushmoon(launchStore: LaunchStore): ComponentType {

@@ -21,7 +21,6 @@ export const palette = {
   text: '#ffffff',
   textSoft: '#d5dbec',
   textMuted: '#adb5cb',
-  textUnlit: '#73778a',
   /** Secondary text on paper. */
   slate: '#52586b',
 

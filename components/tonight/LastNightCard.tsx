@@ -49,14 +49,13 @@ function Score({ night }: { night: Night }) {
             ? `${t(`common:band.${band}`)} · ${t('snoredFor', { time: formats.duration(night.snoreMin * 60) })}`
             : t('noSnoring')}
         </Caption>
-        {night.state === 'interrupted' && <Tag tone="warm" label={t('common:partialNight')} />}
       </YStack>
     </XStack>
   );
 }
 
 export function LastNightCard({ report }: { report: NightReport }) {
-  const { t } = useTranslation('tonight');
+  const { t } = useTranslation(['tonight', 'common']);
   const formats = useFormats();
   const { clock } = useServices().context;
   const { night } = report;
@@ -73,6 +72,11 @@ export function LastNightCard({ report }: { report: NightReport }) {
           <Icon name="chevron-forward" size={16} color="textMuted" />
         </XStack>
         <Score night={night} />
+        {night.state === 'interrupted' && (
+          <XStack marginTop="1">
+            <Tag tone="warm" label={t('common:partialNight')} />
+          </XStack>
+        )}
       </Touch>
       {night.score !== null && night.snoreMin > 0 && <NightChart report={report} />}
     </Card>

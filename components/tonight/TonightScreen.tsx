@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { YStack } from 'tamagui';
 
 import {
@@ -23,8 +22,6 @@ import { LastNightCard } from './LastNightCard';
 import { loadRecentNights } from './recentNights';
 import { StartPanel } from './StartPanel';
 import { TagBeforeBed } from './TagBeforeBed';
-
-const MOON_SHARE_OF_HEIGHT = 0.2;
 
 function SoundCheckLink() {
   const { t } = useTranslation('soundCheck');
@@ -49,7 +46,7 @@ function SoundCheckLink() {
 function NoNightsYet() {
   const { t } = useTranslation('tonight');
   return (
-    <YStack gap="2" alignItems="center" paddingBottom="6" flexGrow={0.25}>
+    <YStack gap="2" alignItems="center" paddingBottom="2" flexGrow={0.35}>
       <Heading role="heading" aria-level={2} textAlign="center">
         {t('noNights.title')}
       </Heading>
@@ -62,7 +59,6 @@ function NoNightsYet() {
 
 export function TonightScreen() {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const motion = useMotion();
   const running = useAppStore('session', ({ night }) => night !== null);
   const { data, failed, retry } = useNightsQuery(loadRecentNights);
@@ -76,7 +72,7 @@ export function TonightScreen() {
       {failed && !data && <ErrorState onRetry={retry} />}
       {data && (
         <>
-          <MoonScene minHeight={height * MOON_SHARE_OF_HEIGHT} floating={motion} />
+          <MoonScene minHeight={124} floating={motion} />
           {data.report ? <LastNightCard report={data.report} /> : <NoNightsYet />}
           {!running && <TagBeforeBed lastFactorIds={data.lastFactorIds} />}
           <BatteryTip />

@@ -16,6 +16,7 @@ import { useMotion } from '@/hooks/useMotion';
 import { CARD_GAP, SCREEN_MARGIN } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
+import { ScrollArea } from './ScrollArea';
 import { Sky } from './Sky';
 import { Caption, Heading, Title } from './Text';
 
@@ -91,16 +92,13 @@ export function Screen({ scroll = true, scrollRef, footer, children, ...header }
         <YStack flex={1} paddingTop={insets.top} paddingBottom={bottom}>
           {header.title ? <Header {...header} /> : null}
           {scroll ? (
-            <ScrollView
+            <ScrollArea
               ref={scrollRef}
-              automaticallyAdjustKeyboardInsets
-              keyboardShouldPersistTaps="handled"
-              // Lets a keyboard scroll a page that holds no control.
-              tabIndex={Platform.OS === 'web' ? 0 : undefined}
+              aboveFooter={Boolean(footer)}
               contentContainerStyle={[screenContentStyle, { gap: CARD_GAP }]}
             >
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <YStack flex={1}>{children}</YStack>
           )}

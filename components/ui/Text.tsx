@@ -8,6 +8,7 @@ export const Body = styled(Text, {
   lineHeight: 1.47,
   color: 'textSoft',
   textAlign: 'left',
+  minWidth: 0,
   maxFontSizeMultiplier: 2,
   // Korean wraps between words, not within them.
   lineBreakStrategyIOS: 'hangul-word',
