@@ -18,13 +18,17 @@ export const NightRow = memo(function NightRow({ night }: { night: Night }) {
   const partial = night.state === 'interrupted';
   const snoring =
     snoreMin > 0 ? t('snored', { time: formats.duration(snoreMin * 60) }) : t('report:noSnoring');
+  // A night that was hardly listened to must not read as a quiet one.
+  const details = [
+    formats.nightTime(night),
+    ...(night.listenedMin + snoreMin > 0 ? [snoring] : []),
+  ];
 
   const spoken = [
     formats.date(night.nightDate, 'long'),
-    formats.nightTime(night),
     score === null ? t('common:tooShort') : `${t('common:snoreScore')} ${score}`,
     ...(partial ? [t('common:partialNight')] : []),
-    snoring,
+    ...details,
     ...factors.map((factor) => factorLabel(factor, i18n.language)),
   ];
 
@@ -48,7 +52,7 @@ export const NightRow = memo(function NightRow({ night }: { night: Night }) {
               <Icon key={id} name={factorIcon(icon)} size={16} color="periwinkle" />
             ))}
           </XStack>
-          <Caption>{`${formats.nightTime(night)} · ${snoring}`}</Caption>
+          <Caption>{details.join(' · ')}</Caption>
           {(partial || score === null) && (
             <XStack flexWrap="wrap" gap="1" marginTop={2}>
               {partial && <Tag tone="warm" label={t('common:partialNight')} />}

@@ -9,6 +9,9 @@ import { TREND_PERIODS, type TrendBar } from '@/services/statistics/trends';
 import { TrendChart } from './TrendChart';
 import type { TrendQuery } from './useTrend';
 
+/** A range then wraps between its dates, not within one. */
+const unbroken = (date: string) => date.replaceAll(' ', '\u00a0');
+
 export function TrendCard({ data: trend, failed, retry, view, setView }: TrendQuery) {
   const { t } = useTranslation('history', { keyPrefix: 'trend' });
   const formats = useFormats();
@@ -18,8 +21,8 @@ export function TrendCard({ data: trend, failed, retry, view, setView }: TrendQu
   const { period, from, to, earlier, later } = trend;
   const withinOneYear = from.slice(0, 4) === to.slice(0, 4);
   const datesOf = (date: string) => ({
-    short: formats.date(date, 'short'),
-    withYear: formats.date(date, 'withYear'),
+    short: unbroken(formats.date(date, 'short')),
+    withYear: unbroken(formats.date(date, 'withYear')),
   });
   const show = (until: string | null) => until && setView({ period, until });
   function open(bar: TrendBar): void {

@@ -35,11 +35,13 @@ export function InsightRow({ row }: { row: FactorInsight }) {
 
   return (
     <Card testID={`insight-${factor.id}`}>
-      <XStack alignItems="center" gap="2">
-        <Icon name={factorIcon(factor.icon)} color="periwinkle" />
-        <Subheading role="heading" aria-level={2} flex={1} minWidth={0}>
-          {factorLabel(factor, i18n.language)}
-        </Subheading>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="2">
+        <XStack alignItems="center" gap="2" maxWidth="100%">
+          <Icon name={factorIcon(factor.icon)} color="periwinkle" />
+          <Subheading role="heading" aria-level={2} flexShrink={1} minWidth={0}>
+            {factorLabel(factor, i18n.language)}
+          </Subheading>
+        </XStack>
         {mark && <Tag {...MARKS[mark]} label={t(mark)} />}
       </XStack>
       <XStack flexWrap="wrap" gap="2">

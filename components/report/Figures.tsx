@@ -4,10 +4,15 @@ import { Tile, TileGrid } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import type { NightReport } from '@/types/records';
 
+/** Minutes are rounded down, so that 29.9 does not read as the 30 that a score needs. */
+export function shownListenedSec({ night, listenedSec }: NightReport): number {
+  return night.listenedMin * 60 || listenedSec;
+}
+
 export function Figures({ report }: { report: NightReport }) {
   const { t } = useTranslation('report', { keyPrefix: 'figures' });
   const formats = useFormats();
-  const { night, episodes, listenedSec } = report;
+  const { night, episodes } = report;
   const level = (db: number | null) => (db === null ? '—' : formats.decibels(db));
 
   const tiles = [
@@ -16,12 +21,7 @@ export function Figures({ report }: { report: NightReport }) {
     ['mean', 'volume-medium-outline', 'periwinkle', level(night.meanDb)],
     ['peak', 'volume-high-outline', 'periwinkle', level(night.peakDb)],
     ['episodes', 'pulse-outline', 'blueBright', formats.number(episodes.length)],
-    [
-      'listened',
-      'ear-outline',
-      'blueBright',
-      formats.duration(night.listenedMin * 60 || listenedSec),
-    ],
+    ['listened', 'ear-outline', 'blueBright', formats.duration(shownListenedSec(report))],
   ] as const;
 
   return (

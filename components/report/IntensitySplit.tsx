@@ -34,10 +34,12 @@ export function IntensitySplit({ episodes }: { episodes: Episode[] }) {
         <XStack key={intensity} testID={`split-${intensity}`} alignItems="center" gap="2">
           <IntensityMark intensity={intensity} />
           <XStack flex={1} flexWrap="wrap" alignItems="baseline" columnGap="2">
-            <Body color="text">{t(`common:band.${intensity}`)}</Body>
+            <Body color="text" maxFontSizeMultiplier={1.6}>
+              {t(`common:band.${intensity}`)}
+            </Body>
             <Caption>{t(`split.${intensity}`, LIMITS)}</Caption>
           </XStack>
-          <Strong>{formats.duration(seconds[intensity])}</Strong>
+          <Strong maxFontSizeMultiplier={1.4}>{formats.duration(seconds[intensity])}</Strong>
         </XStack>
       ))}
     </TitledCard>

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, Section, TextField } from '@/components/ui';
@@ -17,6 +17,7 @@ export function NightNote({ night }: { night: Night }) {
 
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const confirmedExit = useRef<NavigationAction | null>(null);
   usePreventRemove(failed, ({ data }) => setLeaving(data.action));
 
   return (
@@ -49,7 +50,8 @@ export function NightNote({ night }: { night: Night }) {
         title={t('note.leave.title')}
         message={t('note.leave.message')}
         confirmLabel={t('note.leave.confirm')}
-        onConfirm={() => leaving && navigation.dispatch(leaving)}
+        onConfirm={() => (confirmedExit.current = leaving)}
+        onHidden={() => confirmedExit.current && navigation.dispatch(confirmedExit.current)}
         onClose={() => setLeaving(null)}
       />
     </Section>

@@ -8,14 +8,14 @@ import { useFormats } from '@/hooks/useFormats';
 import { scoreBand } from '@/theme/palette';
 import type { Night, NightReport } from '@/types/records';
 
+import { shownListenedSec } from './Figures';
 import { ScoreDial } from './ScoreDial';
 import { ScoreWorking } from './ScoreWorking';
 
 function TooShort({ report }: { report: NightReport }) {
   const { t } = useTranslation(['report', 'common']);
   const formats = useFormats();
-  // Whole minutes are rounded down, so that 29.9 does not read as the 30 that a score needs.
-  const listenedSec = report.night.listenedMin * 60 || report.listenedSec;
+  const listenedSec = shownListenedSec(report);
   return (
     <Card hero alignItems="center">
       <ScoreDial score={null} label={t('common:tooShort')}>
@@ -25,7 +25,7 @@ function TooShort({ report }: { report: NightReport }) {
         </Heading>
       </ScoreDial>
       <Body textAlign="center">
-        {t('score.tooShort', {
+        {t(listenedSec < 1 ? 'score.unheard' : 'score.tooShort', {
           needed: formats.minutes(MIN_SCORED_MIN),
           listened: formats.duration(listenedSec),
         })}
@@ -57,7 +57,7 @@ function Scored({ night, score }: { night: Night; score: number }) {
           ? t('score.silent')
           : t(`score.meaning.${band}`, {
               share: formats.percent(Math.max(0.1, night.snorePct)),
-              volume: t(`score.volume.${intensityOf(night.meanDb)}`),
+              volume: t(`score.volume.${intensityOf(Math.round(night.meanDb))}`),
             })}
       </Body>
       <Button

@@ -4,7 +4,7 @@ import { Caption } from './Text';
 
 export const AXIS_HEIGHT = 24;
 /** Room for the longest clock time or short date. */
-export const AXIS_LABEL_WIDTH = 64;
+const AXIS_LABEL_WIDTH = 64;
 
 /** It grows only a little with the system's text size, since every chart has a summary too. */
 export const ChartText = styled(Caption, {

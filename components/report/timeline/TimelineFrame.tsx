@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { AXIS_HEIGHT, AXIS_LABEL_WIDTH, ChartAxis, ChartLabel } from '@/components/ui/ChartAxis';
+import { AXIS_HEIGHT, ChartAxis, ChartLabel } from '@/components/ui/ChartAxis';
 import { Measured } from '@/components/ui/Measured';
 import { useFormats } from '@/hooks/useFormats';
 import type { Formats } from '@/i18n/formats';
@@ -11,11 +11,12 @@ import type { NightReport } from '@/types/records';
 import { CURVE_HEIGHT, decibelScale, PLOT_HEIGHT } from './scale';
 
 const GUTTER = 22;
+const TIME_WIDTH = 58;
 // A time this close to the night's end would reach the card's edge.
 const END_CLEARANCE = 16;
 
 function timeLabels(report: NightReport, timeline: NightTimeline, width: number, formats: Formats) {
-  const { stepSec, times } = roundTimes(report, width / AXIS_LABEL_WIDTH);
+  const { stepSec, times } = roundTimes(report, width / TIME_WIDTH);
   function textAt(sec: number): string {
     if (timeline.countsSeconds) return formats.timer(sec);
     return (stepSec < 3600 ? formats.nightTime : formats.nightHour)(report.night, sec);
