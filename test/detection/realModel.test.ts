@@ -17,7 +17,6 @@ import {
   endOfCue,
   render,
   setLevel,
-  snore,
   snoring,
   speech,
   synthesiseNight,
