@@ -10,7 +10,7 @@ import { snoringByHour } from '@/services/statistics/snoring';
 import type { NightReport } from '@/types/records';
 
 // A minute of snoring should not fill the chart just because the other hours had none.
-const LEAST_FULL_SCALE_MIN = 10;
+const LEAST_FULL_SCALE_MIN = 5;
 
 /** Minutes of snoring in each hour of the clock. */
 export function NightChart({ report }: { report: NightReport }) {
