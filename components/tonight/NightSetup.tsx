@@ -28,7 +28,7 @@ export function NightSetup() {
     <Touch
       accessibilityHint={t('setup.hint')}
       onPress={() => router.navigate('/settings')}
-      style={{ marginVertical: -10 }}
+      style={{ marginVertical: -10, paddingVertical: 10 }}
     >
       <XStack flexWrap="wrap" justifyContent="center" columnGap="4">
         <Fact

@@ -1,5 +1,6 @@
 import { startTransition, useOptimistic, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { Button, Card, Dialog, ErrorText, FactorChips, Row, useSave } from '@/components/ui';
@@ -14,6 +15,7 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
   const { t, i18n } = useTranslation(['tonight', 'common']);
   const { settings } = useServices();
   const save = useSave();
+  const largeText = useWindowDimensions().fontScale > 1.25;
   const factors = useAppStore('factors', (state) => state.factors);
   const plannedIds = useAppStore('settings', (state) => state.plannedFactorIds);
   const [open, setOpen] = useState(false);
@@ -41,8 +43,8 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
   }
 
   return (
-    <Card flexDirection="row" alignItems="center" padding={0} gap={0}>
-      <YStack flex={1}>
+    <Card flexDirection={largeText ? 'column' : 'row'} padding={0} gap={0}>
+      <YStack flex={largeText ? undefined : 1}>
         <Row
           icon={plannedNames ? 'pricetags' : 'pricetags-outline'}
           label={t('tag.title')}
@@ -58,7 +60,7 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
           label={t('tag.repeat')}
           aria-label={t('tag.repeatSpoken')}
           onPress={() => void save(settings.update({ plannedFactorIds: repeatIds }))}
-          style={{ marginRight: 10, marginLeft: -8, maxWidth: '45%' }}
+          style={largeText ? styles.repeatBelow : styles.repeatBeside}
         />
       )}
       <Dialog
@@ -74,3 +76,8 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  repeatBeside: { alignSelf: 'center', marginLeft: -8, marginRight: 10 },
+  repeatBelow: { marginHorizontal: 16, marginBottom: 16 },
+});

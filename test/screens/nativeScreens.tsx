@@ -1,0 +1,65 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { router } from 'expo-router';
+import { act, create } from 'react-test-renderer';
+import { createStore } from 'zustand/vanilla';
+
+import { createHushmoon } from '@/Hushmoon';
+import type { LaunchState } from '@/stores/launch';
+
+import { idle } from '../fakes/FakePhone';
+
+jest.mock('@/routes', () => ({
+  routes: jest
+    .requireActual('expo-router/internal/testing')
+    .requireContext(`${__dirname}/../../app`),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'hushmoon' } },
+}));
+
+const isHost = (node) => typeof node.type === 'string';
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
+
+/** Does something to the app, and waits for the screens to catch up. */
+export async function perform(action: () => unknown) {
+  await act(async () => void (await action()));
+  for (let turn = 0; turn < 3; turn++) await act(() => idle());
+}
+
+/** Mounts the whole app with the phone builds of its libraries, which the browser never runs. */
+export async function mount(launch: LaunchState) {
+  const Hushmoon = createHushmoon(createStore(() => launch));
+  let tree;
+  await perform(() => (tree = create(<Hushmoon />)));
+
+  function control(label: string) {
+    const found = tree.root.findAll(
+      (node) => isHost(node) && node.props.accessibilityLabel === label,
+    );
+    if (found.length === 0) throw new Error(`No "${label}" among: ${textOf(tree.root)}`);
+    return found.at(-1).props;
+  }
+
+  return {
+    control,
+    open: (path: string) => perform(() => router.navigate(path)),
+    /** As a keyboard or a switch would. */
+    press: (label: string) => perform(() => control(label).onClick({ nativeEvent: {} })),
+    text: () => textOf(tree.root),
+    /** Text outside a Text shows in a browser, and is an error on a phone. */
+    strayText: () =>
+      tree.root
+        .findAll((node) => isHost(node) && node.type !== 'Text')
+        .flatMap((node) => node.children.filter((child) => typeof child === 'string')),
+    textProps: (text: string) =>
+      tree.root.findAll((node) => node.type === 'Text' && textOf(node) === text).at(-1).props,
+    unmount: () => perform(() => tree.unmount()),
+  };
+}
