@@ -30,5 +30,28 @@ module.exports = {
       testMatch: ['<rootDir>/test/platform/**/*.test.{ts,tsx}'],
       moduleNameMapper,
     },
+    {
+      // Renders with React Native's own components, which finds faults that the web build hides.
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/screens/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      transform: {
+        '/node_modules/@?tamagui/.+\\.m?js$': [
+          'babel-jest',
+          {
+            configFile: false,
+            plugins: [
+              '@babel/plugin-transform-export-namespace-from',
+              '@babel/plugin-transform-modules-commonjs',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: [
+        '/node_modules/(?!(@?react-native|@?expo|@?tamagui|standard-navigation|gifted-charts-core))',
+      ],
+      moduleNameMapper,
+    },
   ],
 };
