@@ -10,7 +10,14 @@ import { phone } from './phone';
 
 const BUSY_AT_MOST_MS = 40;
 
-let opened: { listener: MicrophoneListener; realTime: boolean; stopHearing(): void } | null = null;
+interface Opened {
+  listener: MicrophoneListener;
+  quietRoom: boolean;
+  realTime: boolean;
+  stopHearing(): void;
+}
+
+let opened: Opened | null = null;
 const feeding = new Mutex();
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -24,7 +31,7 @@ export const microphone: Microphone = {
     const stopHearing = await (quietRoom ? hearQuietRoom : hearComputer)((samples) => {
       if (!feeding.isLocked()) void deliver(listener, samples);
     });
-    opened = { listener, realTime: purpose === 'soundCheck', stopHearing };
+    opened = { listener, quietRoom, realTime: purpose === 'soundCheck', stopHearing };
   },
 
   async close() {
@@ -35,6 +42,11 @@ export const microphone: Microphone = {
 
 export function isMicrophoneOpen(): boolean {
   return opened !== null;
+}
+
+/** An open microphone keeps the source that it was opened with. */
+export function isRoomSynthesised(): boolean {
+  return (opened ?? phone.getState()).quietRoom;
 }
 
 async function deliver(listener: MicrophoneListener, samples: Float32Array): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Permissions, PermissionState } from '@/types/adapters';
 
 import { closeStream, openRawStream } from './liveSound';
+import { isRoomSynthesised } from './microphone';
 import { changePhone, phone } from './phone';
 
 async function askBrowser(): Promise<PermissionState> {
@@ -15,8 +16,8 @@ async function askBrowser(): Promise<PermissionState> {
 
 export const permissions: Permissions = {
   async microphone() {
-    const { microphone, quietRoom } = phone.getState();
-    if (quietRoom) return microphone;
+    const { microphone } = phone.getState();
+    if (isRoomSynthesised()) return microphone;
     const { state } = await navigator.permissions.query({ name: 'microphone' });
     return state === 'denied' ? state : microphone;
   },

@@ -9,21 +9,24 @@ import { decodeAudioFile } from './decodeAudioFile';
 /** Long enough for the bedtime chime to end and the room's level to be known. */
 const SETTLING_MIN = 0.1;
 
+function skipOnboarding(app: Controls): Promise<void> {
+  if (app.state().phone.notifications === 'undetermined')
+    app.setPhone({ notifications: 'granted' });
+  return app.setSettings({ onboardingDone: true });
+}
+
 /** Feeds the microphone if it is open. Otherwise the sound gets a night of its own. */
 async function inANight(app: Controls, feed: () => Promise<void>): Promise<void> {
   const { microphoneOpen, phone, settings } = app.state();
   if (microphoneOpen) return feed();
-  await app.setSettings({ onboardingDone: true });
+  await skipOnboarding(app);
   app.setPhone({ quietRoom: true });
-  try {
-    const problem = await app.start();
-    if (problem) throw new Error(`The night did not start: ${problem}.`);
-    await app.feedQuiet(settings.delayMin + SETTLING_MIN);
-    await feed();
-  } finally {
-    await app.stop();
-    app.setPhone({ quietRoom: phone.quietRoom });
-  }
+  const problem = await app.start();
+  app.setPhone({ quietRoom: phone.quietRoom });
+  if (problem) throw new Error(`The night did not start: ${problem}.`);
+  await app.feedQuiet(settings.delayMin + SETTLING_MIN);
+  await feed();
+  await app.stop();
 }
 
 function skipToBedtime(app: Controls): void {
@@ -40,8 +43,7 @@ export const ACTIONS: Record<string, (app: Controls) => Promise<unknown>> = {
       app.feedNight({ hours: 7.5, snoreShare: 0.06 + seed / 10_000, seed }),
     );
   },
-  'Load sample history': (app) =>
-    Promise.all([app.setSettings({ onboardingDone: true }), app.loadSampleHistory()]),
+  'Load sample history': (app) => Promise.all([skipOnboarding(app), app.loadSampleHistory()]),
   'Snore for 10 s': (app) => inANight(app, () => app.feedSound('snoring', 10)),
   'Feed an audio file': async (app) => {
     const file = await chooseFile('audio/*');
