@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection } from '@/types/adapters';
@@ -18,6 +19,11 @@ export interface Database {
 }
 
 export class NewerDatabaseError extends Error {}
+
+/** Drizzle's errors quote the query's parameters, which would put a note in the system's log. */
+function withoutParameters(error: unknown): never {
+  throw error instanceof DrizzleQueryError ? error.cause : error;
+}
 
 async function inTransaction<T>(connection: SqlConnection, work: () => Promise<T>): Promise<T> {
   try {
@@ -59,9 +65,10 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     { casing: 'snake_case' },
   );
   const lock = new Mutex();
+  const inTurn = <T>(work: () => Promise<T>) => lock.runExclusive(work).catch(withoutParameters);
   return {
-    read: (work) => lock.runExclusive(() => work(db)),
-    write: (work) => lock.runExclusive(() => inTransaction(connection, () => work(db))),
-    shrink: async () => void (await lock.runExclusive(() => connection.query('VACUUM', []))),
+    read: (work) => inTurn(() => work(db)),
+    write: (work) => inTurn(() => inTransaction(connection, () => work(db))),
+    shrink: async () => void (await inTurn(() => connection.query('VACUUM', []))),
   };
 }

@@ -24,7 +24,7 @@ test('a version 1 database opens whole', async () => {
 test.each([
   ['from a newer release', (file) => file.writeUInt32BE(99, 60), NewerDatabaseError],
   ['with a ruined header', (file) => file.fill(7, 0, 100), 'not a database'],
-  ['with ruined pages', (file) => file.fill(7, 4096), 'Failed query'],
+  ['with ruined pages', (file) => file.fill(7, 4096), 'malformed'],
 ])('a database %s is refused and left as it was', async (_, spoil, error) => {
   const file = Buffer.from((await freshApp()).phone.storage.closeDatabase());
   spoil(file);
@@ -34,6 +34,13 @@ test.each([
     /^(select|PRAGMA (user_version$|\w+ = ON))/.test(operation) || changes.push(operation);
   await expect(phone.launch()).rejects.toThrow(error);
   expect(changes).toEqual([]);
+});
+
+test('a failed write does not quote the note in its error', async () => {
+  const { phone, app } = await freshApp();
+  phone.storage.beforeOperation = (sql) =>
+    sql.startsWith('update') && Promise.reject(new Error('disk I/O error'));
+  await expect(app.nights.setNote('any', 'private')).rejects.toThrow(/^disk I\/O error$/);
 });
 
 test('SQLite itself refuses a second active night', async () => {
