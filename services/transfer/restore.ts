@@ -67,6 +67,7 @@ async function copyClips(
 ): Promise<void> {
   for (const [index, { id, offset }] of changes.entries()) {
     checkpoint(index / changes.length);
+    // A phone's file calls are synchronous, so this wait is also what lets the screen draw.
     const own = await database.read((db) => findRecord(db, id));
     for (const clip of clipsToAdd(own, await backup.readNight(offset))) {
       await clipStore.write(clipPath(id, clip), await backup.readClip(clip));
@@ -74,8 +75,8 @@ async function copyClips(
   }
 }
 
-async function saveNight(db: Sql, night: BackupNight): Promise<void> {
-  const own = await findRecord(db, night.facts.id);
+async function saveNight(db: Sql, night: BackupNight, isNew: boolean): Promise<void> {
+  const own = isNew ? null : await findRecord(db, night.facts.id);
   if (!own) return insertNight(db, night);
   const clips = [...own.clips, ...clipsToAdd(own, night)].sort((a, b) => a.startSec - b.startSec);
   await updateNight(db, { ...own, clips });
@@ -89,11 +90,11 @@ async function saveRows(
 ): Promise<void> {
   const { factors, settings } = await database.write(async (db) => {
     const choices = await mergeChoices(db, backup.manifest, { firstTime, newId });
-    for (const [index, { offset }] of changes.entries()) {
+    for (const [index, { offset, isNew }] of changes.entries()) {
       checkpoint(index / changes.length);
       const night = await backup.readNight(offset);
       const factorIds = choices.localIds(night.facts.factorIds);
-      await saveNight(db, { ...night, facts: { ...night.facts, factorIds } });
+      await saveNight(db, { ...night, facts: { ...night.facts, factorIds } }, isNew);
     }
     checkpoint(1);
     return choices;
