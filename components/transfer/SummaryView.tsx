@@ -8,7 +8,7 @@ import { TitledCard } from '@/components/ui/TitledCard';
 import { useFormats } from '@/hooks/useFormats';
 import type { Summary } from '@/services/transfer/summary';
 import { wordSummary } from '@/services/transfer/summaryPage';
-import { scoreColor } from '@/theme/palette';
+import { scoreBand } from '@/theme/palette';
 
 import { SummaryTable } from './SummaryTable';
 
@@ -24,7 +24,7 @@ export function SummaryView({ summary }: { summary: Summary }) {
   const page = useMemo(() => wordSummary(summary, formats), [summary, formats]);
   const bars = summary.nights.map(({ score, nightDate }) => ({
     value: score,
-    color: scoreColor(score),
+    tone: scoreBand(score),
     label: formats.date(nightDate, 'short'),
     figure: formats.number(score),
   }));

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Group, Row, SwitchRow } from '@/components/ui';
+import { Group, Row, SwitchRow, type IconName } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useClipBytes } from '@/hooks/useClipBytes';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 import type { Tally } from '@/services/transfer/backupWriter';
+import type { JobOptions } from '@/services/transfer/job';
 
 import type { FileTask } from './useFileTask';
 
@@ -25,22 +26,29 @@ export function TransferGroups({ task: { run, busy } }: { task: FileTask }) {
     return tally.nights === 0 ? clips : t('nightsAndClips', { nights, clips });
   }
 
-  const saveBackup = () =>
-    void run('backup', async (job) =>
-      t('holds', { contents: inWords(await transfer.saveBackup({ ...job, withClips })) }),
-    );
+  async function saveBackup(job: JobOptions): Promise<string> {
+    return t('holds', { contents: inWords(await transfer.saveBackup({ ...job, withClips })) });
+  }
 
-  const restore = () =>
-    void run('restore', async (job) => {
-      const added = await transfer.restore(job);
-      if (added.nights + added.clips === 0) return t('restore.nothingNew');
-      return t('restore.added', { contents: inWords(added) });
-    });
+  async function restore(job: JobOptions): Promise<string> {
+    const added = await transfer.restore(job);
+    if (added.nights + added.clips === 0) return t('restore.nothingNew');
+    return t('restore.added', { contents: inWords(added) });
+  }
 
-  const saveCsv = () =>
-    void run('csv', async (job) =>
-      t('holds', { contents: t('nights', { count: await transfer.saveCsv(job) }) }),
-    );
+  async function saveCsv(job: JobOptions): Promise<string> {
+    return t('holds', { contents: t('nights', { count: await transfer.saveCsv(job) }) });
+  }
+
+  const taskRow = (name: 'backup' | 'restore' | 'csv', icon: IconName, work: typeof restore) => (
+    <Row
+      icon={icon}
+      label={t(`${name}.action`)}
+      hint={t(`${name}.hint`)}
+      disabled={busy}
+      onPress={() => void run(name, work)}
+    />
+  );
 
   return (
     <>
@@ -53,35 +61,15 @@ export function TransferGroups({ task: { run, busy } }: { task: FileTask }) {
           disabled={busy}
           onChange={setWithClips}
         />
-        <Row
-          icon="archive-outline"
-          label={t('backup.action')}
-          hint={t('backup.hint')}
-          disabled={busy}
-          onPress={saveBackup}
-        />
+        {taskRow('backup', 'archive-outline', saveBackup)}
       </Group>
       <Group
         title={t('restore.group')}
         footnote={days === null ? undefined : t('restore.retention', { days })}
       >
-        <Row
-          icon="refresh-outline"
-          label={t('restore.action')}
-          hint={t('restore.hint')}
-          disabled={busy}
-          onPress={restore}
-        />
+        {taskRow('restore', 'refresh-outline', restore)}
       </Group>
-      <Group title={t('export')}>
-        <Row
-          icon="grid-outline"
-          label={t('csv.action')}
-          hint={t('csv.hint')}
-          disabled={busy}
-          onPress={saveCsv}
-        />
-      </Group>
+      <Group title={t('export')}>{taskRow('csv', 'grid-outline', saveCsv)}</Group>
     </>
   );
 }
