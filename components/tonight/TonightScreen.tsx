@@ -8,6 +8,7 @@ import {
   ErrorState,
   Heading,
   Icon,
+  LoadingState,
   MoonScene,
   Screen,
   Strong,
@@ -69,10 +70,10 @@ export function TonightScreen() {
       action={!running && <SoundCheckLink />}
       footer={<StartPanel />}
     >
-      {failed && !data && <ErrorState onRetry={retry} />}
+      {!data && (failed ? <ErrorState onRetry={retry} /> : <LoadingState />)}
       {data && (
         <>
-          <MoonScene minHeight={124} floating={motion} />
+          <MoonScene minHeight={112} floating={motion} />
           {data.report ? <LastNightCard report={data.report} /> : <NoNightsYet />}
           {!running && <TagBeforeBed lastFactorIds={data.lastFactorIds} />}
           <BatteryTip />
