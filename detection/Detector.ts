@@ -63,6 +63,13 @@ export class Detector {
     return tick === null ? null : toSec(tick + 1);
   }
 
+  /** Audio is becoming a gap, because the classifier has failed or cannot keep up. */
+  get isFailing(): boolean {
+    const last = this.backlog.at(-1);
+    const isDropping = last?.kind === 'gap' && last.reason === 'detectorFailed';
+    return isDropping || this.pipeline.retry.isWaiting;
+  }
+
   get framesClassified(): number {
     return this.pipeline.framesClassified;
   }

@@ -34,6 +34,7 @@ export interface DetectorOptions {
 /** Takes audio tick by tick through meter, gate, classifier and episodes. One call at a time. */
 export class Pipeline {
   readonly timeline = new Timeline();
+  readonly retry = new Retry();
   readonly sound: RecentSound;
   readonly gate: Gate;
   readonly episodes: Episodes;
@@ -44,7 +45,6 @@ export class Pipeline {
   private readonly marginDb: number;
   private readonly delayTicks: number;
   private readonly baseline = new Baseline();
-  private readonly retry = new Retry();
   private readonly frameSamples = new Float32Array(FRAME_TICKS * TICK_SAMPLES);
   /** The starts of the frames that the classifier has not settled yet. */
   private readonly awaitingVerdict: number[] = [];

@@ -6,21 +6,15 @@ import type { Session } from './session/session';
 
 // Long enough for a cold launch; after that an open microphone would be a surprise.
 const START_FRESH_MS = 60_000;
-const ELAPSED_ROUNDING_MS = 1000;
 
 /** Obeys Start and Stop from the system surfaces, those stored before launch included. */
 export function obeySurfaces(context: ServiceContext, session: Session): void {
-  const { surfaces, stores, clock, device } = context;
+  const { surfaces, clock, device } = context;
 
   async function obey({ name, issuedAtMs }: SurfaceCommand): Promise<void> {
     const ageMs = clock.now() - issuedAtMs;
-    if (name === 'start') {
-      if (Math.abs(ageMs) <= START_FRESH_MS) await session.start();
-      return;
-    }
-    // A Stop from before this night began was meant for another.
-    const { night } = stores.session.getState();
-    if (night && ageMs <= night.elapsedSec * 1000 + ELAPSED_ROUNDING_MS) await session.stop();
+    if (name === 'stop') await session.stopAsOf(clock.steadyMs() - ageMs);
+    else if (Math.abs(ageMs) <= START_FRESH_MS) await session.start();
   }
 
   const drain = coalesce(async () => {

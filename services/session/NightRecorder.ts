@@ -1,4 +1,5 @@
-import { updateNight } from '@/data/nightWrites';
+import { insertNight, updateNight } from '@/data/nightWrites';
+import { saveSettings } from '@/data/settings';
 import { Detector } from '@/detection/Detector';
 import type { Classifier } from '@/types/detection';
 import type { NightFacts, NightRecord, NightState } from '@/types/records';
@@ -8,11 +9,15 @@ import { coalesce } from '@/utils/coalesce';
 import type { ServiceContext } from '../context';
 import { AudioTimeline } from './AudioTimeline';
 import { ClipWriter } from './ClipWriter';
+import type { EndedNight } from './endedNights';
+import { newNightFacts } from './nightFacts';
 
 // With the wait for a verdict, and one failed write, this keeps a kill's loss under 30 s.
 const SAVE_EVERY_SEC = 15;
 const RETRY_AFTER_SEC = 2;
 const LISTENING_SHOWN_SEC = 10;
+
+export type Ending = 'finished' | 'interrupted';
 
 /** One night's detector, clips and saved row. */
 export class NightRecorder {
@@ -28,9 +33,30 @@ export class NightRecorder {
     this.saveDueSec = savedAtSec + SAVE_EVERY_SEC;
   });
 
-  constructor(
+  /** Begins a night now and saves its row. If that fails, nothing is left of it. */
+  static async open(context: ServiceContext, classifier: Classifier): Promise<NightRecorder> {
+    const { database, stores, clock, clipFolders } = context;
+    const id = context.newId();
+    const closeFolder = await clipFolders.openForWriting([id]);
+    const facts = newNightFacts(id, new Date(clock.now()), stores.settings.getState());
+    const recorder = new NightRecorder(context, facts, closeFolder, classifier);
+    try {
+      await database.write(async (db) => {
+        await insertNight(db, recorder.record());
+        await saveSettings(db, { plannedFactorIds: [] });
+      });
+    } catch (error) {
+      await closeFolder();
+      throw error;
+    }
+    stores.settings.setState({ plannedFactorIds: [] });
+    return recorder;
+  }
+
+  private constructor(
     private readonly context: ServiceContext,
     private readonly facts: NightFacts,
+    private readonly closeFolder: () => Promise<void>,
     classifier: Classifier,
   ) {
     this.clips = new ClipWriter(facts.id, context, () => this.save());
@@ -51,7 +77,8 @@ export class NightRecorder {
   view(): ActiveNight {
     const elapsedSec = Math.floor(this.elapsedSec);
     const delaySec = this.facts.delayMin * 60;
-    const { pause, resumedAtSec } = this.timeline;
+    const { resumedAtSec } = this.timeline;
+    const pause = this.timeline.pause ?? (this.detector.isFailing ? 'detectorFailed' : null);
     const alertedAtSec = Math.max(delaySec, resumedAtSec, this.detector.lastSoundSec ?? 0);
     return {
       id: this.facts.id,
@@ -64,14 +91,6 @@ export class NightRecorder {
     };
   }
 
-  record(state: NightState = this.view().state): NightRecord {
-    return {
-      facts: { ...this.facts, state },
-      measurements: this.detector.measurements(),
-      clips: this.clips.stored,
-    };
-  }
-
   saveIfDue(): void {
     if (this.elapsedSec < this.saveDueSec) return;
     this.saveDueSec = this.elapsedSec + RETRY_AFTER_SEC;
@@ -80,15 +99,24 @@ export class NightRecorder {
 
   /** Settles the last verdicts and writes the last clips. */
   async finish(): Promise<void> {
-    this.timeline.markMissingTime();
+    void this.timeline.settle();
     await this.detector.finish();
     await this.clips.drain();
   }
 
   /** From here on the recorder writes nothing more. */
-  close(): void {
+  close(ending: Ending): EndedNight {
     this.closed = true;
     this.clips.close();
+    return { record: this.record(ending), afterSave: this.closeFolder };
+  }
+
+  private record(state: NightState = this.view().state): NightRecord {
+    return {
+      facts: { ...this.facts, state },
+      measurements: this.detector.measurements(),
+      clips: this.clips.stored,
+    };
   }
 
   private save(): Promise<void> {

@@ -1,20 +1,18 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { MicrophoneListener, Unsubscribe } from '@/types/adapters';
+import type { Unsubscribe } from '@/types/adapters';
 import { MAX_NIGHT_SEC } from '@/types/records';
 import { coalesce } from '@/utils/coalesce';
 
 import type { Access } from '../access';
 import type { ServiceContext } from '../context';
 import { NightChimes } from './NightChimes';
-import type { NightRecorder } from './NightRecorder';
+import type { Ending, NightRecorder } from './NightRecorder';
 import type { Notices } from './Notices';
 
 const STOPPED_NOTICE_AFTER_MS = 5 * 60_000;
 const POSTPONE_EVERY_MS = 60_000;
 const PLAYBACK_ECHO_SEC = 1;
-
-export type Ending = 'finished' | 'interrupted';
 
 interface Collaborators {
   recorder: NightRecorder;
@@ -30,26 +28,8 @@ interface Collaborators {
 export class RunningNight {
   private readonly chimes: NightChimes;
   private readonly recheckPermission: () => Promise<void>;
-  private subscriptions: Unsubscribe[] | null = null;
-  private halted = false;
+  private subscriptions: Unsubscribe[] = [];
   private postponedAtMs = -Infinity;
-
-  readonly listener: MicrophoneListener = {
-    onAudio: async (samples) => {
-      if (this.halted) return;
-      const { timeline } = this.parts.recorder;
-      // An old clip played during the night is not tonight's snoring.
-      const { status } = this.context.stores.playback.getState();
-      if (status === 'playing') timeline.muteFor(PLAYBACK_ECHO_SEC);
-      const analysed = timeline.hear(samples);
-      this.step();
-      await analysed;
-    },
-    onBusy: () => {
-      this.parts.recorder.timeline.pause = 'microphoneBusy';
-      this.step();
-    },
-  };
 
   constructor(
     private readonly context: ServiceContext,
@@ -59,12 +39,11 @@ export class RunningNight {
     this.recheckPermission = coalesce(parts.access.refreshMicrophone);
   }
 
-  /** Call once the night's row exists. */
   begin(): void {
     const { clock, stores } = this.context;
     this.subscriptions = [
       clock.onTick(() => {
-        this.parts.recorder.timeline.markMissingTime();
+        this.parts.recorder.timeline.tick();
         this.step();
       }),
       stores.settings.subscribe(() => this.chimes.update()),
@@ -76,15 +55,27 @@ export class RunningNight {
     this.step();
   }
 
+  hear(samples: Float32Array): Promise<void> | undefined {
+    const { timeline } = this.parts.recorder;
+    // An old clip played during the night is not tonight's snoring.
+    const { status } = this.context.stores.playback.getState();
+    if (status === 'playing') timeline.muteFor(PLAYBACK_ECHO_SEC);
+    const analysed = timeline.hear(samples);
+    this.step();
+    return analysed;
+  }
+
+  loseMicrophone(): void {
+    this.parts.recorder.timeline.loseMicrophone();
+    this.step();
+  }
+
   halt(): void {
-    this.halted = true;
-    this.subscriptions?.forEach((unsubscribe) => unsubscribe());
-    this.subscriptions = null;
+    for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
   /** Does its work about once a second, when the night looks different. */
   private step(): void {
-    if (!this.subscriptions) return;
     const { recorder, end } = this.parts;
     const { session } = this.context.stores;
     const night = recorder.view();

@@ -1,8 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { insertNight } from '@/data/nightWrites';
-import { saveSettings } from '@/data/settings';
-import type { Clock } from '@/types/adapters';
+import type { MicrophoneListener } from '@/types/adapters';
 import type { StartProblem } from '@/types/state';
 import { attempt } from '@/utils/attempt';
 
@@ -12,14 +10,11 @@ import type { Playback } from '../playback';
 import type { SoundCheck } from '../soundCheck';
 import type { SurfaceFeed } from '../surfaceFeed';
 import { createEndedNights } from './endedNights';
-import { newNightFacts } from './nightFacts';
-import { NightRecorder } from './NightRecorder';
+import { NightRecorder, type Ending } from './NightRecorder';
 import { clearNotices, createNotices } from './Notices';
-import { RunningNight, type Ending } from './RunningNight';
+import { RunningNight } from './RunningNight';
 import { orRefuse, problemOf, StartRefused } from './startRefused';
-
-const PATIENCE_TICKS = 8;
-const SAVE_TRIES = 3;
+import { waitBriefly } from './waitBriefly';
 
 interface Collaborators {
   access: Access;
@@ -30,107 +25,78 @@ interface Collaborators {
 
 export type Session = ReturnType<typeof createSession>;
 
-/** Waits for work that may hang, but not for so long that Stop seems stuck. */
-function waitBriefly(clock: Clock, work: Promise<unknown>): Promise<void> {
-  return new Promise((resolve) => {
-    let ticks = 0;
-    const unsubscribe = clock.onTick(() => {
-      if (++ticks >= PATIENCE_TICKS) done();
-    });
-    function done(): void {
-      unsubscribe();
-      resolve();
-    }
-    void attempt(() => work).then(done);
-  });
-}
-
 /** Starts and stops nights, one step at a time, whoever asks. */
 export function createSession(context: ServiceContext, collaborators: Collaborators) {
-  const { database, stores, microphone, clock, clipFolders } = context;
+  const { stores, microphone, clock } = context;
   const { access, playback, soundCheck, surfaceFeed } = collaborators;
   const lock = new Mutex();
   const notices = createNotices(context.notifier);
   const endedNights = createEndedNights(context);
-  let endCurrent: ((ending: Ending, save?: () => Promise<void>) => Promise<void>) | null = null;
+  const isSavePending = () => stores.session.getState().savePending;
+  let current: { night: RunningNight; recorder: NightRecorder; askedAtMs: number } | null = null;
 
-  async function saveEnded(): Promise<void> {
-    for (let tries = 0; tries < SAVE_TRIES; tries++) {
-      if (await attempt(endedNights.settle)) return;
-    }
-    stores.session.setState({ night: null, savePending: true });
-  }
+  const listener: MicrophoneListener = {
+    onAudio: async (samples) => current?.night.hear(samples),
+    onBusy: () => current?.night.loseMicrophone(),
+  };
 
-  // The user may have made room, in another app or by deleting something here.
-  function retrySave(): void {
-    void lock.runExclusive(() => (stores.session.getState().savePending ? saveEnded() : undefined));
-  }
-  context.device.onForeground(retrySave);
-  stores.nights.subscribe(retrySave);
-
-  async function begin(): Promise<void> {
+  /** The microphone comes first: the night begins when it is open, and not at all if it cannot. */
+  async function openRecorder(): Promise<NightRecorder> {
     if (!stores.settings.getState().onboardingDone) throw new StartRefused('onboarding');
     if (!(await access.requestMicrophone())) throw new StartRefused('microphoneDenied');
     playback.stop();
     await soundCheck.stop();
-    if (stores.session.getState().savePending) {
-      await orRefuse('storageUnavailable', endedNights.settle());
-    }
+    await retrySave();
+    if (isSavePending()) throw new StartRefused('storageUnavailable');
     const classifier = await orRefuse('detectorUnavailable', context.createClassifier());
-    const facts = newNightFacts(context.newId(), new Date(clock.now()), stores.settings.getState());
-    const recorder = new NightRecorder(context, facts, classifier);
-    const night = new RunningNight(context, {
-      recorder,
-      notices,
-      access,
-      end: (ending) => void lock.runExclusive(() => (endCurrent === end ? end(ending) : undefined)),
-    });
-    const closeFolder = await orRefuse(
-      'storageUnavailable',
-      clipFolders.openForWriting([facts.id]),
-    );
-
-    async function end(ending: Ending, save = saveEnded): Promise<void> {
-      endCurrent = null;
-      stores.session.setState({ phase: 'stopping' });
-      night.halt();
-      const noticesCleared = clearNotices(notices);
-      await waitBriefly(clock, recorder.finish());
-      recorder.close();
-      endedNights.hold(recorder.record(ending), closeFolder);
-      await save();
-      await waitBriefly(clock, Promise.all([noticesCleared, surfaceFeed.settled()]));
-      await attempt(() => microphone.close());
-      stores.session.setState({ phase: 'idle' });
-    }
-
+    await orRefuse('microphoneUnavailable', microphone.open(listener, 'night'));
     try {
-      await openAndSave(night, recorder);
+      return await orRefuse('storageUnavailable', NightRecorder.open(context, classifier));
     } catch (error) {
-      night.halt();
-      recorder.close();
-      await closeFolder();
+      await attempt(() => microphone.close());
       throw error;
     }
-    endCurrent = end;
-    stores.settings.setState({ plannedFactorIds: [] });
+  }
+
+  async function begin(): Promise<void> {
+    const askedAtMs = clock.steadyMs();
+    const recorder = await openRecorder();
+    const end = (ending: Ending) => void endAsOf(askedAtMs, ending);
+    const night = new RunningNight(context, { recorder, notices, access, end });
+    current = { night, recorder, askedAtMs };
     stores.session.setState({ unreadNightId: null });
     night.begin();
   }
 
-  /** The microphone comes first, so that one which cannot open leaves no empty night. */
-  async function openAndSave(night: RunningNight, recorder: NightRecorder): Promise<void> {
-    await orRefuse('microphoneUnavailable', microphone.open(night.listener, 'night'));
-    const saved = await attempt(() =>
-      database.write(async (db) => {
-        await insertNight(db, recorder.record());
-        await saveSettings(db, { plannedFactorIds: [] });
-      }),
-    );
-    if (saved) return;
+  async function endCurrent(ending: Ending, save = endedNights.save): Promise<void> {
+    if (!current) return;
+    const { night, recorder } = current;
+    current = null;
+    stores.session.setState({ phase: 'stopping' });
+    night.halt();
+    const noticesCleared = clearNotices(notices);
+    await waitBriefly(clock, recorder.finish());
+    endedNights.hold(recorder.close(ending));
+    await save();
+    await waitBriefly(clock, Promise.all([noticesCleared, surfaceFeed.settled()]));
     await attempt(() => microphone.close());
-    throw new StartRefused('storageUnavailable');
+    stores.session.setState({ phase: 'idle' });
   }
+
+  /** Spares a night that was asked for after this moment on the steady clock. */
+  function endAsOf(steadyMs: number, ending: Ending): Promise<void> {
+    return lock.runExclusive(async () => {
+      if (current && current.askedAtMs <= steadyMs) await endCurrent(ending);
+    });
+  }
+
+  async function retrySave(): Promise<void> {
+    if (isSavePending()) await endedNights.save();
+  }
+
+  // The user may have made room, in another app or by deleting something here.
+  context.device.onForeground(() => void lock.runExclusive(retrySave));
+  stores.nights.subscribe(() => void lock.runExclusive(retrySave));
 
   return {
     /** Does nothing during a night. Resolves with why no night began, or null. */
@@ -138,13 +104,13 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
       lock.runExclusive(async () => {
         let startProblem: StartProblem | null = null;
         try {
-          if (endCurrent) return null;
+          if (current) return null;
           stores.session.setState({ phase: 'starting', startProblem });
           startProblem = await problemOf(begin());
           return startProblem;
         } finally {
           stores.session.setState(({ startsAnswered }) => ({
-            phase: endCurrent ? 'running' : 'idle',
+            phase: current ? 'running' : 'idle',
             startProblem,
             startsAnswered: startsAnswered + 1,
           }));
@@ -152,22 +118,25 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
       }),
 
     /** Does nothing unless a night is running. */
-    stop: (): Promise<void> => lock.runExclusive(() => endCurrent?.('finished')),
+    stop: (): Promise<void> => endAsOf(Infinity, 'finished'),
+
+    /** For a Stop that comes late. One from before this night was meant for another. */
+    stopAsOf: (steadyMs: number): Promise<void> => endAsOf(steadyMs, 'finished'),
 
     dismissStartProblem: () => stores.session.setState({ startProblem: null }),
 
     /** At launch: clears up after a kill. */
     recover(): Promise<void> {
       void clearNotices(notices);
-      return lock.runExclusive(saveEnded);
+      return lock.runExclusive(endedNights.save);
     },
 
     /** Ends any night and lets none begin until `erase` has removed them all. */
     whileErasing: (erase: () => Promise<void>): Promise<void> =>
       lock.runExclusive(async () => {
         // Saving comes last, so that the Report of a night about to be erased never opens.
-        await endCurrent?.('finished', async () => stores.session.setState({ night: null }));
-        await erase().finally(saveEnded);
+        await endCurrent('finished', async () => stores.session.setState({ night: null }));
+        await erase().finally(endedNights.save);
         stores.session.setState({ startProblem: null });
       }),
   };

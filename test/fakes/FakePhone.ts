@@ -23,6 +23,9 @@ import { scriptedClassifier } from './scriptedClassifier';
 /** Resolves once the app has done all that it can without more time or audio. */
 export { idle };
 
+/** What a phone delivers at a time. */
+export const BUFFER_SAMPLES = SAMPLE_RATE / 10;
+
 /** Everything outside the app's process, so that a test can kill and relaunch the app on it. */
 export class FakePhone {
   nowMs = +new Date(2027, 0, 7, 23);
@@ -72,6 +75,18 @@ export class FakePhone {
         this.advance(buffer.length / SAMPLE_RATE);
         void this.microphone.listener?.onAudio(buffer);
         await this.tick();
+      }
+    }
+  }
+
+  /** Sound that queued up, with the ticks, while JavaScript was blocked, and comes all at once. */
+  async hearLate(...seconds: Float32Array[]) {
+    this.advance(seconds.length);
+    for (const second of seconds) {
+      await this.tick();
+      for (let at = 0; at < SAMPLE_RATE; at += BUFFER_SAMPLES) {
+        void this.microphone.listener?.onAudio(second.subarray(at, at + BUFFER_SAMPLES));
+        await idle();
       }
     }
   }

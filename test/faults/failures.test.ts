@@ -86,13 +86,14 @@ describe('a classifier', () => {
   test.each([
     ['that throws', () => Promise.reject(new Error('broken'))],
     ['that hangs', never],
-  ])('%s leaves gaps, never quiet, and the night goes on', async (_, script) => {
+  ])('%s says so and leaves gaps, never quiet, and the night goes on', async (_, script) => {
     const { phone, app } = await startedNight({}, (fake) => {
       fake.createClassifier = async () => scriptedClassifier(script);
     });
     await phone.hear(QUIET, 58);
     await snoreOnce(phone, 55, 20);
-    expect(sessionOf(app).phase).toBe('running');
+    expect(sessionOf(app)).toMatchObject({ phase: 'running', night: { status: 'detectorFailed' } });
+    expect(phone.surfaces.liveStatus.paused).toBe(true);
     const { night, gaps, listenedSec, elapsedSec } = await stopWhileTicking(phone, app);
     const failedSec = sumOf(
       gaps.filter(({ reason }) => reason === 'detectorFailed'),
