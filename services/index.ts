@@ -59,6 +59,10 @@ export async function openServices(adapters: Adapters, stores: Stores) {
   await attempt(nights.applyRetention);
   await clipFolders.tidy();
   adapters.device.onForeground(() => void access.refresh());
+  // An app that listens every night may go for weeks without another launch.
+  stores.session.subscribe(({ night }, before) => {
+    if (night && !before.night) void attempt(nights.applyRetention);
+  });
   obeySurfaces(context, session);
 
   return {

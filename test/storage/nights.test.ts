@@ -126,6 +126,17 @@ test('retention deletes old clips at launch and keeps the numbers', async () => 
   await expectConsistentStorage(phone, relaunched);
 });
 
+test('retention holds in an app that runs from night to night without a relaunch', async () => {
+  const { phone, app } = await appWithNight({ clips: 2 });
+  await app.settings.update({ clipRetentionDays: 7 });
+  phone.advance(7 * 86_400);
+  await app.session.start();
+  await snoreOnce(phone);
+  await app.session.stop();
+  expect((await allReports(app)).map(({ clips }) => clips.length)).toEqual([1, 0]);
+  await expectConsistentStorage(phone, app);
+});
+
 test('Delete all data during a night leaves nothing, in free pages either', async () => {
   const { phone, app, id } = await appWithNight({ clips: 3, note: 'first-secret '.repeat(30) });
   await app.nights.setNote(id, 'second-secret');
