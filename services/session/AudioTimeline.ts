@@ -33,6 +33,11 @@ export class AudioTimeline {
     this.reachedMs = clock.steadyMs();
   }
 
+  /** The night has reached its limit, even if the app was suspended and has yet to see that. */
+  get isOver(): boolean {
+    return this.clock.steadyMs() - this.reachedMs >= this.leftSec * 1000;
+  }
+
   hear(samples: Float32Array): Promise<void> | undefined {
     this.reachedMs += msOf(samples);
     if (this.mayCatchUp()) return void this.held.push(samples.slice());

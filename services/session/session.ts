@@ -104,6 +104,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
       lock.runExclusive(async () => {
         let startProblem: StartProblem | null = null;
         try {
+          if (current?.recorder.timeline.isOver) await endCurrent('finished');
           if (current) return null;
           stores.session.setState({ phase: 'starting', startProblem });
           startProblem = await problemOf(begin());

@@ -1,3 +1,4 @@
+import { MAX_NIGHT_SEC } from '@/types/records';
 import { sumOf } from '@/utils/numbers';
 
 import { BUFFER_SAMPLES, idle } from '../fakes/FakePhone';
@@ -108,4 +109,18 @@ test('a Stop that waited while the app was suspended still ends the night', asyn
   phone.advance(3600);
   await phone.tap('stop', 600);
   expect(sessionOf(app).phase).toBe('idle');
+});
+
+test('Start begins a new night when the last one passed 14 h with the app suspended', async () => {
+  const { phone, app } = await startedNight();
+  await snoreOnce(phone);
+  phone.advance(24 * 3600);
+  await phone.tap('start');
+  await phone.hear(QUIET, 5);
+  expect(sessionOf(app)).toMatchObject({ phase: 'running', night: { elapsedSec: 5 } });
+  expect(await lastReport(app)).toMatchObject({
+    elapsedSec: MAX_NIGHT_SEC,
+    night: { state: 'finished' },
+    episodes: [{}],
+  });
 });
