@@ -1,13 +1,37 @@
 import fc from 'fast-check';
 
+import { sumOf } from '@/utils/numbers';
+
 import { idle } from '../fakes/FakePhone';
-import { freshApp, QUIET, sessionOf, snoreOnce } from '../support/app';
+import { allReports, freshApp, QUIET, sessionOf, snoreOnce, tone } from '../support/app';
 import { expectConsistentStorage, silenceWarnings } from '../support/faults';
 
 silenceWarnings();
 
 const refusedWhenFull = (phone) => (error) =>
   expect([phone.sawFull, error.message]).toEqual([true, 'database or disk is full']);
+
+/** Storage and the microphone answer a turn later, as on a phone, so steps land inside each other. */
+function slowDown(run) {
+  const { storage, microphone } = run.phone;
+  storage.beforeOperation = () => idle(run.answers++);
+  for (const method of ['open', 'close']) {
+    const answer = microphone[method].bind(microphone);
+    microphone[method] = (listener) => idle(run.answers++).then(() => answer(listener));
+  }
+}
+
+async function comeToRest(run) {
+  for (let seen; seen !== run.answers; await idle().then(idle)) seen = run.answers;
+}
+
+const editLastNight =
+  (edit) =>
+  ({ phone, app }) =>
+    void app.nights
+      .list(1)
+      .then(([night]) => night && edit(app.nights, night.id))
+      .catch(refusedWhenFull(phone));
 
 // Those that do not return their promise overlap with whatever comes next.
 const ACTIONS = {
@@ -20,6 +44,8 @@ const ACTIONS = {
   soundCheck: ({ app }) => void app.soundCheck.start(() => {}).then(app.soundCheck.stop),
   snore: ({ phone }) => snoreOnce(phone),
   quiet: ({ phone }) => phone.hear(QUIET, 8),
+  blocked: ({ phone }) => phone.hearLate(QUIET, ...Array(4).fill(tone(60))),
+  suspended: ({ phone }) => phone.advance(20),
   call: ({ phone }) => phone.microphone.listener?.onBusy(),
   gap: ({ phone }) => phone.wait(6),
   longGap: ({ phone }) => phone.wait(30_000, 30_000),
@@ -32,12 +58,17 @@ const ACTIONS = {
     phone.foreground.call();
   },
   deleteAll: ({ phone, app }) => void app.deleteAllData().catch(refusedWhenFull(phone)),
+  deleteNight: editLastNight((nights, id) => nights.remove(id)),
+  notMySnore: editLastNight((nights, id) =>
+    nights.removeSnoring(id, { startSec: 3, durationSec: 9 }),
+  ),
   async relaunch(run) {
-    await idle();
+    await comeToRest(run);
     run.app = await run.phone.launch();
   },
-  async inspect({ phone, app }) {
-    await idle();
+  async inspect(run) {
+    await comeToRest(run);
+    const { phone, app } = run;
     const { phase, night, savePending } = sessionOf(app);
     const running = phase === 'running';
     expect(['idle', 'running']).toContain(phase);
@@ -57,13 +88,18 @@ test('whatever happens, no night is doubled or stuck and the microphone is relea
     fc.constantFrom(...Object.keys(ACTIONS), 'start', 'snore', 'mend', 'inspect'),
     { minLength: 1, maxLength: 30, size: 'max' },
   );
-  const property = fc.asyncProperty(steps, async (names) => {
-    const run = await freshApp({ chimesOn: true, wakeChime: '07:00' });
+  const property = fc.asyncProperty(steps, fc.boolean(), async (names, isSlow) => {
+    const run = { ...(await freshApp({ chimesOn: true, wakeChime: '07:00' })), answers: 0 };
+    if (isSlow) slowDown(run);
     for (const name of [...names, 'inspect', 'mend', 'tapStop', 'inspect'])
       await ACTIONS[name](run);
     expect(sessionOf(run.app)).toMatchObject({ phase: 'idle', savePending: false });
     expect(run.phone.notifier.scheduled.size + run.phone.ticks.size).toBe(0);
     await expectConsistentStorage(run.phone, run.app);
+    for (const { listenedSec, gaps, elapsedSec, night } of await allReports(run.app)) {
+      expect(night.snoreMin * 60).toBeLessThanOrEqual(listenedSec + 1e-6);
+      expect(listenedSec + sumOf(gaps, (gap) => gap.durationSec)).toBeLessThan(elapsedSec + 0.01);
+    }
     run.phone.storage.database.close();
   });
   await fc.assert(property, { seed: 8, numRuns: 300 });
