@@ -36,8 +36,13 @@ export function listNights(db: Sql, limit: number, offset = 0): Promise<Night[]>
   return endedNights(db).limit(limit).offset(offset);
 }
 
+/** Newest first. */
+export function listScoredNights(db: Sql, limit: number): Promise<Night[]> {
+  return endedNights(db, isNotNull(score)).limit(limit);
+}
+
 export async function findLastScoredNight(db: Sql): Promise<Night | null> {
-  return (await endedNights(db, isNotNull(score)).limit(1))[0] ?? null;
+  return (await listScoredNights(db, 1))[0] ?? null;
 }
 
 export async function findUnreadNight(db: Sql): Promise<Night | null> {

@@ -8,7 +8,7 @@ import type {
   NightRecord,
   NightReport,
 } from '@/types/records';
-import { endOf, overlaps, toTenths } from '@/utils/spans';
+import { endOf, overlaps, sharedSec, toTenths } from '@/utils/spans';
 
 // Ids, paths and clock times are derived from a span's place in its night, never stored.
 
@@ -29,9 +29,8 @@ export function nightOf({ facts, measurements }: NightRecord): Night {
 function minutesOf({ facts, measurements }: NightRecord): MinuteSample[] {
   const snoreSec: number[] = [];
   for (const episode of measurements.episodes) {
-    const end = endOf(episode);
-    for (let minute = Math.floor(episode.startSec / 60); minute * 60 < end; minute++) {
-      const within = Math.min(end, (minute + 1) * 60) - Math.max(episode.startSec, minute * 60);
+    for (let minute = Math.floor(episode.startSec / 60); minute * 60 < endOf(episode); minute++) {
+      const within = sharedSec(episode, { startSec: minute * 60, durationSec: 60 });
       snoreSec[minute] = (snoreSec[minute] ?? 0) + within;
     }
   }

@@ -1,6 +1,4 @@
-import { and, asc, count, desc, isNotNull } from 'drizzle-orm';
-
-import type { Night } from '@/types/records';
+import { asc, count, isNotNull } from 'drizzle-orm';
 
 import type { Sql } from './database';
 import { nights } from './schema';
@@ -25,14 +23,4 @@ export async function listEndedIds(db: Sql): Promise<string[]> {
 export async function listTaggedFactorIds(db: Sql): Promise<Set<string>> {
   const rows = await db.selectDistinct({ factorIds: nights.factorIds }).from(nights);
   return new Set(rows.flatMap((row) => row.factorIds));
-}
-
-/** Newest first. */
-export function listScoredNights(db: Sql, limit: number): Promise<Night[]> {
-  return db
-    .select()
-    .from(nights)
-    .where(and(hasEnded, isNotNull(nights.score)))
-    .orderBy(desc(nights.startedAt))
-    .limit(limit);
 }

@@ -5,7 +5,8 @@ import { roundDb } from './meter';
 import type { Levels } from './RecentSound';
 import { type Stretch, toSpan, toTicks } from './ticks';
 
-const MIN_EPISODE_TICKS = toTicks(1);
+export const MIN_EPISODE_SEC = 1;
+const MIN_EPISODE_TICKS = toTicks(MIN_EPISODE_SEC);
 /** Unbroken snoring is measured in pieces, before its levels leave memory. */
 const MAX_RUN_FRAMES = 10;
 const REMEMBERED_TICKS = toTicks(60);

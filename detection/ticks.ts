@@ -1,5 +1,5 @@
 import { SAMPLE_RATE, type Span } from '@/types/detection';
-import { toTenths } from '@/utils/spans';
+import { spanBetween, toTenths } from '@/utils/spans';
 
 /** The detector counts time in whole meter readings, so nothing drifts over a night. */
 export const TICKS_PER_SEC = 10;
@@ -17,5 +17,5 @@ export const toTicks = toTenths;
 export const toSec = (ticks: number) => ticks / TICKS_PER_SEC;
 
 export function toSpan({ start, end }: Stretch): Span {
-  return { startSec: toSec(start), durationSec: toSec(end - start) };
+  return spanBetween(toSec(start), toSec(end));
 }

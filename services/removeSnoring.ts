@@ -1,8 +1,7 @@
+import { MIN_EPISODE_SEC } from '@/detection/OpenEpisode';
 import type { Episode, Span } from '@/types/detection';
 import type { NightRecord } from '@/types/records';
 import { endOf, overlaps, spanBetween } from '@/utils/spans';
-
-const MIN_EPISODE_SEC = 1;
 
 /** What is left of an episode cannot be louder than the minutes that it lies in. */
 function remainderOf(episode: Episode, span: Span, minuteMaxDb: (number | null)[]): Episode {

@@ -8,7 +8,7 @@ const RENEW_EVERY_SEC = 5 * 60;
 
 export type SurfaceFeed = ReturnType<typeof feedSurfaces>;
 
-export function isPaused({ status }: ActiveNight): boolean {
+function isPaused({ status }: ActiveNight): boolean {
   return status !== 'listening' && status !== 'waiting';
 }
 

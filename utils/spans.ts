@@ -17,3 +17,11 @@ export function spanBetween(startSec: number, endSec: number): Span {
 export function overlaps(a: Span, b: Span): boolean {
   return a.startSec < endOf(b) && b.startSec < endOf(a);
 }
+
+/** Unlike the others, this also takes spans that lie between the tenths. */
+export function sharedSec(a: Span, b: Span): number {
+  const end = Math.min(a.startSec + a.durationSec, b.startSec + b.durationSec);
+  const shared = end - Math.max(a.startSec, b.startSec);
+  // Spans that only touch may share a rounding error.
+  return shared > 1e-6 ? shared : 0;
+}

@@ -2,6 +2,7 @@ import { intensityOf, type Intensity } from '@/detection/score';
 import type { Episode, Span } from '@/types/detection';
 import type { NightReport } from '@/types/records';
 import { sumOf } from '@/utils/numbers';
+import { sharedSec } from '@/utils/spans';
 
 import { clockMarks } from './clockMarks';
 
@@ -9,13 +10,6 @@ export interface SnoringSlot extends Span {
   snoreSec: number;
   /** Of the duration-weighted mean level. Null without snoring. */
   intensity: Intensity | null;
-}
-
-function sharedSec(a: Span, b: Span): number {
-  const end = Math.min(a.startSec + a.durationSec, b.startSec + b.durationSec);
-  const shared = end - Math.max(a.startSec, b.startSec);
-  // Spans that only touch may share a rounding error.
-  return shared > 1e-6 ? shared : 0;
 }
 
 /** Shares the episodes among slots in one pass. Both lists are in time order. */

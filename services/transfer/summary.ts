@@ -1,4 +1,4 @@
-import { listScoredNights } from '@/data/transfer';
+import { listScoredNights } from '@/data/nightQueries';
 import type { Factor, Night } from '@/types/records';
 import { sumOf } from '@/utils/numbers';
 
