@@ -18,6 +18,8 @@ interface Opened {
 }
 
 let opened: Opened | null = null;
+/** Where on the steady clock the sound so far ends, so that fed sound follows with no gap. */
+let heardUntilMs = 0;
 const feeding = new Mutex();
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -29,8 +31,11 @@ export const microphone: Microphone = {
     const { inCall, quietRoom } = phone.getState();
     if (inCall) throw new Error('A call has the microphone.');
     const stopHearing = await (quietRoom ? hearQuietRoom : hearComputer)((samples) => {
-      if (!feeding.isLocked()) void deliver(listener, samples);
+      if (feeding.isLocked()) return;
+      heardUntilMs = clock.steadyMs();
+      void deliver(listener, samples);
     });
+    heardUntilMs = clock.steadyMs();
     opened = { listener, quietRoom, realTime: purpose === 'soundCheck', stopHearing };
   },
 
@@ -63,7 +68,6 @@ export function feedMicrophone(chunks: Iterable<Float32Array>): Promise<void> {
   return feeding.runExclusive(async () => {
     const target = opened;
     if (!target) throw new Error('The microphone is closed. Start a night first.');
-    let heardUntilMs = clock.steadyMs();
     let restedAtMs = performance.now();
     for (const chunk of chunks) {
       if (opened !== target) break;
