@@ -92,3 +92,20 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
     expect(system.nightWatch).toMatchObject({ ticking: false, status: null });
   });
 });
+
+test('a clip still plays after an iOS update has moved the app’s folder', async () => {
+  const { system, app, room, snore } = await lockedNight('ios', { chimesOn: false });
+  await system.pass(5, room);
+  await system.pass(3, snore);
+  await app.session.stop();
+
+  const { Paths, Directory, contents, plant } = system.files;
+  const [[oldUri, bytes]] = contents;
+  const newUri = oldUri.replace('/app/', '/updated-app/');
+  contents.clear();
+  plant(newUri, bytes);
+  Paths.document = new Directory('file:///updated-app/Documents');
+
+  await app.playback.toggle((await lastReport(app)).clips[0]);
+  expect(system.audio.players).toMatchObject([{ source: { uri: newUri }, heard: true }]);
+});
