@@ -35,7 +35,8 @@ export function closeStream(stream: MediaStream): void {
 
 export const hearComputer: LiveSound = async (deliver) => {
   const stream = await openRawStream();
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  // Nothing here needs low latency, and larger buffers drop less on a busy computer.
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'playback' });
   await context.audioWorklet.addModule(
     `data:text/javascript,${encodeURIComponent(CAPTURE_WORKLET)}`,
   );
