@@ -22,6 +22,9 @@ const CARDS: Topic[] = ['listens', 'privacy', 'medical'];
 /** The requests stand outside the carousel, so that a swipe cannot pass over one. */
 const STEPS: Topic[] = [...CARDS, 'microphone', 'notifications'];
 
+/** How long a flick carries on: enough to turn one card, and too little to pass over the next. */
+const FLICK_SEC = 0.12;
+
 /** Leaves upright drags to a card whose large text scrolls. */
 function swipeSidewaysOnly(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-10, 10]);
@@ -82,6 +85,10 @@ export function OnboardingScreen() {
           ref={carousel}
           data={CARDS}
           loop={false}
+          // Paging would spring back from a finger that rests, however far it had dragged.
+          snapMode="nearest"
+          snapMomentum={FLICK_SEC}
+          overscrollEnabled={false}
           style={{ flex: 1 }}
           onConfigurePanGesture={swipeSidewaysOnly}
           onSnapToItem={(card) => setStep((now) => (now < CARDS.length ? card : now))}

@@ -2,13 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from './support';
 
-/** Its events carry their own times, so that it is a flick however busy the machine is. */
-async function flickLeft(page: Page) {
+/** Its events carry their own times, so that its speed holds however busy the machine is. */
+async function swipeLeft(page: Page, { restingSteps = 0 } = {}) {
   const input = await page.context().newCDPSession(page);
   const startSec = Date.now() / 1000;
-  const types = ['mousePressed', ...Array(8).fill('mouseMoved'), 'mouseReleased'];
+  const types = ['mousePressed', ...Array(8 + restingSteps).fill('mouseMoved'), 'mouseReleased'];
   for (const [step, type] of types.entries()) {
-    const place = { x: 340 - 30 * step, y: 300, timestamp: startSec + step * 0.016 };
+    const place = { x: 340 - 30 * Math.min(step, 9), y: 300, timestamp: startSec + step * 0.016 };
     await input.send('Input.dispatchMouseEvent', { type, button: 'left', ...place });
   }
 }
@@ -23,7 +23,7 @@ test('acceptance check 1: a fresh install starts empty', async ({ app, page }) =
 
   await expect(heading('Do you snore?')).toBeInViewport();
   await expectAccessible(page);
-  await flickLeft(page);
+  await swipeLeft(page);
   await expect(heading('Private by design')).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Next' }).click();
   await expect(page.getByText(/not a medical device.*sleep apnea.*doctor/)).toBeInViewport();
@@ -65,9 +65,16 @@ test('acceptance check 2: a denied microphone hides Start', async ({ app, page }
   await expect(page.getByText('Microphone access is off')).toHaveCount(0);
 });
 
-test('neither a link nor a system Start gets past the first launch', async ({ app, page }) => {
+test('a slow drag turns a card, but no link or system Start gets past the first launch', async ({
+  app,
+  page,
+}) => {
   await app.open({ fresh: true, path: '/sound-check' });
   await expect(page.getByRole('heading', { name: 'Do you snore?' })).toBeVisible();
+  await swipeLeft(page, { restingSteps: 25 });
+  await expect(page.getByRole('heading', { name: 'Private by design' })).toBeInViewport({
+    ratio: 1,
+  });
 
   await app.sendCommand('start');
   await expect(page.getByRole('alert')).toContainText('Finish these steps');
