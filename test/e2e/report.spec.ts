@@ -24,7 +24,7 @@ test('acceptance check 6: 36 of 120 minutes at 55 dB score 80', async ({ app, pa
   await expect(page.getByText('not a medical device').last()).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'How it was worked out' }).click();
+  await page.getByRole('button', { name: 'How it’s calculated' }).click();
   await expect(page.getByRole('dialog')).toContainText(/60 of 60.*20 of 40.*80 of 100/);
 });
 

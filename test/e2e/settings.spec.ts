@@ -99,7 +99,7 @@ test('a shorter Keep clips and Delete all data each ask before deleting', async 
   await expect(page.getByText(/^Clips use \d/)).toBeVisible();
 
   await page.getByRole('radio', { name: '7 days' }).click();
-  await expect(page.getByText('Clips from 1 night will be deleted')).toBeVisible();
+  await expect(page.getByText('Clips from 1 night will be permanently deleted')).toBeVisible();
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(page.getByRole('radio', { name: 'Forever' })).toBeChecked();
   expect(await clipCounts()).toEqual([2, 2]);
