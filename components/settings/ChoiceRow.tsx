@@ -3,6 +3,8 @@ import { Caption, Row, Segments, type Choice, type IconName } from '@/components
 interface ChoiceRowProps<Value> {
   icon: IconName;
   label: string;
+  /** For choices that are bare numbers. */
+  unit?: string;
   /** It sits under the segments, so that they stay put when its length changes. */
   explanation?: string;
   choices: Choice<Value>[];
@@ -10,9 +12,9 @@ interface ChoiceRowProps<Value> {
   onChange(value: Value): void;
 }
 
-export function ChoiceRow<Value>({ icon, explanation, ...segments }: ChoiceRowProps<Value>) {
+export function ChoiceRow<Value>({ icon, unit, explanation, ...segments }: ChoiceRowProps<Value>) {
   return (
-    <Row icon={icon} label={segments.label}>
+    <Row icon={icon} label={segments.label} trailing={unit ? <Caption>{unit}</Caption> : null}>
       <Segments {...segments} />
       {explanation ? <Caption paddingHorizontal="1">{explanation}</Caption> : null}
     </Row>

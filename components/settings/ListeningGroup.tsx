@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/ui';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
 import { SENSITIVITIES } from '@/types/detection';
 import { DELAY_CHOICES_MIN } from '@/types/records';
@@ -13,14 +14,16 @@ export function ListeningGroup() {
   const formats = useFormats();
   const [delayMin, setDelayMin] = useSetting('delayMin');
   const [sensitivity, setSensitivity] = useSetting('sensitivity');
+  const running = useAppStore('session', ({ night }) => night !== null);
   const inMinutes = (minutes: number) =>
     minutes > 0 ? t('common:format.minutes', { minutes }) : undefined;
 
   return (
-    <Group title={t('groups.listening')}>
+    <Group title={t('groups.listening')} footnote={running ? t('fromNextNight') : undefined}>
       <ChoiceRow
         icon="hourglass-outline"
         label={t('delay.label')}
+        unit={t('delay.unit')}
         explanation={delayMin > 0 ? t('delay.hint', { minutes: delayMin }) : t('delay.hintOff')}
         choices={DELAY_CHOICES_MIN.map((value) => ({
           value,

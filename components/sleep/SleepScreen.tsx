@@ -53,7 +53,10 @@ export function SleepScreen() {
       }}
     >
       {running && (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={screenContentStyle}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[screenContentStyle, { paddingBottom: 0 }]}
+        >
           <Dimmed lit={lit} holds="smallText">
             <SleepTopBar />
           </Dimmed>
@@ -76,10 +79,13 @@ export function SleepScreen() {
               </Caption>
             ))}
           </Dimmed>
-          <Dimmed lit={lit} holds="smallText" style={styles.stop}>
-            <HoldToStop onHeld={() => setConfirming(true)} />
-          </Dimmed>
         </ScrollView>
+      )}
+      {/* Outside the scroll view, where large text cannot hide it nor a scroll end the hold. */}
+      {running && (
+        <Dimmed lit={lit} holds="smallText" style={styles.stop}>
+          <HoldToStop onHeld={() => setConfirming(true)} />
+        </Dimmed>
       )}
       <ConfirmDialog
         visible={confirming}
@@ -98,5 +104,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.black },
   moon: { flexGrow: 4 },
   status: { flexGrow: 1, paddingVertical: 12 },
-  stop: { flexGrow: 0.4 },
+  stop: { flexGrow: 0.08, paddingBottom: 24 },
 });

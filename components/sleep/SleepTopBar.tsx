@@ -10,8 +10,9 @@ import { useFormats } from '@/hooks/useFormats';
 export function SleepTopBar() {
   const { t } = useTranslation('sleep');
   const formats = useFormats();
+  const allowed = useAppStore('permissions', ({ notifications }) => notifications === 'granted');
   const wakeChime = useAppStore('settings', (settings) =>
-    settings.chimesOn ? settings.wakeChime : null,
+    allowed && settings.chimesOn ? settings.wakeChime : null,
   );
 
   return (

@@ -78,10 +78,17 @@ test('going back or to the tabs does not lose the night', async ({ app, page }) 
   await running.click();
   await page.getByRole('button', { name: 'Chime at 6:30 AM' }).click();
   await expect(page.getByRole('heading', { name: 'Settings', level: 1 })).toBeVisible();
+  await expect(page.getByText('Changes here apply from the next one.')).toBeVisible();
   expect(await app.state()).toMatchObject({ microphoneOpen: true, session: { night: { id } } });
 
   await app.sendCommand('stop');
   await expect(page).toHaveURL(`/night/${id}`);
+});
+
+test('Sleep promises no wake-up chime while notifications are off', async ({ app, page }) => {
+  await app.open({ settings: { wakeChime: '06:30' }, phone: { notifications: 'denied' } });
+  await app.start();
+  await expect(page.getByRole('button', { name: 'No wake-up chime' })).toBeVisible();
 });
 
 test('the screens follow the system surfaces, and draw nothing while locked', async ({
