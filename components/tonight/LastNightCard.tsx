@@ -65,7 +65,10 @@ export function LastNightCard({ report }: { report: NightReport }) {
 
   return (
     <Card hero gap="2" testID="last-night">
-      <Touch accessibilityHint={t('opensReport')} onPress={() => router.push(`/night/${night.id}`)}>
+      <Touch
+        accessibilityHint={t('opensReport')}
+        onPress={() => router.navigate(`/night/${night.id}`)}
+      >
         <XStack alignItems="center" gap="1">
           <Overline flex={1}>{t(recent ? 'lastNight' : 'latestNight')}</Overline>
           <Caption>{formats.date(night.nightDate)}</Caption>

@@ -1,10 +1,11 @@
 import { startTransition, useOptimistic, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { Button, Card, Dialog, ErrorText, FactorChips, Row, useSave } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useServices } from '@/hooks/useServices';
 import { factorLabel } from '@/i18n/factorNames';
 import { attempt } from '@/utils/attempt';
@@ -15,7 +16,7 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
   const { t, i18n } = useTranslation(['tonight', 'common']);
   const { settings } = useServices();
   const save = useSave();
-  const largeText = useWindowDimensions().fontScale > 1.25;
+  const largeText = useLargeText();
   const factors = useAppStore('factors', (state) => state.factors);
   const plannedIds = useAppStore('settings', (state) => state.plannedFactorIds);
   const [open, setOpen] = useState(false);

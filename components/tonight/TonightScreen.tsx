@@ -8,6 +8,7 @@ import {
   ErrorState,
   Heading,
   Icon,
+  IconButton,
   LoadingState,
   MoonScene,
   Screen,
@@ -15,6 +16,7 @@ import {
   Touch,
 } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useMotion } from '@/hooks/useMotion';
 import { useNightsQuery } from '@/hooks/useNightsQuery';
 
@@ -26,8 +28,12 @@ import { TagBeforeBed } from './TagBeforeBed';
 
 function SoundCheckLink() {
   const { t } = useTranslation('soundCheck');
+  const largeText = useLargeText();
+  const open = () => router.navigate('/sound-check');
+  if (largeText)
+    return <IconButton icon="pulse" color="periwinkle" label={t('title')} onPress={open} />;
   return (
-    <Touch onPress={() => router.push('/sound-check')} style={{ maxWidth: '50%' }}>
+    <Touch onPress={open}>
       <Card
         flexDirection="row"
         alignItems="center"
@@ -36,7 +42,7 @@ function SoundCheckLink() {
         paddingHorizontal="3"
       >
         <Icon name="pulse" size={16} color="periwinkle" />
-        <Strong fontSize={13} flexShrink={1} maxFontSizeMultiplier={1.3}>
+        <Strong fontSize={13} maxFontSizeMultiplier={1.1}>
           {t('title')}
         </Strong>
       </Card>
