@@ -16,12 +16,10 @@ export type DateStyle = keyof typeof DATE_STYLES;
 type NightStart = Pick<NightFacts, 'startedAt' | 'utcOffsetMin'>;
 
 const DATE_STYLES = {
-  full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   long: { weekday: 'long', month: 'long', day: 'numeric' },
   medium: { weekday: 'short', month: 'short', day: 'numeric' },
   short: { month: 'short', day: 'numeric' },
   withYear: { month: 'short', day: 'numeric', year: 'numeric' },
-  weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   month: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },

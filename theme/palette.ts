@@ -4,7 +4,6 @@ export const palette = {
   ground: '#0b0f19',
   surface: '#11151f',
   raised: '#191e2a',
-  lifted: '#242936',
   tabBar: 'rgba(11, 15, 25, 0.8)',
 
   skyIndigo: '#1f1850',

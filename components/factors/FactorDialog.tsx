@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
-import { Button, Dialog, TextField } from '@/components/ui';
+import { Button, Dialog, DialogActions, TextField } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { factorLabel } from '@/i18n/factorNames';
 import { tidyFactorName, type FactorNameProblem } from '@/services/factorNames';
@@ -49,10 +48,10 @@ export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
     const keepEditing = () => setStatus('editing');
     return (
       <Dialog visible={visible} title={t('factors.discard.title')} onClose={keepEditing}>
-        <YStack gap="1" marginBottom={-8}>
+        <DialogActions>
           <Button label={t('factors.discard.action')} variant="danger" onPress={onClose} />
           <Button label={t('factors.discard.keep')} variant="text" onPress={keepEditing} />
-        </YStack>
+        </DialogActions>
       </Dialog>
     );
   }
@@ -65,7 +64,7 @@ export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
     >
       <TextField
         label={t('factors.name')}
-        hint={`${[...tidyFactorName(draft.name)].length}/${MAX_FACTOR_NAME_LENGTH}`}
+        hint={`${[...tidyFactorName(draft.name)].length} / ${MAX_FACTOR_NAME_LENGTH}`}
         placeholder={t('factors.example')}
         value={draft.name}
         onChangeText={(name) => {
@@ -82,10 +81,10 @@ export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
         onSubmitEditing={() => void save()}
       />
       <IconPicker value={draft.icon} onChange={(icon) => setDraft({ ...draft, icon })} />
-      <YStack gap="1" marginBottom={-8}>
+      <DialogActions>
         <Button label={t('common:save')} busy={status === 'saving'} onPress={() => void save()} />
         <Button label={t('common:cancel')} variant="text" onPress={onClose} />
-      </YStack>
+      </DialogActions>
     </Dialog>
   );
 }

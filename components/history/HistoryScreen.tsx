@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { YStack } from 'tamagui';
@@ -9,6 +10,7 @@ import {
   LoadingState,
   Screen,
   screenContentStyle,
+  ScrollArea,
   Section,
 } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
@@ -28,6 +30,8 @@ function NightList() {
   const { t } = useTranslation('history');
   const formats = useFormats();
   const trend = useTrend();
+  const list = useRef<FlatList<Night>>(null);
+  useScrollToTop(list);
   // Each page doubles the list. Read in one query, it can never skip or repeat a night.
   const [limit, setLimit] = useState(FIRST_PAGE);
   const {
@@ -42,7 +46,9 @@ function NightList() {
 
   return (
     <FlatList
+      ref={list}
       testID="nights"
+      renderScrollComponent={(props) => <ScrollArea {...props} />}
       data={nights}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

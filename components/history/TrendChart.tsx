@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { haptics } from '@/components/ui';
+import { haptics, Measured } from '@/components/ui';
 import { Bars, BARS_HEIGHT, type Bar } from '@/components/ui/Bars';
-import { Measured } from '@/components/ui/Measured';
 import { Scrubber } from '@/components/ui/Scrubber';
 import { useFormats } from '@/hooks/useFormats';
 import type { DateStyle } from '@/i18n/formats';

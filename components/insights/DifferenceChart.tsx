@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
-import { Caption, Strong } from '@/components/ui';
+import { Caption, Measured, Strong, TitledCard } from '@/components/ui';
 import { AXIS_HEIGHT, ChartAxis } from '@/components/ui/ChartAxis';
-import { Measured } from '@/components/ui/Measured';
 import { BarPlot, type PlottedBar } from '@/components/ui/Plot';
-import { TitledCard } from '@/components/ui/TitledCard';
 import { useFormats } from '@/hooks/useFormats';
 import { factorLabel } from '@/i18n/factorNames';
 import { MARKED_FROM_POINTS, type FactorInsight } from '@/services/statistics/insights';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
-import { Button, Caption } from '@/components/ui';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { Button, Caption, TitledCard } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { loudestFirst } from '@/services/statistics/timeline';
 import type { Span } from '@/types/detection';

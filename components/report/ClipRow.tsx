@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { Caption, ErrorText, IconButton, Strong } from '@/components/ui';
-import { Meter } from '@/components/ui/Meter';
+import { Caption, ErrorText, IconButton, Meter, Strong } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import type { Clip, Night } from '@/types/records';
 

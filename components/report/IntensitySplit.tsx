@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { Body, Caption, Strong } from '@/components/ui';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { Body, Caption, Strong, TitledCard } from '@/components/ui';
 import { HEAVY_FROM_DB, MODERATE_FROM_DB } from '@/detection/score';
 import { useFormats } from '@/hooks/useFormats';
 import { snoreSecByIntensity } from '@/services/statistics/snoring';

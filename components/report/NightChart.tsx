@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
-import { Caption } from '@/components/ui';
+import { Caption, Measured } from '@/components/ui';
 import { Bars, BARS_HEIGHT, type Bar } from '@/components/ui/Bars';
-import { Measured } from '@/components/ui/Measured';
 import { useFormats } from '@/hooks/useFormats';
 import { snoringByHour } from '@/services/statistics/snoring';
 import type { NightReport } from '@/types/records';

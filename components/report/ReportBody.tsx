@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Disclaimer, Notice } from '@/components/ui';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { Button, Disclaimer, Notice, TitledCard } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import type { NightReport } from '@/types/records';
 

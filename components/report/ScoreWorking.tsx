@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { Button, Caption, Dialog, RowDivider, Strong } from '@/components/ui';
-import { Meter } from '@/components/ui/Meter';
+import { Button, Caption, Dialog, Meter, RowDivider, Strong } from '@/components/ui';
 import { SCORE_SCALE, scoreParts } from '@/detection/score';
 import { useFormats } from '@/hooks/useFormats';
 import { HEAVY_FROM_SCORE, MODERATE_FROM_SCORE } from '@/theme/palette';

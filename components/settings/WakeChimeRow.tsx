@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
-import { Button, Dialog, ErrorText, Row } from '@/components/ui';
+import { Button, Dialog, DialogActions, ErrorText, Row } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
@@ -54,7 +53,7 @@ export function WakeChimeRow({ disabled }: { disabled: boolean }) {
             {t('wake.invalid', uses24hourClock ? { from: 0, to: 23 } : { from: 1, to: 12 })}
           </ErrorText>
         )}
-        <YStack gap="2" marginTop="2" marginBottom={-8}>
+        <DialogActions>
           <Button
             label={t('common:save')}
             onPress={() => (time ? void save(time) : setStatus('invalid'))}
@@ -63,7 +62,7 @@ export function WakeChimeRow({ disabled }: { disabled: boolean }) {
             <Button label={t('wake.turnOff')} variant="secondary" onPress={() => void save(null)} />
           )}
           <Button label={t('common:cancel')} variant="text" onPress={() => setStatus('closed')} />
-        </YStack>
+        </DialogActions>
       </Dialog>
     </>
   );

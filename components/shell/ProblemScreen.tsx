@@ -16,7 +16,10 @@ export function ProblemScreen({ problem, onAction }: ProblemScreenProps) {
   return (
     <YStack flex={1} position="relative">
       <Sky />
-      <ScrollView contentContainerStyle={screenContentStyle}>
+      <ScrollView
+        contentInsetAdjustmentBehavior="scrollableAxes"
+        contentContainerStyle={screenContentStyle}
+      >
         <EmptyState title={t(`problem.${problem}.title`)} message={t(`problem.${problem}.message`)}>
           <Button label={action} onPress={onAction} style={{ marginTop: 12 }} />
         </EmptyState>

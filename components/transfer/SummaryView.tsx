@@ -1,10 +1,17 @@
 import { useMemo } from 'react';
 import { YStack } from 'tamagui';
 
-import { Body, Caption, Disclaimer, Subheading, Tile, TileGrid } from '@/components/ui';
+import {
+  Body,
+  Caption,
+  Disclaimer,
+  Measured,
+  Subheading,
+  Tile,
+  TileGrid,
+  TitledCard,
+} from '@/components/ui';
 import { Bars, BARS_HEIGHT } from '@/components/ui/Bars';
-import { Measured } from '@/components/ui/Measured';
-import { TitledCard } from '@/components/ui/TitledCard';
 import { useFormats } from '@/hooks/useFormats';
 import type { Summary } from '@/services/transfer/summary';
 import { wordSummary } from '@/services/transfer/summaryPage';

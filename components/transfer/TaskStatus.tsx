@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { Button, Caption, Card, Notice, Strong } from '@/components/ui';
-import { Meter } from '@/components/ui/Meter';
+import { Button, Caption, Card, Meter, Notice, Strong } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 
 import type { FileTask } from './useFileTask';

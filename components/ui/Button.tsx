@@ -20,7 +20,7 @@ const VARIANTS = {
   text: { ink: 'periwinkle', frame: {} },
 } satisfies Record<string, { ink: ColorName; frame: ViewStyle }>;
 
-export interface ButtonProps extends Omit<TouchProps, 'children'> {
+interface ButtonProps extends Omit<TouchProps, 'children'> {
   label: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;

@@ -7,7 +7,7 @@ export const AXIS_HEIGHT = 24;
 const AXIS_LABEL_WIDTH = 64;
 
 /** It grows only a little with the system's text size, since every chart has a summary too. */
-export const ChartText = styled(Caption, {
+const ChartText = styled(Caption, {
   fontSize: 11,
   textAlign: 'center',
   maxFontSizeMultiplier: 1.15,

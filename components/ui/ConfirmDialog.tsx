@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { attempt } from '@/utils/attempt';
 
 import { Button } from './Button';
-import { Dialog, type DialogProps } from './Dialog';
+import { Dialog, DialogActions, type DialogProps } from './Dialog';
 import { ErrorText } from './ErrorText';
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
@@ -38,7 +37,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
     <Dialog {...dialog} onClose={() => working || close()}>
       {children}
       {status === 'failed' && <ErrorText>{t('saveFailed')}</ErrorText>}
-      <YStack gap="1" marginBottom={-8}>
+      <DialogActions>
         <Button
           label={confirmLabel}
           variant={danger ? 'danger' : 'primary'}
@@ -51,7 +50,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
           disabled={working}
           onPress={close}
         />
-      </YStack>
+      </DialogActions>
     </Dialog>
   );
 }

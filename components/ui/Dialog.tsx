@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isWeb, YStack } from 'tamagui';
+import { isWeb, styled, YStack } from 'tamagui';
 
 import { useMotion } from '@/hooks/useMotion';
 import { palette } from '@/theme/palette';
@@ -21,6 +21,9 @@ export interface DialogProps {
   children: ReactNode;
 }
 
+/** A dialog's buttons, the last of which is text alone and so needs less room below. */
+export const DialogActions = styled(YStack, { gap: '2', marginTop: '1', marginBottom: -12 });
+
 export function Dialog({ visible, title, message, onClose, onHidden, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
@@ -28,6 +31,8 @@ export function Dialog({ visible, title, message, onClose, onHidden, children }:
   const focused = useIsFocused();
   // The library reads a duration of 0 as its default.
   const fadeMs = useMotion() ? 180 : 1;
+  // A number pad has no key that puts it away, so people tap beside it.
+  const tapOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   return (
     <ReactNativeModal
@@ -43,7 +48,7 @@ export function Dialog({ visible, title, message, onClose, onHidden, children }:
       statusBarTranslucent
       deviceHeight={height}
       customBackdrop={
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable accessible={false} tabIndex={-1} onPress={tapOutside} style={styles.backdrop} />
       }
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}

@@ -19,7 +19,7 @@ const Centred = styled(YStack, {
   paddingVertical: '8',
 });
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   /** Without an icon, the moon is shown. */
   icon?: IconName;
   title: string;

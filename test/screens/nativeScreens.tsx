@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { act, create } from 'react-test-renderer';
 import { createStore } from 'zustand/vanilla';
 
+import { Measured } from '@/components/ui';
 import { createHushmoon } from '@/Hushmoon';
 import type { LaunchState } from '@/stores/launch';
 
@@ -49,7 +50,13 @@ export async function mount(launch: LaunchState) {
 
   return {
     control,
-    open: (path: string) => perform(() => router.navigate(path)),
+    /** Gives the screen's charts a width too, without which they are not drawn. */
+    async open(path: string) {
+      await perform(() => router.navigate(path));
+      const frames = tree.root.findAllByType(Measured).map((chart) => chart.find(isHost));
+      const event = { nativeEvent: { layout: { width: 300 } } };
+      await perform(() => frames.forEach(({ props }) => props.onLayout(event)));
+    },
     /** As a keyboard or a switch would. */
     press: (label: string) => perform(() => control(label).onClick({ nativeEvent: {} })),
     text: () => textOf(tree.root),

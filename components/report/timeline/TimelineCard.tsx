@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { Button, TitledCard } from '@/components/ui';
 import { snoreSecWithin } from '@/services/statistics/snoring';
 import { stretchAround } from '@/services/statistics/stretch';
 import { timelineOf } from '@/services/statistics/timeline';

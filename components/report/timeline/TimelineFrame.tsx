@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { Measured } from '@/components/ui';
 import { AXIS_HEIGHT, ChartAxis, ChartLabel } from '@/components/ui/ChartAxis';
-import { Measured } from '@/components/ui/Measured';
 import { useFormats } from '@/hooks/useFormats';
 import type { Formats } from '@/i18n/formats';
 import { roundTimes, type NightTimeline } from '@/services/statistics/timeline';
