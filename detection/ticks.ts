@@ -2,7 +2,7 @@ import { SAMPLE_RATE, type Span } from '@/types/detection';
 import { spanBetween, toTenths } from '@/utils/spans';
 
 /** The detector counts time in whole meter readings, so nothing drifts over a night. */
-export const TICKS_PER_SEC = 10;
+const TICKS_PER_SEC = 10;
 export const TICK_SAMPLES = SAMPLE_RATE / TICKS_PER_SEC;
 export const FRAME_TICKS = TICKS_PER_SEC;
 export const HOP_TICKS = FRAME_TICKS / 2;

@@ -6,7 +6,7 @@ import { SAMPLE_RATE } from '@/types/detection';
 import { toPcm16 } from '@/utils/pcm';
 
 // Twenty clips of 30 s come to 1.8 MB.
-export const CLIP_BIT_RATE = 24_000;
+const CLIP_BIT_RATE = 24_000;
 
 // Looked up each time, because iOS moves the app's folder when it updates the app.
 export function clipsFolder(): Directory {

@@ -52,7 +52,7 @@ export const NEW_PHONE: PhoneState = {
   commands: [],
 };
 
-export const PHONE_STORAGE_KEY = 'hushmoon-phone';
+const PHONE_STORAGE_KEY = 'hushmoon-phone';
 
 /** The app's frame and the panel each hold a copy, kept in step through `localStorage`. */
 export const phone = createStore(persist(() => NEW_PHONE, { name: PHONE_STORAGE_KEY }));

@@ -20,8 +20,8 @@ import { checkFactorName, tidyFactorName } from '../factorNames';
 import { MAX_BLOCK_BYTES } from './blocks';
 import { TransferError } from './problems';
 
-export const MAX_BACKUP_NIGHTS = 20_000;
-export const MAX_BACKUP_FACTORS = 500;
+const MAX_BACKUP_NIGHTS = 20_000;
+const MAX_BACKUP_FACTORS = 500;
 const MAX_DB = 200;
 // Rounding may carry the last gap a moment past the automatic stop.
 const MAX_ELAPSED_SEC = MAX_NIGHT_SEC + 60;

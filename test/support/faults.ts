@@ -17,7 +17,7 @@ export async function expectConsistentStorage(phone: FakePhone, app: Services) {
 }
 
 /** Runs `act`, killing the app at its nth storage operation. Says whether it got that far. */
-export async function killAtOperation(phone: FakePhone, nth: number, act: () => Promise<unknown>) {
+async function killAtOperation(phone: FakePhone, nth: number, act: () => Promise<unknown>) {
   const killed = new Promise<boolean>((resolve) => {
     let seen = 0;
     phone.storage.beforeOperation = () => {
