@@ -1,8 +1,22 @@
-import { SAMPLE_RATE, type Classifier, type SoundModel, type Verdict } from '@/types/detection';
+import WEIGHTS from '@/assets/models/rhythm.json';
+import { type Classifier, SAMPLE_RATE, type SoundModel, type Verdict } from '@/types/detection';
 
-const NEXT_BREATH_SEC = { min: 2.5, max: 9 };
+import { evidenceFor, type HeardFrame, MAX_BREATH_TICKS, toLogOdds } from './rhythmEvidence';
+import { HOP_TICKS, toTicks } from './ticks';
 
-function normaliseLevel(samples: Float32Array, into: Float32Array) {
+/** A verdict rests on the frames that overlap its own, and on their evidence. */
+const REACH_TICKS = HOP_TICKS + MAX_BREATH_TICKS;
+/** Under this, a frame beside a snore holds some other sound, which must stay out of the clips. */
+const MIN_EDGE_PROBABILITY = 0.1;
+/** Far under any microphone's noise. It keeps digital silence from dividing by zero. */
+const SILENT_POWER = 1e-16;
+
+interface ModelledFrame extends HeardFrame {
+  raw: Verdict;
+}
+
+/** Writes `samples` without their mean and at an RMS of 1, and returns the power they had. */
+function normaliseLevel(samples: Float32Array, into: Float32Array): number {
   let sum = 0;
   let squares = 0;
   for (let i = 0; i < samples.length; i++) {
@@ -11,45 +25,70 @@ function normaliseLevel(samples: Float32Array, into: Float32Array) {
     squares += sample * sample;
   }
   const mean = sum / samples.length;
-  const gain = 1 / Math.sqrt(Math.max(squares / samples.length - mean * mean, 1e-16));
+  const power = Math.max(squares / samples.length - mean * mean, SILENT_POWER);
+  const gain = 1 / Math.sqrt(power);
   for (let i = 0; i < samples.length; i++) into[i] = (samples[i]! - mean) * gain;
+  return power;
 }
 
-function weigh(frame: Verdict, heard: Verdict[]): Verdict {
-  let support = 0;
-  for (const { startSec, snore } of heard) {
-    const apart = Math.abs(startSec - frame.startSec);
-    if (apart >= NEXT_BREATH_SEC.min && apart <= NEXT_BREATH_SEC.max)
-      support = Math.max(support, snore);
-  }
-  const snore = frame.snore * (0.602 + 0.2 * support ** 8);
-  const breathing = ((1 - snore) * frame.breathing) / (frame.breathing + frame.other || 1);
-  return { startSec: frame.startSec, snore, breathing, other: 1 - snore - breathing };
+/** Rhythm can only confirm the model, so talk between snores is never raised to a snore. */
+function confidenceIn(frame: ModelledFrame, heard: ModelledFrame[]): number {
+  const evidence = evidenceFor(frame, heard);
+  const logOdds =
+    WEIGHTS.bias +
+    WEIGHTS.thisSound * evidence.thisSound +
+    WEIGHTS.secondSnore * evidence.secondSnore +
+    WEIGHTS.thirdSnore * evidence.thirdSnore +
+    WEIGHTS.surroundings * evidence.surroundings +
+    WEIGHTS.length * evidence.length;
+  return Math.min(frame.raw.snore, 1 / (1 + Math.exp(-logOdds)));
 }
 
-/** Runs the model on each frame and trusts a snore more when another comes a breath away. */
+function verdictOn(frame: ModelledFrame, heard: ModelledFrame[]): Verdict {
+  const { raw, tick } = frame;
+  if (raw.snore < MIN_EDGE_PROBABILITY) return raw;
+  // A snore's first and last frames hold too little of it to be sure of on their own.
+  const overlapping = heard.filter((each) => Math.abs(each.tick - tick) <= HOP_TICKS);
+  const snore = Math.max(...overlapping.map((each) => confidenceIn(each, heard)));
+  const breathingShare = raw.breathing / (raw.breathing + raw.other || 1);
+  return {
+    startSec: raw.startSec,
+    snore,
+    breathing: (1 - snore) * breathingShare,
+    other: (1 - snore) * (1 - breathingShare),
+  };
+}
+
+/** Runs the model on each frame, and judges the frame together with the breaths around it. */
 export function createRhythmClassifier(model: SoundModel): Classifier {
   const normalised = new Float32Array(SAMPLE_RATE);
-  const waiting: Verdict[] = [];
-  let heard: Verdict[] = [];
+  const waiting: ModelledFrame[] = [];
+  const heard: ModelledFrame[] = [];
 
-  function advance(sec: number): Verdict[] {
-    const due = waiting.filter(({ startSec }) => startSec + NEXT_BREATH_SEC.max < sec);
-    waiting.splice(0, due.length);
-    return due.map((frame) => weigh(frame, heard));
+  function settleBefore(tick: number): Verdict[] {
+    const verdicts = [];
+    while (waiting[0] && waiting[0].tick < tick) {
+      verdicts.push(verdictOn(waiting[0], heard));
+      waiting.shift();
+    }
+    return verdicts;
   }
 
   return {
     async classify({ startSec, samples }) {
-      normaliseLevel(samples, normalised);
-      const frame = { startSec, ...(await model(normalised)) };
+      const power = normaliseLevel(samples, normalised);
+      const raw = { startSec, ...(await model(normalised)) };
+      // Kept as evidence, it would spoil every verdict within reach.
+      if (!Number.isFinite(raw.snore))
+        throw new Error(`The model gave no number at ${startSec} s.`);
+      const frame = { tick: toTicks(startSec), power, logOdds: toLogOdds(raw.snore), raw };
+      const neededSince = (waiting[0] ?? frame).tick - REACH_TICKS;
+      while (heard[0] && heard[0].tick < neededSince) heard.shift();
       heard.push(frame);
       waiting.push(frame);
-      const settled = advance(startSec);
-      heard = heard.filter((old) => old.startSec >= startSec - 2 * NEXT_BREATH_SEC.max);
-      return settled;
+      return settleBefore(frame.tick - REACH_TICKS);
     },
-    advance,
-    flush: () => advance(Infinity),
+    advance: (sec) => settleBefore(toTicks(sec) - REACH_TICKS),
+    flush: () => settleBefore(Infinity),
   };
 }

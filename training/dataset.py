@@ -1,50 +1,65 @@
-"""Draws augmented frames from the sounds and keeps their features, one byte a value."""
+"""Draws augmented frames from the lessons, and stores their features for training."""
 
-from collections import Counter
+from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
 
-import airway
 from augment import Bedrooms
-from corpus import labelled_ticks
-from frontend import ENVELOPES_SHAPE, SPECTRUM_SHAPE, features
-from sound import TICK, Array, Label, Random, Sound, log_uniform, unit_rms
+from frontend import FEATURE_BYTES, feature_bytes
+from sound import Array, Random
+from teacher import HOP_TICKS, Lesson
 
-SHARES = {"snoring": 0.27, "made-snore": 0.05, "breathing": 0.18, "made-breath": 0.02, "speech": 0.08}
+SHARES = {
+    "snoring": 0.32,
+    "breathing": 0.17,
+    "speech": 0.07,
+    "vowel": 0.02,
+    "any other": 0.42,
+    "made-snore": 0.58,
+    "made-breath": 0.11,
+    "made-speech": 0.09,
+    "made-other": 0.22,
+}
+FRAMES_PER_SPEED = 16
 
 
 class Frames(NamedTuple):
-    spectra: Array
-    envelopes: Array
+    features: Array
     labels: Array
+    # Which sound each frame is of, and which row of `teacher_scores` describes it.
+    sounds: Array
+    teacher_rows: Array
+    teacher_scores: Array
 
 
-def synthesise(rng: Random) -> list[Sound]:
-    return [Sound(airway.snore(rng), Label.SNORE, "made-snore", "made") for _ in range(1500)] + [
-        Sound(airway.breath(rng), Label.BREATHING, "made-breath", "made") for _ in range(600)
-    ]
+def odds_of(lessons: list[Lesson]) -> Array:
+    """Each kind gets its share, and a long recording only a little more of it than a short one."""
+    kinds = np.array([sound.kind if sound.kind in SHARES else "any other" for sound, _, _ in lessons])
+    odds = np.array([len(lesson.ticks) for lesson in lessons]) ** 0.4
+    for kind in np.unique(kinds):
+        odds[kinds == kind] *= SHARES[kind] / odds[kinds == kind].sum()
+    return np.asarray(odds / odds.sum())
 
 
-def draw_frames(sounds: list[Sound], count: int, rng: Random) -> Frames:
+def write_frames(folder: Path, lessons: list[Lesson], count: int, rng: Random) -> None:
     bedrooms = Bedrooms(rng)
-    ticks = [labelled_ticks(sound) for sound in sounds]
-    families = [sound.kind if sound.kind in SHARES else "" for sound in sounds]
-    totals: Counter[str] = Counter()
-    for family, moments in zip(families, ticks, strict=True):
-        totals[family] += len(moments) ** 0.4
-    rest = 1 - sum(SHARES.values())
-    odds = [SHARES.get(f, rest) * len(t) ** 0.4 / totals[f] for f, t in zip(families, ticks, strict=True)]
-    frames = Frames(
-        np.empty((count, *SPECTRUM_SHAPE), np.float16),
-        np.empty((count, *ENVELOPES_SHAPE), np.float16),
-        np.empty(count, np.int32),
+    sounds = rng.choice(len(lessons), count, p=odds_of(lessons))
+    moments = [(lessons[index].sound, int(rng.choice(lessons[index].ticks))) for index in sounds]
+    features = np.empty((count, FEATURE_BYTES), np.uint8)
+    for start in range(0, count, FRAMES_PER_SPEED):
+        rows = slice(start, start + FRAMES_PER_SPEED)
+        features[rows] = [feature_bytes(frame) for frame in bedrooms.play(moments[rows])]
+    np.save(folder / "features.npy", features)
+    first_rows = np.cumsum([0, *(len(lesson.scores) for lesson in lessons)])
+    np.savez(
+        folder / "targets.npz",
+        labels=[sound.label for sound, _ in moments],
+        sounds=sounds,
+        teacher_rows=first_rows[sounds] + [round(tick / HOP_TICKS) for _, tick in moments],
+        teacher_scores=np.concatenate([lesson.scores for lesson in lessons]),
     )
-    for row, index in enumerate(rng.choice(len(sounds), count, p=odds)):
-        sound = sounds[index]
-        moment = int((ticks[index][rng.integers(len(ticks[index]))] + 0.5) * TICK)
-        frame = bedrooms.play(sound.samples, moment, rng.uniform(0.1, 0.9), log_uniform(rng, 0.7, 1.6))
-        frame += bedrooms.room_tone() * 10 ** (-rng.triangular(5, 10, 45) / 20)
-        frames.spectra[row], frames.envelopes[row] = features(unit_rms(frame - frame.mean()))
-        frames.labels[row] = sound.label
-    return frames
+
+
+def read_frames(folder: Path) -> Frames:
+    return Frames(np.asarray(np.load(folder / "features.npy", "r")), **np.load(folder / "targets.npz"))

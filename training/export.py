@@ -38,4 +38,8 @@ def views(frame: tf.Tensor) -> list[tf.Tensor]:
 def to_tflite(network: keras.Model) -> bytes:
     frame = keras.Input((RATE,), batch_size=1, name="frame")
     model = keras.Model(frame, keras.layers.Softmax()(network(keras.layers.Lambda(views)(frame))))
-    return bytes(tf.lite.TFLiteConverter.from_keras_model(model).convert())
+    converter = tf.lite.TFLiteConverter.from_keras_model(model)
+    # Weights are stored as float16 to halve the file. The arithmetic stays float32.
+    converter.optimizations = [tf.lite.Optimize.DEFAULT]
+    converter.target_spec.supported_types = [tf.float16]
+    return bytes(converter.convert())

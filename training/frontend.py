@@ -4,6 +4,8 @@ It gives two views of a frame. The spectrum resolves the harmonics of a low snor
 envelopes are fine enough in time to show each flap of the soft palate.
 """
 
+import math
+
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 from scipy import signal
@@ -20,6 +22,9 @@ LOW_BANDS, HIGH_BANDS, ENVELOPE_BANDS = 46, 18, 8
 SPECTRUM_SHAPE = (LONG_STEPS, LOW_BANDS + HIGH_BANDS)
 ENVELOPES_SHAPE = (SHORT_STEPS, ENVELOPE_BANDS)
 POWER_FLOOR = 1e-7
+# Training keeps each log power as one byte, in steps of 0.3 dB.
+BYTE_ZERO, BYTE_STEP = -16.2, 1 / 14
+FEATURE_BYTES = math.prod(SPECTRUM_SHAPE) + math.prod(ENVELOPES_SHAPE)
 
 
 def fourier_filters(window: int, hz: Array, rate: float) -> Array:
@@ -59,3 +64,8 @@ def features(frame: Array) -> tuple[Array, Array]:
     low = power(decimated, LONG_FILTERS, LONG_HOP, LONG_STEPS) @ LOW_WEIGHTS
     high = short.reshape(LONG_STEPS, SHORT_PER_LONG, -1).mean(1) @ HIGH_WEIGHTS
     return np.log(np.hstack([low, high]) + POWER_FLOOR), np.log(short @ ENVELOPE_WEIGHTS + POWER_FLOOR)
+
+
+def feature_bytes(frame: Array) -> Array:
+    values = np.concatenate(features(frame), axis=None)
+    return np.asarray(np.clip((values - BYTE_ZERO) / BYTE_STEP + 0.5, 0, 255), np.uint8)

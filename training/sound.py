@@ -40,3 +40,12 @@ def unit_rms(samples: Array) -> Array:
 
 def log_uniform(rng: Random, low: float, high: float) -> float:
     return float(low * (high / low) ** rng.random())
+
+
+def excerpt(samples: Array, end: int, length: int) -> Array:
+    """The `length` samples before `end`, with silence where the sound has none."""
+    result = np.zeros(length, np.float32)
+    part = samples[max(0, end - length) : end]
+    offset = max(0, length - end)
+    result[offset : offset + len(part)] = part
+    return result

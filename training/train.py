@@ -1,32 +1,23 @@
-"""Trains the snore model: python train.py CORPUS_FOLDER OUTPUT.tflite"""
+"""Trains the model on the prepared frames and writes it as one TensorFlow Lite file."""
 
 import argparse
 from pathlib import Path
 
-import keras
-import numpy as np
-
-from corpus import read_corpus
-from dataset import draw_frames, synthesise
+from corpus import FOLDS
+from dataset import read_frames
 from export import to_tflite
-from network import build_network
+from fitting import fit
 
-SEED, FRAMES, EPOCHS, BATCH = 1, 100_000, 3, 128
+ROUNDS = 130
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("corpus", type=Path)
+    parser.add_argument("work", type=Path, help="the folder that prepare.py filled")
     parser.add_argument("output", type=Path)
     args = parser.parse_args()
-    keras.utils.set_random_seed(SEED)
-    rng = np.random.default_rng(SEED)
-    frames = draw_frames(read_corpus(args.corpus) + synthesise(rng), FRAMES, rng)
-    network = build_network()
-    rate = keras.optimizers.schedules.CosineDecay(4e-3, FRAMES * EPOCHS // BATCH)
-    loss = keras.losses.SparseCategoricalCrossentropy(from_logits=True)
-    network.compile(keras.optimizers.AdamW(rate, 0.05), loss, metrics=["accuracy"])
-    network.fit([frames.spectra, frames.envelopes], frames.labels, BATCH, EPOCHS, verbose=2)
+    network = fit([read_frames(args.work / str(part)) for part in range(FOLDS + 1)], ROUNDS)
+    network.save_weights(args.work / "network.weights.h5")
     args.output.write_bytes(to_tflite(network))
 
 
