@@ -1,6 +1,7 @@
 import WEIGHTS from '@/assets/models/rhythm.json';
 import { type Classifier, SAMPLE_RATE, type SoundModel, type Verdict } from '@/types/detection';
 
+import { SNORE_CONFIDENCE } from './Pipeline';
 import { evidenceFor, type HeardFrame, MAX_BREATH_TICKS, toLogOdds } from './rhythmEvidence';
 import { HOP_TICKS, toTicks } from './ticks';
 
@@ -8,6 +9,8 @@ import { HOP_TICKS, toTicks } from './ticks';
 const REACH_TICKS = HOP_TICKS + MAX_BREATH_TICKS;
 /** Under this, a frame beside a snore holds some other sound, which must stay out of the clips. */
 const MIN_EDGE_PROBABILITY = 0.1;
+/** Snoring under way needs this much less evidence, which can start no false alarm. */
+const UNDER_WAY_LOG_ODDS = 2;
 /** Far under any microphone's noise. It keeps digital silence from dividing by zero. */
 const SILENT_POWER = 1e-16;
 
@@ -32,10 +35,11 @@ function normaliseLevel(samples: Float32Array, into: Float32Array): number {
 }
 
 /** Rhythm can only confirm the model, so talk between snores is never raised to a snore. */
-function confidenceIn(frame: ModelledFrame, heard: ModelledFrame[]): number {
+function confidenceIn(frame: ModelledFrame, heard: ModelledFrame[], isUnderWay: boolean): number {
   const evidence = evidenceFor(frame, heard);
   const logOdds =
     WEIGHTS.bias +
+    (isUnderWay ? UNDER_WAY_LOG_ODDS : 0) +
     WEIGHTS.thisSound * evidence.thisSound +
     WEIGHTS.secondSnore * evidence.secondSnore +
     WEIGHTS.thirdSnore * evidence.thirdSnore +
@@ -44,12 +48,12 @@ function confidenceIn(frame: ModelledFrame, heard: ModelledFrame[]): number {
   return Math.min(frame.raw.snore, 1 / (1 + Math.exp(-logOdds)));
 }
 
-function verdictOn(frame: ModelledFrame, heard: ModelledFrame[]): Verdict {
+function verdictOn(frame: ModelledFrame, heard: ModelledFrame[], isUnderWay: boolean): Verdict {
   const { raw, tick } = frame;
   if (raw.snore < MIN_EDGE_PROBABILITY) return raw;
   // A snore's first and last frames hold too little of it to be sure of on their own.
   const overlapping = heard.filter((each) => Math.abs(each.tick - tick) <= HOP_TICKS);
-  const snore = Math.max(...overlapping.map((each) => confidenceIn(each, heard)));
+  const snore = Math.max(...overlapping.map((each) => confidenceIn(each, heard, isUnderWay)));
   const breathingShare = raw.breathing / (raw.breathing + raw.other || 1);
   return {
     startSec: raw.startSec,
@@ -64,11 +68,15 @@ export function createRhythmClassifier(model: SoundModel): Classifier {
   const normalised = new Float32Array(SAMPLE_RATE);
   const waiting: ModelledFrame[] = [];
   const heard: ModelledFrame[] = [];
+  let lastSnoreTick = -Infinity;
 
   function settleBefore(tick: number): Verdict[] {
     const verdicts = [];
     while (waiting[0] && waiting[0].tick < tick) {
-      verdicts.push(verdictOn(waiting[0], heard));
+      const frame = waiting[0];
+      const verdict = verdictOn(frame, heard, frame.tick - lastSnoreTick <= MAX_BREATH_TICKS);
+      if (verdict.snore >= SNORE_CONFIDENCE) lastSnoreTick = frame.tick;
+      verdicts.push(verdict);
       waiting.shift();
     }
     return verdicts;

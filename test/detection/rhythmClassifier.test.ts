@@ -78,6 +78,13 @@ describe('rhythm', () => {
     expect(await snoresAmong([...snores, ...television])).toEqual(startsOf(snores));
   });
 
+  it('follows snoring that grows less clear, until it pauses', async () => {
+    const unclear = breaths([8, 12, 16, 20, 24, 28], [0.75, 0.75]);
+    const frames = [...breaths([0, 4], SURE), ...unclear];
+    const afterPause = breaths([40, 44, 48], [0.75, 0.75]);
+    expect(await snoresAmong([...frames, ...afterPause])).toEqual(startsOf(frames));
+  });
+
   it('includes the doubtful first and last frames of a snore', async () => {
     const frames = breaths([0, 5, 10], [0.2, ...SURE, 0.2]);
     expect(await snoresAmong(frames)).toEqual(startsOf(frames));
