@@ -55,8 +55,8 @@ export class OpenEpisode implements Stretch {
   }
 
   /**
-   * Every sound lies in two frames at least. One that only a single frame takes for a snore may be
-   * a word, so it is left out unless it is the peak, which a clip must hold.
+   * Every sound lies in two frames at least. One that only a single frame or only doubtful ones take
+   * for a snore may be a word, so it is left out unless it is the peak, which a clip must hold.
    */
   get snoresForClip(): Stretch[] {
     const { tick } = this.peak;
@@ -84,7 +84,7 @@ export class OpenEpisode implements Stretch {
     this.loudness = this.loudnessWith(snores);
     for (const snore of snores) {
       const frames = this.run.filter(({ start, end }) => start < snore.end && snore.start < end);
-      const isSeconded = frames.length > 1;
+      const isSeconded = frames.length > 1 && frames.some(({ isDoubtful }) => !isDoubtful);
       const last = this.snores.at(-1);
       if (last && snore.start <= last.end) {
         last.end = Math.max(last.end, snore.end);

@@ -163,7 +163,7 @@ export class Pipeline {
   }
 
   private settle(verdicts: Verdict[]): void {
-    for (const { startSec, snore } of verdicts) {
+    for (const { startSec, snore, isDoubtful } of verdicts) {
       const start = toTicks(startSec);
       if (start !== this.awaitingVerdict[0] || !Number.isFinite(snore)) {
         throw new Error(`The classifier gave no usable verdict at ${startSec} s.`);
@@ -173,7 +173,7 @@ export class Pipeline {
         const frame = snoreFrame(this.sound, start, this.baseline, this.thresholdDb);
         this.baseline.leaveOut(start, frame.end);
         this.snoreFramesUntil = frame.end;
-        this.episodes.addSnoreFrame(frame, snore);
+        this.episodes.addSnoreFrame({ ...frame, isDoubtful }, snore);
       } else {
         // Sound in the second half is also in the next frame, which decides on it.
         const middle = start + HOP_TICKS;

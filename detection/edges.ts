@@ -20,6 +20,7 @@ export interface SnoreFrame extends Stretch {
   edgeDb: number;
   /** From where sound rises out of the room to where it sinks back, within the frame. */
   sound: Stretch;
+  isDoubtful?: boolean;
 }
 
 interface Room {
@@ -41,8 +42,8 @@ export function snoreFrame(levels: Levels, start: number, room: Room, gateDb: nu
 /**
  * The snores in a run of overlapping snore frames, without other sounds that share those frames.
  *
- * A frame vouches only for the sound across its middle. All of a frame is within half a second of
- * its middle, so speech that far from the snore can never be that sound.
+ * A frame vouches only for the sound across its middle, and a doubtful one for none. All of a frame
+ * is within half a second of its middle, so speech that far from the snore can never be that sound.
  */
 export function snoresIn(levels: Levels, run: SnoreFrame[], needsOne: boolean): Stretch[] {
   const [first, last] = [run[0], run.at(-1)];
@@ -52,9 +53,9 @@ export function snoresIn(levels: Levels, run: SnoreFrame[], needsOne: boolean): 
   const bodyAround = (tick: number, db: number) =>
     widen(levels, { start: tick, end: tick + 1 }, whole, Math.max(floorDb, db - BODY_DEPTH_DB));
 
-  const bodies = run.flatMap(({ start }) => {
+  const bodies = run.flatMap(({ start, isDoubtful }) => {
     const middle = start + HOP_TICKS;
-    if (middle <= whole.start || middle >= whole.end) return [];
+    if (isDoubtful || middle <= whole.start || middle >= whole.end) return [];
     // One tick more after the middle, where an earlier sound would linger.
     const db = Math.min(...[middle - 1, middle, middle + 1].map((tick) => levels.levelAt(tick)));
     const body = bodyAround(middle, db);

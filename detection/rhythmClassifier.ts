@@ -9,6 +9,8 @@ import { HOP_TICKS, toTicks } from './ticks';
 const REACH_TICKS = HOP_TICKS + MAX_BREATH_TICKS;
 /** Under this, a frame beside a snore holds some other sound, which must stay out of the clips. */
 const MIN_EDGE_PROBABILITY = 0.1;
+/** Under this, what a snore frame holds may be a word next to the snore. */
+const MIN_CLEAR_PROBABILITY = 0.8;
 /** Snoring under way needs this much less evidence, which can start no false alarm. */
 const UNDER_WAY_LOG_ODDS = 2;
 /** Far under any microphone's noise. It keeps digital silence from dividing by zero. */
@@ -19,7 +21,7 @@ interface ModelledFrame extends HeardFrame {
 }
 
 /** Writes `samples` without their mean and at an RMS of 1, and returns the power they had. */
-function normaliseLevel(samples: Float32Array, into: Float32Array): number {
+export function normaliseLevel(samples: Float32Array, into: Float32Array): number {
   let sum = 0;
   let squares = 0;
   for (let i = 0; i < samples.length; i++) {
@@ -57,6 +59,7 @@ function verdictOn(frame: ModelledFrame, heard: ModelledFrame[], isUnderWay: boo
   const breathingShare = raw.breathing / (raw.breathing + raw.other || 1);
   return {
     startSec: raw.startSec,
+    isDoubtful: raw.snore < MIN_CLEAR_PROBABILITY,
     snore,
     breathing: (1 - snore) * breathingShare,
     other: (1 - snore) * (1 - breathingShare),

@@ -18,6 +18,8 @@ export interface Frame {
 
 export interface Verdict extends Confidences {
   startSec: number;
+  /** The frame may be a snore only for the company it keeps, and hold some other sound too. */
+  isDoubtful?: boolean;
 }
 
 /**

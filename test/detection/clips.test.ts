@@ -97,6 +97,18 @@ describe('privacy', () => {
     expect(loudestSample(clips, 11, 15)).toBe(0);
   });
 
+  it.each([55, 70])('leaves out a sound of %d dB that only doubtful frames hold', async (db) => {
+    const sure = scriptedClassifier(() => 'snore');
+    const classify = async (frame) => {
+      const isDoubtful = frame.startSec > 12 && frame.startSec < 14.5;
+      return (await sure.classify(frame)).map((verdict) => ({ ...verdict, isDoubtful }));
+    };
+    const audio = tones(25, [9, 12.5, 60], [13, 14, db], [14.5, 17, 60]);
+    const { clips } = await listen(audio, { classifier: { ...sure, classify } });
+    expect(clips).toMatchObject([{ startSec: 9, durationSec: 8, peakDb: 60 }]);
+    expect(loudestSample(clips, 12.5, 14.5)).toBe(0);
+  });
+
   /** A bedroom's echo, which falls by 60 dB in 0.4 s. */
   const withEcho = (cue: Cue) => [
     cue,

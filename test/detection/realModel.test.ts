@@ -21,7 +21,6 @@ import {
   speech,
   synthesiseNight,
 } from '@/dev/sounds';
-import { scriptedClassifier, snoresDuring } from '@/test/fakes/scriptedClassifier';
 import { SENSITIVITIES } from '@/types/detection';
 
 import { listen, loudestSample, tone } from './listen';
@@ -149,12 +148,10 @@ if (!corpus) console.warn(`Skipped: ${title}, since SNORE_CORPUS is not set.`);
     }
   });
 
-  it('keeps speech between snores out of the clips, given true verdicts', async () => {
+  it('keeps speech between snores out of the clips', async () => {
     for await (const samples of recordedTalk(corpus)) {
       const scene = talkAroundSnores(samples, 1);
-      const snores = scene.cues.filter((cue) => !scene.talk.includes(cue));
-      const script = snoresDuring(...snores.map((cue) => [cue.atSec, endOfCue(cue)]));
-      expectNoTalk(await listen(scene, { classifier: scriptedClassifier(script) }), scene);
+      expectNoTalk(await hear(scene), scene);
     }
   });
 

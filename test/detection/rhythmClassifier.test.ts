@@ -86,8 +86,10 @@ describe('rhythm', () => {
   });
 
   it('includes the doubtful first and last frames of a snore', async () => {
-    const frames = breaths([0, 5, 10], [0.2, ...SURE, 0.2]);
+    const frames = breaths([0, 5, 10], [0.2, ...SURE, 0.7]);
     expect(await snoresAmong(frames)).toEqual(startsOf(frames));
+    const doubtful = (await judge(frames)).filter(({ isDoubtful }) => isDoubtful);
+    expect(startsOf(doubtful)).toEqual([0, 2, 5, 7, 10, 12]);
   });
 
   it('leaves out talk that touches a snore, and a doubtful sound between snores', async () => {
