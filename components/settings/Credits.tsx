@@ -24,6 +24,7 @@ export function Credits() {
       <Group title={t('credits')}>
         <Row label={t('font')} hint="The Manrope Project Authors · SIL OFL 1.1" />
         <Row label={t('icons')} hint="Ionic · MIT" />
+        <Row label={t('teacher')} hint="Google · Apache 2.0" />
         <Row label={t('translation')} hint={t('translationNote')} />
       </Group>
       <Group title={t('recordings')} footnote={t('recordingsNote')}>
