@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { formatISO } from 'date-fns/formatISO';
+import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { sub } from 'date-fns/sub';
@@ -19,8 +20,9 @@ const BY_DAY = { unit: 'day', barsIn: eachDayOfInterval, barEnd: (day: Date) => 
 const BY_MONTH = { unit: 'month', barsIn: eachMonthOfInterval, barEnd: lastDayOfMonth } as const;
 const SHAPES = {
   week: { length: { weeks: 1 }, ...BY_DAY },
-  // A fixed length pages evenly both ways, and this one holds any calendar month.
+  // A fixed length pages evenly both ways.
   month: { length: { days: 31 }, ...BY_DAY },
+  calendarMonth: { length: { months: 1 }, ...BY_DAY },
   year: { length: { years: 1 }, ...BY_MONTH },
 };
 
@@ -55,8 +57,11 @@ export async function loadTrend(
   const scored = await findScoredDates(db);
   if (!scored) return null;
 
-  const { length, unit, barsIn, barEnd } = SHAPES[period];
-  const to = until && until < scored.to ? until : scored.to;
+  const asked = until ?? scored.to;
+  // A year's bar must open the very nights that it averages.
+  const isCalendarMonth = period === 'month' && isLastDayOfMonth(parseISO(asked));
+  const { length, unit, barsIn, barEnd } = SHAPES[isCalendarMonth ? 'calendarMonth' : period];
+  const to = isCalendarMonth || asked < scored.to ? asked : scored.to;
   const end = parseISO(to);
   const after = addDays(barEnd(end), 1);
   const start = sub(after, length);

@@ -63,13 +63,22 @@ test('a year is twelve calendar months, and each leads to its own days', async (
 
   const february = await statistics.trend('month', year.bars[10].to);
   expect(february).toMatchObject({ to: '2028-02-29', nights: 2, meanScore: 40 });
-  expect(february.bars).toHaveLength(31);
+  expect(february.bars).toHaveLength(29);
+
+  for (const { from, to, nights, meanScore } of year.bars) {
+    expect(await statistics.trend('month', to)).toMatchObject({ from, to, nights, meanScore });
+  }
 });
 
-test.each(TREND_PERIODS)(
-  'paging by %s meets every night once, in both directions',
-  async (period) => {
-    const dates = Array.from({ length: 430 }, (_, day) => new Date(Date.UTC(2027, 2, 30 - day)));
+const NEWEST_DATES = ['2027-03-30', '2027-04-30', '2027-07-01'];
+
+test.each(TREND_PERIODS.flatMap((period) => NEWEST_DATES.map((newest) => ({ period, newest }))))(
+  'paging by $period from $newest meets every night once, in both directions',
+  async ({ period, newest }) => {
+    const dates = Array.from(
+      { length: 430 },
+      (_, day) => new Date(Date.parse(newest) - day * 864e5),
+    );
     const statistics = await statisticsOf(
       Object.fromEntries(dates.map((date) => [date.toISOString().slice(0, 10), 30])),
     );
