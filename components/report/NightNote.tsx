@@ -31,7 +31,7 @@ export function NightNote({ night }: { night: Night }) {
         hint={status === 'saved' ? `${t('note.saved')} · ${count}` : count}
         error={failed ? t('note.failed') : null}
         // The system counts an emoji as two characters.
-        maxLength={MAX_NOTE_LENGTH + text.length - length}
+        maxLength={text.length + 2 * (MAX_NOTE_LENGTH - length)}
         value={text}
         onChangeText={edit}
         onBlur={() => void flush()}

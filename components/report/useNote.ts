@@ -7,6 +7,14 @@ import { MAX_NOTE_LENGTH, type Night } from '@/types/records';
 
 const PAUSE_MS = 800;
 
+/** Cuts what is too much from the end of the insertion, never from the text that follows it. */
+function withinLimit(before: string[], typed: string[]): string {
+  const excess = Math.max(0, typed.length - MAX_NOTE_LENGTH);
+  const insertedUntil =
+    1 + typed.findLastIndex((character, index) => character !== before.at(index - typed.length));
+  return [...typed.slice(0, insertedUntil - excess), ...typed.slice(insertedUntil)].join('');
+}
+
 /** A note that saves itself when typing pauses, and when the field, screen or app is left. */
 export function useNote(night: Night) {
   const { nights } = useServices();
@@ -40,7 +48,7 @@ export function useNote(night: Night) {
   }, []);
 
   function edit(typed: string): void {
-    unsaved.current = [...typed].slice(0, MAX_NOTE_LENGTH).join('');
+    unsaved.current = withinLimit([...text], [...typed]);
     setText(unsaved.current);
     if (status === 'saved') setStatus('idle');
   }

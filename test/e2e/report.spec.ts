@@ -60,6 +60,11 @@ test('tags and the note save themselves, even when the app or the screen is left
   await app.goTo(`/night/${id}`);
   await page.getByRole('checkbox', { name: 'Alcohol' }).click();
   await page.getByRole('checkbox', { name: 'Late meal' }).click();
+  const pasted = `${'x'.repeat(470)}${'😴'.repeat(20)} the end`;
+  await note.fill(pasted);
+  await note.press('ControlOrMeta+Home');
+  await page.keyboard.insertText('abc');
+  await expect(note).toHaveValue(`ab${pasted}`);
   await note.fill(`😴${'x'.repeat(497)}`);
   await note.pressSequentially('abc');
   await expect(page.getByText('Saved · 500 / 500')).toBeVisible();
