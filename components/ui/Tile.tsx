@@ -25,7 +25,7 @@ export function Tile({ icon, value, label, color = 'periwinkle', testID }: TileP
       flexBasis="40%"
       alignItems="center"
       gap="1"
-      paddingHorizontal="2"
+      paddingHorizontal="1"
       borderRadius="tile"
     >
       <Icon name={icon} color={color} />
