@@ -8,6 +8,8 @@ import type { Classifier, SoundModel } from '@/types/detection';
 let model: SoundModel | undefined;
 
 async function loadModel(): Promise<SoundModel> {
+  // LiteRT would print its harmless start-up log as errors.
+  Object.assign(globalThis, { Module: { printErr: () => {} } });
   await (getGlobalLiteRtPromise() ?? loadLiteRt('/litert/'));
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro's way to name an asset
   const response = await fetch(Asset.fromModule(require('../../assets/models/snore.tflite')).uri);
