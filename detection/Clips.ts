@@ -47,7 +47,7 @@ export class Clips {
   private cut(episode: OpenEpisode, start: number): void {
     const { tick, db } = episode.peak;
     const dbToBeat = this.kept[MAX_CLIPS - 1]?.peakDb ?? -Infinity;
-    if (db <= dbToBeat || this.draft?.peakTick === tick) return;
+    if (episode.isDoubtful || db <= dbToBeat || this.draft?.peakTick === tick) return;
     const window = { start, end: start + MAX_CLIP_TICKS };
     this.draft = { clip: clipAudio(this.sound, episode.snoresForClip, window, db), peakTick: tick };
   }

@@ -19,16 +19,22 @@ interface Loudness {
   countedUntil: number;
 }
 
+const UNMEASURED: Loudness = { energy: 0, ticks: 0, peakDb: -1, peakTick: 0, countedUntil: 0 };
+
+const isClear = (frame: SnoreFrame) => !frame.isDoubtful;
+
 /** The episode under way. Its memory does not grow with its length. */
 export class OpenEpisode implements Stretch {
   readonly start: number;
   end: number;
   lastFrameEnd: number;
+  /** Every frame so far was doubtful. */
+  isDoubtful = true;
   /** The measured snores of the last minute, in order and apart from each other. */
   private readonly snores: (Stretch & { isSeconded: boolean })[] = [];
   private run: SnoreFrame[] = [];
   private runIsNew = true;
-  private loudness: Loudness = { energy: 0, ticks: 0, peakDb: -1, peakTick: 0, countedUntil: 0 };
+  private loudness = UNMEASURED;
   private confidenceSum = 0;
   private frameCount = 0;
 
@@ -71,6 +77,12 @@ export class OpenEpisode implements Stretch {
       this.measureRun();
       this.runIsNew = isApart;
     }
+    if (this.isDoubtful && !frame.isDoubtful) {
+      // What was measured until now may be a word, which must not stay the peak.
+      this.isDoubtful = false;
+      this.loudness = UNMEASURED;
+      this.runIsNew = true;
+    }
     this.run.push(frame);
     this.end = Math.max(this.end, frame.sound.end);
     this.lastFrameEnd = frame.end;
@@ -84,7 +96,7 @@ export class OpenEpisode implements Stretch {
     this.loudness = this.loudnessWith(snores);
     for (const snore of snores) {
       const frames = this.run.filter(({ start, end }) => start < snore.end && snore.start < end);
-      const isSeconded = frames.length > 1 && frames.some(({ isDoubtful }) => !isDoubtful);
+      const isSeconded = frames.length > 1 && frames.some(isClear);
       const last = this.snores.at(-1);
       if (last && snore.start <= last.end) {
         last.end = Math.max(last.end, snore.end);
@@ -108,7 +120,8 @@ export class OpenEpisode implements Stretch {
   }
 
   private snoresOfRun(): Stretch[] {
-    return snoresIn(this.levels, this.run, this.runIsNew);
+    const counts = this.isDoubtful || this.run.some(isClear);
+    return counts ? snoresIn(this.levels, this.run, this.runIsNew) : [];
   }
 
   private loudnessWith(snores: Stretch[]): Loudness {

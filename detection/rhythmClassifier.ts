@@ -56,10 +56,14 @@ function verdictOn(frame: ModelledFrame, heard: ModelledFrame[], isUnderWay: boo
   // A snore's first and last frames hold too little of it to be sure of on their own.
   const overlapping = heard.filter((each) => Math.abs(each.tick - tick) <= HOP_TICKS);
   const snore = Math.max(...overlapping.map((each) => confidenceIn(each, heard, isUnderWay)));
+  // The tail of a word can pass for a snore, but not in the frame that holds more of the word.
+  const isOverruled = overlapping.some(
+    (each) => each.power > frame.power && each.raw.snore < MIN_EDGE_PROBABILITY,
+  );
   const breathingShare = raw.breathing / (raw.breathing + raw.other || 1);
   return {
     startSec: raw.startSec,
-    isDoubtful: raw.snore < MIN_CLEAR_PROBABILITY,
+    isDoubtful: isOverruled || raw.snore < MIN_CLEAR_PROBABILITY,
     snore,
     breathing: (1 - snore) * breathingShare,
     other: (1 - snore) * (1 - breathingShare),

@@ -97,16 +97,29 @@ describe('privacy', () => {
     expect(loudestSample(clips, 11, 15)).toBe(0);
   });
 
-  it.each([55, 70])('leaves out a sound of %d dB that only doubtful frames hold', async (db) => {
+  /** Takes every frame for a snore, and is doubtful of those that hold any of `burst`. */
+  function doubting([from, to]: Burst) {
     const sure = scriptedClassifier(() => 'snore');
     const classify = async (frame) => {
-      const isDoubtful = frame.startSec > 12 && frame.startSec < 14.5;
+      const isDoubtful = frame.startSec > from - 1 && frame.startSec < to;
       return (await sure.classify(frame)).map((verdict) => ({ ...verdict, isDoubtful }));
     };
-    const audio = tones(25, [9, 12.5, 60], [13, 14, db], [14.5, 17, 60]);
-    const { clips } = await listen(audio, { classifier: { ...sure, classify } });
-    expect(clips).toMatchObject([{ startSec: 9, durationSec: 8, peakDb: 60 }]);
+    return { classifier: { ...sure, classify } };
+  }
+
+  it.each([5, 7.5, 13, 17.5, 20])('leaves out a loud but doubtful sound at %d s', async (atSec) => {
+    const word: Burst = [atSec, atSec + 1, 70];
+    const { clips } = await listen(tones(25, [9, 12.5, 60], [14.5, 17, 60], word), doubting(word));
+    expect(times(clips)).toEqual([[9, 17]]);
+    expect(clips[0].peakDb).toBe(60);
     expect(loudestSample(clips, 12.5, 14.5)).toBe(0);
+  });
+
+  it('counts an episode of doubtful frames alone, but keeps no clip of it', async () => {
+    const sound: Burst = [9, 11, 60];
+    const { episodes, clips } = await listen(tones(20, sound), doubting(sound));
+    expect(episodes).toMatchObject([{ startSec: 9, durationSec: 2, peakDb: 60, meanDb: 60 }]);
+    expect(clips).toEqual([]);
   });
 
   /** A bedroom's echo, which falls by 60 dB in 0.4 s. */

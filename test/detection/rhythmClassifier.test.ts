@@ -92,6 +92,12 @@ describe('rhythm', () => {
     expect(startsOf(doubtful)).toEqual([0, 2, 5, 7, 10, 12]);
   });
 
+  it('doubts a sure frame only if a louder one that overlaps it is no snore', async () => {
+    const others = [...sound(6.5, [0.02], 0.1), ...sound(11.5, [0.02], 0.001)];
+    const verdicts = await judge([...breaths([0, 5, 10], SURE), ...others]);
+    expect(startsOf(verdicts.filter(({ isDoubtful }) => isDoubtful))).toEqual([6]);
+  });
+
   it('leaves out talk that touches a snore, and a doubtful sound between snores', async () => {
     const snores = breaths([0, 5, 10, 15], SURE);
     const others = [...sound(6.5, [0.02, 0.02]), ...sound(12.5, [0.5, 0.5])];
