@@ -28,6 +28,12 @@ def flaps(rng: Random, cycles: Array, shimmer: float) -> Array:
     return unit_rms(signal.lfilter([1], [1, -rng.uniform(0.6, 0.99)], closing))
 
 
+def rattle(rng: Random, cycles: Array, fall_db: tuple[float, float]) -> Array:
+    rasp = chop(rng, rng.standard_normal(len(cycles)), cycles)
+    source = flaps(rng, cycles, rng.uniform(0.1, 0.5)) + log_uniform(rng, 0.05, 1.5) * rasp
+    return resonate(rng, source, log_uniform(rng, 80, 700), log_uniform(rng, 2, 9), rng.uniform(*fall_db))
+
+
 def one_snore(rng: Random, flow: Array, voice: Array, air: Array) -> Array:
     """The tissue vibrates only while the flow is strong enough; the air is heard throughout."""
     vibration = np.maximum(flow - rng.uniform(0, 0.6), 0) ** rng.uniform(0.5, 1.3)
@@ -39,9 +45,7 @@ def rattling_snore(rng: Random) -> Array:
     """The soft palate, slow enough that each flap is heard."""
     flow = swell(rng, int(log_uniform(rng, 0.6, 2.2) * RATE))
     cycles = flutter_cycles(rng, flow, log_uniform(rng, 22, 80), rng.uniform(0.02, 0.2))
-    rasp = chop(rng, rng.standard_normal(len(flow)), cycles)
-    source = flaps(rng, cycles, rng.uniform(0.1, 0.5)) + log_uniform(rng, 0.05, 1.5) * rasp
-    voice = resonate(rng, source, log_uniform(rng, 80, 700), log_uniform(rng, 2, 9), rng.uniform(1, 11))
+    voice = rattle(rng, cycles, (1, 11))
     return one_snore(rng, flow, voice, chop(rng, turbulence(rng, len(flow)), cycles))
 
 

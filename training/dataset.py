@@ -16,6 +16,7 @@ SHARES = {
     "speech": 0.07,
     "vowel": 0.02,
     "any other": 0.42,
+    "made-graft": 0.25,
     "made-snore": 0.58,
     "made-breath": 0.11,
     "made-speech": 0.09,

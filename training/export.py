@@ -17,6 +17,15 @@ def slide(samples: tf.Tensor, filters: Array, hop: int, steps: int) -> tf.Tensor
     return tf.nn.conv2d(tf.reshape(fitted, (1, -1, 1, hop)), kernel, 1, "VALID")
 
 
+def decimate(frame: tf.Tensor) -> tf.Tensor:
+    """A convolution with one output channel costs as much as one with eight, so each step gives eight."""
+    hop = 8 * frontend.DECIMATION
+    delayed = [
+        np.pad(frontend.ANTI_ALIAS, (delay, hop - delay)) for delay in range(0, hop, frontend.DECIMATION)
+    ]
+    return tf.reshape(slide(frame, np.stack(delayed, 1), hop, RATE // hop), (1, -1))
+
+
 def log_bands(squares: tf.Tensor, weights: Array) -> tf.Tensor:
     bands = tf.nn.conv2d(squares, np.vstack([weights, weights])[None, None], 1, "VALID")
     return tf.reshape(tf.math.log(bands + frontend.POWER_FLOOR), (1, -1, weights.shape[1], 1))
@@ -26,9 +35,7 @@ def views(frame: tf.Tensor) -> list[tf.Tensor]:
     """`frontend.features` in TensorFlow operators."""
     late = frame[:, frontend.SHORT_OFFSET :]
     short = tf.square(slide(late, frontend.SHORT_FILTERS, frontend.SHORT_HOP, frontend.SHORT_STEPS))
-    decimated = slide(frame, frontend.ANTI_ALIAS[:, None], frontend.DECIMATION, RATE // frontend.DECIMATION)
-    decimated = tf.reshape(decimated, (1, -1))
-    long = tf.square(slide(decimated, frontend.LONG_FILTERS, frontend.LONG_HOP, frontend.LONG_STEPS))
+    long = tf.square(slide(decimate(frame), frontend.LONG_FILTERS, frontend.LONG_HOP, frontend.LONG_STEPS))
     run = (frontend.SHORT_PER_LONG, 1)
     high = log_bands(tf.nn.avg_pool2d(short, run, run, "VALID"), frontend.HIGH_WEIGHTS)
     spectrum = tf.concat([log_bands(long, frontend.LOW_WEIGHTS), high], 2)

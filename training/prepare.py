@@ -10,11 +10,12 @@ import numpy as np
 
 from corpus import FOLDS, read_fold, synthesise
 from dataset import write_frames
+from grafts import graft_snores
 from scenes import ROOMS, play_scenes
 from teacher import teach
 
 SEED = 1
-FRAMES_PER_FOLD = 240_000
+FRAMES_PER_FOLD = 300_000
 SYNTHESISED_FRAMES = 160_000
 
 
@@ -29,7 +30,7 @@ def prepare_part(corpus: Path, yamnet: Path, work: Path, part: int) -> None:
     lessons = list(teach(yamnet, read_fold(corpus, part)))
     with open(folder / "scenes.pickle", "wb") as file:
         pickle.dump([scene for room in ROOMS for scene in play_scenes(rng, lessons, room)], file)
-    write_frames(folder, lessons, FRAMES_PER_FOLD, rng)
+    write_frames(folder, [*lessons, *teach(yamnet, graft_snores(rng, lessons))], FRAMES_PER_FOLD, rng)
 
 
 def main() -> None:

@@ -55,5 +55,8 @@ def teach(yamnet_path: Path, sounds: Iterable[Sound]) -> Iterator[Lesson]:
         scores = np.stack([hear(excerpt(sound.samples, end, WINDOW)) for end in ends.tolist()])
         if sound.label != Label.SNORE:
             yield Lesson(sound, audible_ticks(levels), scores)
-        elif sound.kind != "made-snore" or scores[:, SNORING_CLASS].max() >= MIN_SYNTHESISED_SNORE_SCORE:
+        elif (
+            not sound.kind.startswith("made-")
+            or scores[:, SNORING_CLASS].max() >= MIN_SYNTHESISED_SNORE_SCORE
+        ):
             yield Lesson(sound, snoring_ticks(levels, scores), scores)
