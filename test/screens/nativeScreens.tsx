@@ -25,6 +25,10 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'hushmoon' } },
 }));
 
+// The line chart's timers outlive it, and would fire after Jest has torn its modules down.
+const timers = jest.spyOn(globalThis, 'setTimeout');
+afterAll(() => timers.mock.results.forEach(({ value }) => clearTimeout(value)));
+
 const isHost = (node) => typeof node.type === 'string';
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
 
