@@ -77,7 +77,7 @@ export class OpenEpisode implements Stretch {
       this.measureRun();
       this.runIsNew = isApart;
     }
-    if (this.isDoubtful && !frame.isDoubtful) {
+    if (this.isDoubtful && isClear(frame)) {
       // What was measured until now may be a word, which must not stay the peak.
       this.isDoubtful = false;
       this.loudness = UNMEASURED;

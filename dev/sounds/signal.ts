@@ -54,13 +54,3 @@ export function setLevel(samples: Float32Array, db: number, window = TICK_SAMPLE
   for (let i = 0; i < samples.length; i++) samples[i]! *= gain;
   return samples;
 }
-
-export function concatenate(parts: Float32Array[]): Float32Array {
-  const whole = new Float32Array(parts.reduce((length, part) => length + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    whole.set(part, at);
-    at += part.length;
-  }
-  return whole;
-}

@@ -1,14 +1,8 @@
 import { SAMPLE_RATE } from '@/types/detection';
+import { joinSamples } from '@/utils/pcm';
 
 import { type Random, seededRandom } from './random';
-import {
-  concatenate,
-  generate,
-  resonances,
-  setLevel,
-  type SoundOptions,
-  toSamples,
-} from './signal';
+import { generate, resonances, setLevel, type SoundOptions, toSamples } from './signal';
 
 /** The first three formants of a, e, i, o and u. */
 const VOWELS = [
@@ -68,7 +62,7 @@ export function speech(seconds: number, { db = 58, seed = 1 }: SoundOptions = {}
   const pitchHz = random.between(110, 220);
   const count = Math.ceil(seconds / 0.16);
   const syllables = Array.from({ length: count }, () => syllable(random, pitchHz));
-  return setLevel(concatenate(syllables).slice(0, toSamples(seconds)), db);
+  return setLevel(joinSamples(syllables).slice(0, toSamples(seconds)), db);
 }
 
 function syllable(random: Random, speakerHz: number): Float32Array {

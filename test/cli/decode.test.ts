@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import { decode } from '@/cli/decode';
 import { levelOf } from '@/detection/meter';
-import { concatenate } from '@/dev/sounds';
 import { tone } from '@/test/detection/listen';
+import { joinSamples } from '@/utils/pcm';
 
 import { recordingFolder } from './recordings';
 
@@ -17,7 +17,7 @@ async function read(path: string) {
   const onDamage = jest.fn();
   const chunks = [];
   for await (const chunk of decode(path, onDamage)) chunks.push(chunk);
-  return { audio: concatenate(chunks), onDamage };
+  return { audio: joinSamples(chunks), onDamage };
 }
 
 it.each([
