@@ -21,7 +21,6 @@ ROUNDS = 55
 def hold_out(work: Path, fold: int) -> None:
     network = fit([read_frames(work / str(part)) for part in range(FOLDS + 1) if part != fold], ROUNDS)
     folder = work / str(fold)
-    network.save_weights(folder / "network.weights.h5")
     scenes = pickle.loads((folder / "scenes.pickle").read_bytes())
     batches = np.array_split(np.concatenate([scene.features for scene in scenes]), 500)
     logits = np.concatenate([network.predict_on_batch(views_from_bytes(batch)) for batch in batches])

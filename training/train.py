@@ -17,7 +17,6 @@ def main() -> None:
     parser.add_argument("output", type=Path)
     args = parser.parse_args()
     network = fit([read_frames(args.work / str(part)) for part in range(FOLDS + 1)], ROUNDS)
-    network.save_weights(args.work / "network.weights.h5")
     args.output.write_bytes(to_tflite(network))
 
 
