@@ -28,20 +28,24 @@ class Trials(NamedTuple):
     """One for each snore and each other recording. A trial is taken if any of its frames is."""
 
     kinds: Array
+    groups: Array
     frames: Array
     firsts: Array
 
 
 def list_trials(scenes: list[Scene]) -> Trials:
-    kinds, frames, offset = [], [], 0
+    kinds, groups, frames, offset = [], [], [], 0
     for scene in scenes:
         middles = np.array(scene.start_ticks) + (FRAME_TICKS - 1) / 2
         snores = [np.flatnonzero(abs(middles - tick) < FRAME_TICKS) for tick in scene.snore_ticks]
         for rows in filter(len, snores if scene.kind in SNORING else [np.arange(len(middles))]):
             kinds.append(scene.kind)
+            groups.append(scene.group)
             frames.append(offset + rows)
         offset += len(middles)
-    return Trials(np.array(kinds), np.concatenate(frames), np.cumsum([0, *map(len, frames[:-1])]))
+    return Trials(
+        np.array(kinds), np.array(groups), np.concatenate(frames), np.cumsum([0, *map(len, frames[:-1])])
+    )
 
 
 def gather_evidence(scenes: list[Scene], snore: Array) -> tuple[list[str], Array]:
@@ -89,6 +93,10 @@ def main() -> None:
         taken = scores[trials.kinds == kind] > threshold
         outcome = f"{np.mean(~taken):.1%} missed" if kind in SNORING else f"{np.mean(taken):.1%} taken"
         print(f"{kind}: {outcome} of {len(taken)}")
+    snores = np.isin(trials.kinds, list(SNORING))
+    groups, missed = trials.groups[snores], scores[snores] <= threshold
+    mostly_missed = [missed[groups == group].mean() > 0.5 for group in set(groups)]
+    print(f"snorers: {sum(mostly_missed)} of {len(mostly_missed)} lose more than half")
 
 
 if __name__ == "__main__":
