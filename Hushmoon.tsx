@@ -10,7 +10,7 @@ import { TamaguiProvider } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { ProblemScreen } from '@/components/shell/ProblemScreen';
-import { ServicesContext } from '@/hooks/useServices';
+import { ServicesProvider } from '@/components/shell/ServicesProvider';
 import { i18n } from '@/i18n';
 import { routes } from '@/routes';
 import type { LaunchStore } from '@/stores/launch';
@@ -40,9 +40,9 @@ export function createHushmoon(launchStore: LaunchStore): ComponentType {
               <ProblemScreen problem={launch.problem} onAction={launch.retry} />
             )}
             {ready && launch.status === 'ready' && (
-              <ServicesContext value={launch.services}>
+              <ServicesProvider services={launch.services}>
                 <ExpoRoot context={routes} />
-              </ServicesContext>
+              </ServicesProvider>
             )}
           </I18nextProvider>
         </TamaguiProvider>

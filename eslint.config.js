@@ -4,9 +4,12 @@ const globals = require('globals');
 
 // A folder imports only from its own row and the rows below it.
 const LAYERS = [
-  ['test', 'bench', 'scripts'],
+  ['test'],
+  ['tools/bench', 'tools/scripts'],
+  ['tools/evaluate', 'tools/hermes', 'tools/browser'],
   ['dev'],
-  ['cli'],
+  ['tools/simulation'],
+  ['tools/cli'],
   ['app'],
   ['components'],
   ['hooks'],
@@ -21,6 +24,7 @@ const LAYERS = [
 const zones = [
   ...LAYERS.slice(1).map((target, row) => ({ target, from: LAYERS.slice(0, row + 1).flat() })),
   { target: ['app', 'components', 'hooks', 'stores'], from: ['platform', 'widgets', 'modules'] },
+  { target: 'test', from: 'tools/bench' },
 ];
 
 module.exports = defineConfig([

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions, PHONE_CONTEXT } from './test/e2e/support/chromium';
+import { chromiumOptions, PHONE_CONTEXT } from './tools/browser/chromium';
 
 // Each run has its own folder, so that runs side by side keep their failures' screenshots.
 process.env.E2E_RUN ??= String(process.pid);
@@ -11,7 +11,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
   outputDir: `test-results/${process.env.E2E_RUN}`,
-  globalSetup: './test/e2e/support/webBuild.ts',
+  globalSetup: './tools/browser/webBuild.ts',
   fullyParallel: true,
   workers: process.env.APP_URL ? 1 : 2,
   forbidOnly: Boolean(process.env.CI),

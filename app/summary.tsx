@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { SavePdf } from '@/components/transfer/SavePdf';
 import { SummaryView } from '@/components/transfer/SummaryView';
 import { EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
-import { useNightsQuery } from '@/hooks/useNightsQuery';
-import type { Services } from '@/services';
-
-const loadSummary = (services: Services) => services.transfer.summary();
+import { useSummaryQuery } from '@/hooks/queries/useSummaryQuery';
 
 export default function DoctorSummary() {
   const { t } = useTranslation('transfer', { keyPrefix: 'summary' });
-  const { data: summary, failed, retry } = useNightsQuery(loadSummary);
+  const { data: summary, isError, refetch } = useSummaryQuery();
   return (
     <Screen back title={t('title')} footer={summary && <SavePdf summary={summary} />}>
-      {summary === undefined && (failed ? <ErrorState onRetry={retry} /> : <LoadingState />)}
+      {summary === undefined &&
+        (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
       {summary === null && (
         <EmptyState
           icon="document-text-outline"

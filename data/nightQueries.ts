@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, isNotNull, isNull, lt, sql, type SQL } 
 import type { Night, NightRecord } from '@/types/records';
 
 import type { Sql } from './database';
-import { unpackSound } from './packedSound';
+import { unpackDetail } from './packedDetail';
 import { nights, nightSounds } from './schema';
 
 const { clipBytes, unread, ...nightColumns } = getTableColumns(nights);
@@ -28,7 +28,7 @@ async function recordsWhere(db: Sql, condition: SQL | undefined): Promise<NightR
     .from(nights)
     .innerJoin(nightSounds, eq(nightSounds.nightId, nights.id))
     .where(condition);
-  return rows.map(({ facts, packed }) => ({ facts, ...unpackSound(packed) }));
+  return rows.map(({ facts, packed }) => ({ facts, ...unpackDetail(packed) }));
 }
 
 /** Ended nights, newest first. */

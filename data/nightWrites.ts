@@ -6,7 +6,7 @@ import { sumOf } from '@/utils/numbers';
 import type { Sql } from './database';
 import { hasClips, isUnread } from './nightQueries';
 import { nightOf } from './nightReport';
-import { packSound } from './packedSound';
+import { packDetail } from './packedDetail';
 import { nights, nightSounds, untidyFolders } from './schema';
 import { markUntidy } from './untidyFolders';
 
@@ -26,7 +26,7 @@ function rowOf(record: NightRecord) {
 export async function insertNight(db: Sql, record: NightRecord): Promise<void> {
   const row = rowOf(record);
   await db.insert(nights).values({ ...row, unread: row.endedAt === null });
-  await db.insert(nightSounds).values({ nightId: row.id, packed: packSound(record) });
+  await db.insert(nightSounds).values({ nightId: row.id, packed: packDetail(record) });
 }
 
 export async function updateNight(db: Sql, record: NightRecord): Promise<void> {
@@ -34,7 +34,7 @@ export async function updateNight(db: Sql, record: NightRecord): Promise<void> {
   await db.update(nights).set(row).where(eq(nights.id, id));
   await db
     .update(nightSounds)
-    .set({ packed: packSound(record) })
+    .set({ packed: packDetail(record) })
     .where(eq(nightSounds.nightId, id));
 }
 

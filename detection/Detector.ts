@@ -39,7 +39,7 @@ export class Detector {
 
   /** Time analysed so far: no delay and no gaps. */
   get listenedSec(): number {
-    return toSec(this.pipeline.timeline.listened);
+    return toSec(this.pipeline.ledger.listened);
   }
 
   /** Includes the episode under way. */
@@ -110,24 +110,24 @@ export class Detector {
    */
   measurements(): Measurements {
     const isHeldUp = this.backlog.some(({ kind }) => kind !== 'audio');
-    const timeline = isHeldUp ? this.timelineWithBacklog() : this.pipeline.timeline;
-    return { ...timeline.measurements(), episodes: this.pipeline.episodes.list() };
+    const ledger = isHeldUp ? this.ledgerWithBacklog() : this.pipeline.ledger;
+    return { ...ledger.measurements(), episodes: this.pipeline.episodes.list() };
   }
 
-  private timelineWithBacklog() {
-    const timeline = this.pipeline.timeline.copy();
-    timeline.failSince(this.pipeline.unjudgedSince);
-    let endSec = toSec(timeline.now);
+  private ledgerWithBacklog() {
+    const ledger = this.pipeline.ledger.copy();
+    ledger.failSince(this.pipeline.unjudgedSince);
+    let endSec = toSec(ledger.now);
     const addGap = (seconds: number, reason: GapReason) => {
       endSec += seconds;
-      timeline.addGap(toTicks(endSec) - timeline.now, reason);
+      ledger.addGap(toTicks(endSec) - ledger.now, reason);
     };
-    addGap(this.pipeline.sound.samplesFrom(timeline.now) / SAMPLE_RATE, 'detectorFailed');
+    addGap(this.pipeline.sound.samplesFrom(ledger.now) / SAMPLE_RATE, 'detectorFailed');
     for (const work of this.backlog) {
       if (work.kind === 'audio') addGap(work.samples.length / SAMPLE_RATE, 'detectorFailed');
       if (work.kind === 'gap') addGap(work.seconds, work.reason);
     }
-    return timeline;
+    return ledger;
   }
 
   private queueGap(seconds: number, reason: GapReason): void {

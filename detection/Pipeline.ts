@@ -1,10 +1,5 @@
-import {
-  type Classifier,
-  type GapReason,
-  SAMPLE_RATE,
-  type Sensitivity,
-  type Verdict,
-} from '@/types/detection';
+import type { Classifier, Verdict } from '@/types/classifier';
+import { type GapReason, SAMPLE_RATE, type Sensitivity } from '@/types/detection';
 
 import { Baseline } from './Baseline';
 import { type ClipListener, Clips } from './Clips';
@@ -14,7 +9,7 @@ import { Gate, GATE_MARGIN_DB } from './Gate';
 import { RecentSound } from './RecentSound';
 import { Retry } from './Retry';
 import { FRAME_TICKS, HOP_TICKS, TICK_SAMPLES, toSec, toTicks } from './ticks';
-import { Timeline } from './Timeline';
+import { TimeLedger } from './TimeLedger';
 
 export const SNORE_CONFIDENCE = 0.6;
 const PRE_BUFFER_TICKS = toTicks(5);
@@ -33,7 +28,7 @@ export interface DetectorOptions {
 
 /** Takes audio tick by tick through meter, gate, classifier and episodes. One call at a time. */
 export class Pipeline {
-  readonly timeline = new Timeline();
+  readonly ledger = new TimeLedger();
   readonly retry = new Retry();
   readonly sound: RecentSound;
   readonly gate: Gate;
@@ -67,7 +62,7 @@ export class Pipeline {
 
   /** Where the listened time that still lacks a verdict begins. */
   get unjudgedSince(): number {
-    return Math.max(this.awaitingVerdict[0] ?? this.timeline.now, this.episodes.until);
+    return Math.max(this.awaitingVerdict[0] ?? this.ledger.now, this.episodes.until);
   }
 
   /**
@@ -75,8 +70,8 @@ export class Pipeline {
    * stopped to ask the classifier, and must be called again after that.
    */
   analyse(): Promise<void> | null {
-    while (this.sound.samplesFrom(this.timeline.now) >= TICK_SAMPLES) {
-      const asking = this.step(this.timeline.now);
+    while (this.sound.samplesFrom(this.ledger.now) >= TICK_SAMPLES) {
+      const asking = this.step(this.ledger.now);
       if (asking) return asking;
     }
     return null;
@@ -87,13 +82,13 @@ export class Pipeline {
     if (Math.round(this.gapSamples) < TICK_SAMPLES / 2) return;
     this.settleAll();
     // A tick that the gap cut short cannot be metered, so it belongs to the gap.
-    this.gapSamples += this.sound.samplesFrom(this.timeline.now);
+    this.gapSamples += this.sound.samplesFrom(this.ledger.now);
     const ticks = Math.round(Math.round(this.gapSamples) / TICK_SAMPLES);
     this.gapSamples -= ticks * TICK_SAMPLES;
-    this.baseline.leaveOut(this.timeline.now, this.timeline.now + ticks);
-    this.timeline.addGap(ticks, reason);
-    this.sound.restartAt(this.timeline.now);
-    this.gate.restartAt(this.timeline.now);
+    this.baseline.leaveOut(this.ledger.now, this.ledger.now + ticks);
+    this.ledger.addGap(ticks, reason);
+    this.sound.restartAt(this.ledger.now);
+    this.gate.restartAt(this.ledger.now);
   }
 
   /** Settles every verdict and closes the episode under way. */
@@ -101,7 +96,7 @@ export class Pipeline {
     if (this.awaitingVerdict.length > 0) this.flush();
     if (this.awaitingVerdict.length > 0) this.fail();
     this.episodes.close();
-    this.gate.restartAt(this.timeline.now);
+    this.gate.restartAt(this.ledger.now);
   }
 
   private step(tick: number): Promise<void> | null {
@@ -116,15 +111,15 @@ export class Pipeline {
     else this.baseline.include(tick, db);
 
     if (isListening) {
-      this.timeline.addListenedTick(db);
+      this.ledger.addListenedTick(db);
       const frameStart = this.gate.step(tick, isLoud);
       if (frameStart !== null) return this.classify(frameStart);
       this.advance();
     } else if (this.retry.isWaiting) {
-      this.timeline.addGap(1, 'detectorFailed');
-      if (this.retry.isDue(this.timeline.now)) return this.tryAgain();
+      this.ledger.addGap(1, 'detectorFailed');
+      if (this.retry.isDue(this.ledger.now)) return this.tryAgain();
     } else {
-      this.timeline.addDelayTick();
+      this.ledger.addDelayTick();
     }
     return null;
   }
@@ -145,7 +140,7 @@ export class Pipeline {
   }
 
   private advance(): void {
-    const { now } = this.timeline;
+    const { now } = this.ledger;
     const nextStart = this.gate.earliestStart(now);
     const oldest = this.awaitingVerdict[0];
     if (oldest !== undefined) {
@@ -196,14 +191,14 @@ export class Pipeline {
   private fail(): void {
     this.flush();
     this.episodes.close();
-    this.timeline.failSince(this.unjudgedSince);
+    this.ledger.failSince(this.unjudgedSince);
     this.awaitingVerdict.length = 0;
-    this.retry.failed(this.timeline.now);
+    this.retry.failed(this.ledger.now);
   }
 
   /** Asks even in a quiet room, or one failure would void every silent hour after it. */
   private async tryAgain(): Promise<void> {
-    const { now } = this.timeline;
+    const { now } = this.ledger;
     try {
       const verdicts = [...(await this.ask(now - FRAME_TICKS)), ...this.classifier.flush()];
       if (!Number.isFinite(verdicts.at(-1)?.snore)) return this.retry.failed(now);

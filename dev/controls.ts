@@ -2,13 +2,8 @@ import { router, type Href } from 'expo-router';
 
 import { loadSettings } from '@/data/settings';
 import type { Services } from '@/services';
+import type { ServiceContext } from '@/services/context';
 import type { LaunchStore } from '@/stores/launch';
-import { SAMPLE_RATE } from '@/types/detection';
-import type { NightRecord, Settings } from '@/types/records';
-
-import { sampleHistory } from './samples/history';
-import { sampleNight, type SampleNight } from './samples/night';
-import { storeNights } from './samples/storeNights';
 import {
   breathing,
   chunksOf,
@@ -18,7 +13,13 @@ import {
   type NightOptions,
   type Scene,
   type SoundOptions,
-} from './sounds';
+} from '@/tools/simulation/sounds';
+import { SAMPLE_RATE } from '@/types/detection';
+import type { NightRecord, Settings } from '@/types/records';
+
+import { sampleHistory } from './samples/history';
+import { sampleNight, type SampleNight } from './samples/night';
+import { storeNights } from './samples/storeNights';
 import { BUFFER_SEC } from './standIns/liveSound';
 import { feedMicrophone, isMicrophoneOpen } from './standIns/microphone';
 import { changePhone, phone, type PhoneState } from './standIns/phone';
@@ -46,7 +47,7 @@ const SOUNDS = {
 };
 
 /** What the panel, the browser tests and the console can do to the running app. */
-function createControls({ context, session, settings, nights }: Services) {
+function createControls({ session, settings, nights }: Services, context: ServiceContext) {
   const { stores, clock, clipStore, database } = context;
 
   async function feed(scene: Scene): Promise<void> {
@@ -110,6 +111,6 @@ function createControls({ context, session, settings, nights }: Services) {
 
 export function exposeControls(launched: LaunchStore): void {
   launched.subscribe((state) => {
-    if (state.status === 'ready') window.hushmoon = createControls(state.services);
+    if (state.status === 'ready') window.hushmoon = createControls(state.services, state.context);
   });
 }

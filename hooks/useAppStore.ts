@@ -14,7 +14,7 @@ export function useAppStore<Name extends keyof Stores, T>(
   name: Name,
   select: (state: ExtractState<Stores[Name]>) => T,
 ): T {
-  const store = useServices().context.stores[name];
+  const store = useServices().stores[name];
   const subscribe = useCallback(
     (notify: () => void) => {
       const notifyInFront = () => isInFront() && notify();

@@ -15,7 +15,7 @@ export interface LiveReading extends SoundCheckReading {
 
 /** Listens from `start` until `stop`, or until the screen or the app is left. */
 export function useSoundCheck() {
-  const { soundCheck, access, context } = useServices();
+  const { soundCheck, access, clock } = useServices();
   const [listening, setListening] = useState(false);
   const [reading, setReading] = useState<LiveReading | null>(null);
   const [problem, setProblem] = useState<StartProblem | null>(null);
@@ -29,7 +29,7 @@ export function useSoundCheck() {
     let firstHeardMs: number | undefined;
 
     function show(latest: SoundCheckReading): void {
-      const nowMs = context.clock.steadyMs();
+      const nowMs = clock.steadyMs();
       firstHeardMs ??= nowMs;
       if (wanted) setReading({ ...latest, learning: nowMs - firstHeardMs < LEARNING_MS });
     }
@@ -52,7 +52,7 @@ export function useSoundCheck() {
       unsubscribe();
       void soundCheck.stop();
     };
-  }, [listening, soundCheck, context, stop]);
+  }, [listening, soundCheck, clock, stop]);
 
   async function start(): Promise<void> {
     setProblem(null);

@@ -1,16 +1,18 @@
 import { createInstance } from 'i18next';
 
-import { en } from '@/locales/en';
-import { ko } from '@/locales/ko';
+import * as locales from '@/locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: typeof locales.en;
   }
 }
 
-export const resources = { en, ko };
+export const resources = { ...locales };
+
+export type Language = keyof typeof resources;
+export const LANGUAGES = Object.keys(resources) as Language[];
 
 export const i18n = createInstance({
   resources,

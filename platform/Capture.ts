@@ -69,7 +69,7 @@ export class Capture {
   // with it the news that a call has ended.
   private restart(): void {
     const done = () => void (this.restarting = null);
-    // A refusal is normal during a call, and a later tick tries again.
+    // A refusal is normal during a call, and a later heartbeat tries again.
     this.restarting ??= this.start().then(done, done);
   }
 

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { NightWatch } from '@/modules/night-watch';
 import type { Unsubscribe } from '@/types/adapters';
 
-import { isInFront, linger } from './appState';
+import { isActive, linger } from './appState';
 
 const HOUR_MS = 3_600_000;
 const LIFETIME_MS = 8 * HOUR_MS;
@@ -54,13 +54,13 @@ export class LiveActivity {
 
   async show(card: string): Promise<void> {
     const renewed =
-      isInFront() && this.ageMs() >= RENEW_AFTER_MS && (await NightWatch.renewStatus(card));
+      isActive() && this.ageMs() >= RENEW_AFTER_MS && (await NightWatch.renewStatus(card));
     const outcome = renewed ? 'started' : await NightWatch.showStatus(card);
     if (outcome === 'started') this.begunAtMs = NightWatch.steadyMs();
 
     const needsNotice = outcome === 'unavailable' || this.ageMs() >= LIFETIME_MS;
     // A tap on the notice opens the app and removes the notice.
-    if (needsNotice === this.noticeShown && !isInFront()) return;
+    if (needsNotice === this.noticeShown && !isActive()) return;
     await (needsNotice ? showStopNotice() : Notifications.dismissNotificationAsync(STOP_NOTICE));
     this.noticeShown = needsNotice;
   }

@@ -3,7 +3,8 @@ import { AppState, Platform } from 'react-native';
 import { NightWatch } from '@/modules/night-watch';
 import type { Unsubscribe } from '@/types/adapters';
 
-export function isInFront(): boolean {
+/** Stricter than being in front: no system sheet or Lock Screen covers the app. */
+export function isActive(): boolean {
   return AppState.currentState === 'active';
 }
 

@@ -4,8 +4,8 @@ import type { Clock } from '@/types/adapters';
 export const clock: Clock = {
   now: () => Date.now(),
   steadyMs: () => NightWatch.steadyMs(),
-  onTick(listener) {
-    const subscription = NightWatch.addListener('tick', listener);
+  onHeartbeat(listener) {
+    const subscription = NightWatch.addListener('heartbeat', listener);
     return () => subscription.remove();
   },
 };

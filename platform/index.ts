@@ -1,8 +1,7 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 
-import { createRhythmClassifier } from '@/detection/rhythmClassifier';
+import { createClassifier } from '@/detection/classifier';
 import type { Adapters } from '@/types/adapters';
-import type { SoundModel } from '@/types/detection';
 
 import { AudioSession } from './AudioSession';
 import { clipStore } from './clipStore';
@@ -11,19 +10,18 @@ import { connect } from './database';
 import { device } from './device';
 import { documents } from './documents';
 import { createMicrophone } from './microphone';
+import { loadNetwork } from './networks';
 import { createNotifier } from './notifier';
 import { createPermissions } from './permissions';
 import { createChimePlayer, createClipPlayer } from './players';
-import { loadSoundModel } from './soundModel';
 import { createSurfaces } from './surfaces';
 
 export function createPhoneAdapters(): Adapters {
   const audioSession = new AudioSession();
-  let model: SoundModel | undefined;
 
   return {
     connect,
-    createClassifier: async () => createRhythmClassifier((model ??= await loadSoundModel())),
+    createClassifier: () => createClassifier(loadNetwork),
     newId: randomUUID,
     sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes.slice()),
     microphone: createMicrophone(audioSession),

@@ -16,9 +16,9 @@ const ANDROID_DB_OFFSET = 112.4;
 const IPHONE_DB_OFFSET = 120;
 const SIRI_LETS_GO_SEC = 3;
 
-function nextTick(): Promise<void> {
+function nextHeartbeat(): Promise<void> {
   return new Promise((resolve) => {
-    const unsubscribe = clock.onTick(() => {
+    const unsubscribe = clock.onHeartbeat(() => {
       unsubscribe();
       resolve();
     });
@@ -31,7 +31,7 @@ async function startAfterSiri(capture: Capture): Promise<void> {
     if (await attempt(() => capture.start())) return;
     // An app suspended here would open the microphone whenever it was next opened.
     linger();
-    await nextTick();
+    await nextHeartbeat();
   }
   await capture.start();
 }
@@ -68,7 +68,7 @@ export function createMicrophone(session: AudioSession): Microphone {
         throw error;
       }
       subscriptions = [
-        clock.onTick(() => capture?.restartIfDead()),
+        clock.onHeartbeat(() => capture?.restartIfDead()),
         onForeground(() => capture?.restartUnlessHearing()),
       ];
     },

@@ -5,7 +5,7 @@ import type { SurfaceCommand, SystemSurfaces } from '@/types/adapters';
 import { scoreCard, statusCard } from '@/widgets/cards';
 import { redrawScoreWidgets } from '@/widgets/homeScreen';
 
-import { isInFront, onForeground } from './appState';
+import { isActive, onForeground } from './appState';
 import { LiveActivity, onStopNoticeAction } from './LiveActivity';
 
 export function createSurfaces(): SystemSurfaces {
@@ -40,7 +40,7 @@ export function createSurfaces(): SystemSurfaces {
       const stored: SurfaceCommand[] = JSON.parse(await NightWatch.takeCommands());
       const commands = [...waiting, ...stored].sort((a, b) => a.issuedAtMs - b.issuedAtMs);
       // A Start can overtake the app that it is opening, and the microphone opens only in front.
-      waiting = isInFront() ? [] : commands.filter(({ name }) => name === 'start');
+      waiting = isActive() ? [] : commands.filter(({ name }) => name === 'start');
       return commands.filter((command) => !waiting.includes(command));
     },
 

@@ -9,15 +9,18 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-import en from '../locales/en/system.json';
-import ko from '../locales/ko/system.json';
+import * as locales from '../locales';
 import { writeFile } from './files';
 
 /** What the system shows while no JavaScript runs. The app words everything else. */
-export const NATIVE_STRINGS = { en: en.native, ko: ko.native };
+export const NATIVE_STRINGS = mapValues({ ...locales }, ({ system }) => system.native);
 
-function mapValues<T, U>(record: Record<string, T>, map: (value: T, key: string) => U) {
-  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, map(value, key)]));
+function mapValues<Key extends string, T, U>(
+  record: Record<Key, T>,
+  map: (value: T, key: string) => U,
+) {
+  const entries = Object.entries<T>(record).map(([key, value]) => [key, map(value, key)]);
+  return Object.fromEntries(entries) as Record<Key, U>;
 }
 
 const withAppStrings: ConfigPlugin = (config) => ({

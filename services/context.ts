@@ -1,6 +1,7 @@
 import type { Database } from '@/data/database';
 import type { Adapters } from '@/types/adapters';
 import type { Stores } from '@/types/state';
+import type { Listeners } from '@/utils/Listeners';
 
 import type { ClipFolders } from './clipFolders';
 
@@ -9,9 +10,6 @@ export interface ServiceContext extends Adapters {
   database: Database;
   stores: Stores;
   clipFolders: ClipFolders;
-}
-
-/** Tells the screens and the widget that the stored nights are no longer as they last read them. */
-export function announceNightsChanged(stores: Stores): void {
-  stores.nights.setState(({ revision }) => ({ revision: revision + 1 }));
+  /** Called whenever an ended night is added, changed or removed. */
+  nightsChanged: Listeners;
 }

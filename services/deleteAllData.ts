@@ -3,13 +3,13 @@ import { deleteAllNights } from '@/data/nightWrites';
 import { DEFAULT_SETTINGS, saveSettings } from '@/data/settings';
 import { attempt } from '@/utils/attempt';
 
-import { announceNightsChanged, type ServiceContext } from './context';
+import type { ServiceContext } from './context';
 import type { Playback } from './playback';
 import type { Session } from './session/session';
 
 /** Leaves the app as new, but for its language and the first-launch cards. */
 export async function deleteAllData(
-  { database, stores, clipFolders }: ServiceContext,
+  { database, stores, clipFolders, nightsChanged }: ServiceContext,
   session: Session,
   playback: Playback,
 ): Promise<void> {
@@ -24,7 +24,7 @@ export async function deleteAllData(
     });
     stores.settings.setState(settings);
     stores.factors.setState({ factors: BUILT_IN_FACTORS });
-    announceNightsChanged(stores);
+    nightsChanged.call();
   });
   await clipFolders.tidy();
   await attempt(database.shrink);

@@ -3,8 +3,9 @@ import { loadFactors } from '@/data/factors';
 import { listNights } from '@/data/nightQueries';
 import { loadSettings } from '@/data/settings';
 import type { Adapters } from '@/types/adapters';
-import type { Stores } from '@/types/state';
+import type { ReadableStores, Stores } from '@/types/state';
 import { attempt } from '@/utils/attempt';
+import { Listeners } from '@/utils/Listeners';
 
 import { createAccess } from './access';
 import { createClipFolders } from './clipFolders';
@@ -22,7 +23,10 @@ import { obeySurfaces } from './surfaceCommands';
 import { feedSurfaces } from './surfaceFeed';
 import { createTransfer } from './transfer';
 
-export type Services = Awaited<ReturnType<typeof openServices>>;
+/** With the context that the services are built on, which only tests and developer tools use. */
+export type OpenApp = Awaited<ReturnType<typeof openServices>>;
+/** What the screens may call. */
+export type Services = Omit<OpenApp, 'context'>;
 
 async function openAndLoad(adapters: Adapters, stores: Stores): Promise<Database> {
   const connection = await adapters.connect();
@@ -46,7 +50,8 @@ async function openAndLoad(adapters: Adapters, stores: Stores): Promise<Database
 export async function openServices(adapters: Adapters, stores: Stores) {
   const database = await openAndLoad(adapters, stores);
   const clipFolders = createClipFolders(database, adapters.clipStore);
-  const context: ServiceContext = { ...adapters, database, stores, clipFolders };
+  const nightsChanged = new Listeners();
+  const context: ServiceContext = { ...adapters, database, stores, clipFolders, nightsChanged };
 
   const access = createAccess(context);
   const playback = createPlayback(context);
@@ -67,6 +72,13 @@ export async function openServices(adapters: Adapters, stores: Stores) {
 
   return {
     context,
+    stores: stores as ReadableStores,
+    clock: { now: () => adapters.clock.now(), steadyMs: () => adapters.clock.steadyMs() },
+    /** What is stored has changed, or time has passed while the app was away. */
+    onAnswersStale(listener: () => void): void {
+      nightsChanged.add(listener);
+      adapters.device.onForeground(listener);
+    },
     access,
     playback,
     nights,

@@ -16,7 +16,7 @@ import { MAX_NOTE_LENGTH, type NightRecord, type NightReport } from '@/types/rec
 import { attempt } from '@/utils/attempt';
 import { endOf } from '@/utils/spans';
 
-import { announceNightsChanged, type ServiceContext } from './context';
+import type { ServiceContext } from './context';
 import type { Playback } from './playback';
 import { withoutSnoring } from './removeSnoring';
 
@@ -29,7 +29,7 @@ async function trimNight(db: Sql, id: string, trim: (record: NightRecord) => Nig
 
 /** Reads and edits nights that have ended. A change that cannot be saved rejects. */
 export function createNights(context: ServiceContext, playback: Playback) {
-  const { database, stores, clipFolders, clock } = context;
+  const { database, stores, clipFolders, clock, nightsChanged } = context;
 
   const isRunning = (id: string) => stores.session.getState().night?.id === id;
 
@@ -39,7 +39,7 @@ export function createNights(context: ServiceContext, playback: Playback) {
 
   async function save(work: (db: Sql) => Promise<void>): Promise<void> {
     await database.write(work);
-    announceNightsChanged(stores);
+    nightsChanged.call();
   }
 
   async function saveAndDropAudio(work: (db: Sql) => Promise<void>): Promise<void> {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { Detector } from '@/detection/Detector';
 import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
-import type { Classifier, Verdict } from '@/types/detection';
+import type { Classifier, Verdict } from '@/types/classifier';
 import type { SoundCheckReading, StartProblem } from '@/types/state';
 import { attempt } from '@/utils/attempt';
 

@@ -20,7 +20,8 @@ function liveKey(night: ActiveNight | null): string | null {
 }
 
 /** Keeps the Lock Screen and the widgets in step with the stores. */
-export function feedSurfaces({ surfaces, stores, database, clock, device }: ServiceContext) {
+export function feedSurfaces(context: ServiceContext) {
+  const { surfaces, stores, database, clock, device } = context;
   const sendLiveStatus = coalesce(() => {
     const { night } = stores.session.getState();
     if (!night) return surfaces.endLiveStatus();
@@ -43,7 +44,7 @@ export function feedSurfaces({ surfaces, stores, database, clock, device }: Serv
   stores.session.subscribe((now, before) => {
     if (liveKey(now.night) !== liveKey(before.night)) liveStatusSent = sendLiveStatus();
   });
-  stores.nights.subscribe(() => (snapshotSent = sendSnapshot()));
+  context.nightsChanged.add(() => (snapshotSent = sendSnapshot()));
   stores.settings.subscribe((now, before) => {
     if (now.language !== before.language) void Promise.all([sendSnapshot(), sendLiveStatus()]);
   });

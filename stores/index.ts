@@ -18,7 +18,6 @@ export function createStores(): Stores {
     })),
     settings: createStore(() => DEFAULT_SETTINGS),
     factors: createStore<{ factors: Factor[] }>(() => ({ factors: [] })),
-    nights: createStore(() => ({ revision: 0 })),
     permissions: createStore<PermissionsState>(() => ({
       microphone: 'undetermined',
       notifications: 'undetermined',

@@ -3,13 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import { NewerDatabaseError } from '@/data/database';
 import { applyLanguage } from '@/i18n/applyLanguage';
 import { openServices, type Services } from '@/services';
+import type { ServiceContext } from '@/services/context';
 import type { Adapters } from '@/types/adapters';
 
 import { createStores } from './index';
 
 export type LaunchState =
   | { status: 'opening' }
-  | { status: 'ready'; services: Services }
+  | { status: 'ready'; services: Services; context: ServiceContext }
   | { status: 'failed'; problem: 'newerDatabase' | 'unreadableDatabase'; retry(): void };
 
 export type LaunchStore = ReturnType<typeof launch>;
@@ -26,7 +27,8 @@ export function launch(adapters: Adapters) {
   async function open(): Promise<void> {
     state.setState({ status: 'opening' }, true);
     try {
-      state.setState({ status: 'ready', services: await openServices(adapters, stores) }, true);
+      const { context, ...services } = await openServices(adapters, stores);
+      state.setState({ status: 'ready', services, context }, true);
     } catch (error) {
       console.warn(error);
       const problem = error instanceof NewerDatabaseError ? 'newerDatabase' : 'unreadableDatabase';

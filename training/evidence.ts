@@ -1,7 +1,7 @@
 // Lets calibrate.py fit its weights to the very evidence that the app computes.
 import { readFileSync } from 'node:fs';
 
-import { evidenceFor, toLogOdds } from '@/detection/rhythmEvidence';
+import { evidenceFor, toLogOdds } from '@/detection/classifier/rhythmEvidence';
 
 const STDIN = 0;
 

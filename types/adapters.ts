@@ -1,4 +1,4 @@
-import type { Classifier } from './detection';
+import type { Classifier } from './classifier';
 import type { WidgetSnapshot } from './records';
 
 export type Unsubscribe = () => void;
@@ -40,7 +40,7 @@ export interface Clock {
   /** Milliseconds from any origin. It never jumps, and runs on while the phone sleeps. */
   steadyMs(): number;
   /** About once a second while a night's microphone is open, even when timers are frozen. */
-  onTick(listener: () => void): Unsubscribe;
+  onHeartbeat(listener: () => void): Unsubscribe;
 }
 
 /** Paths are relative, as `folder/name`. Folders are made as needed. */

@@ -4,37 +4,6 @@ export const SAMPLE_RATE = 16_000;
 export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
 export type Sensitivity = (typeof SENSITIVITIES)[number];
 
-export type SoundLabel = 'snore' | 'breathing' | 'other';
-export type Confidences = Record<SoundLabel, number>;
-
-/** The bundled network: one level-normalised second in, raw probabilities out. */
-export type SoundModel = (samples: Float32Array) => Confidences | Promise<Confidences>;
-
-/** One second of raw audio. The samples are reused once `classify` resolves. */
-export interface Frame {
-  startSec: number;
-  samples: Float32Array;
-}
-
-export interface Verdict extends Confidences {
-  startSec: number;
-  /** The frame may be a snore only for the company it keeps, and hold some other sound too. */
-  isDoubtful?: boolean;
-}
-
-/**
- * Gives every frame exactly one verdict, in frame order. A verdict may come some seconds late,
- * because snores come in rhythm and later frames are evidence too.
- */
-export interface Classifier {
-  /** Takes the next frame and returns the verdicts that are now settled. */
-  classify(frame: Frame): Promise<Verdict[]>;
-  /** Promises that no further frame starts before `sec`, and returns what that settles. */
-  advance(sec: number): Verdict[];
-  /** Settles every waiting frame on the evidence so far. More frames may follow. */
-  flush(): Verdict[];
-}
-
 /** Times count from the night's start, in steps of 0.1 s. Levels come in steps of 0.5 dB. */
 export interface Span {
   startSec: number;

@@ -1,3 +1,5 @@
+import type { Language } from '@/i18n';
+
 import type { Episode, Gap, Measurements, Sensitivity, Span } from './detection';
 
 export const NIGHT_STATES = ['delaying', 'listening', 'finished', 'interrupted'] as const;
@@ -8,7 +10,6 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_FACTOR_NAME_LENGTH = 30;
 export const DELAY_CHOICES_MIN = [0, 15, 30, 45, 60] as const;
 export const RETENTION_CHOICES_DAYS = [7, 30, null] as const;
-export const LANGUAGE_CHOICES = ['system', 'en', 'ko'] as const;
 
 /** Always derived from the episodes and the listened time. */
 export interface NightTotals {
@@ -104,7 +105,7 @@ export interface Settings {
   wakeChime: string | null;
   clipRetentionDays: number | null;
   onboardingDone: boolean;
-  language: (typeof LANGUAGE_CHOICES)[number];
+  language: Language | 'system';
   /** Tagged before bed. They move to the next night that starts. */
   plannedFactorIds: string[];
   batteryTipDismissed: boolean;

@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { PermissionState } from './adapters';
-import type { GapReason, SoundLabel } from './detection';
+import type { SoundLabel } from './classifier';
+import type { GapReason } from './detection';
 import type { Factor, Settings } from './records';
 
 export type PauseReason = Exclude<GapReason, 'chime'>;
@@ -56,11 +57,11 @@ export interface Stores {
   settings: StoreApi<Settings>;
   /** In the user's order, hidden ones included. */
   factors: StoreApi<{ factors: Factor[] }>;
-  /** The revision rises whenever an ended night is added, changed or removed. */
-  nights: StoreApi<{ revision: number }>;
   permissions: StoreApi<PermissionsState>;
   playback: StoreApi<PlaybackState>;
 }
+
+export type ReadableStores = { [Name in keyof Stores]: Omit<Stores[Name], 'setState'> };
 
 export interface SoundCheckReading {
   levelDb: number;

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { YStack } from 'tamagui';
@@ -14,8 +14,7 @@ import {
   Section,
 } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
-import { useNightsQuery } from '@/hooks/useNightsQuery';
-import type { Services } from '@/services';
+import { useNightListQuery } from '@/hooks/queries/useNightListQuery';
 import type { Night } from '@/types/records';
 
 import { NightRow } from './NightRow';
@@ -34,15 +33,11 @@ function NightList() {
   useScrollToTop(list);
   // Each page doubles the list. Read in one query, it can never skip or repeat a night.
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const {
-    data: nights,
-    failed,
-    retry,
-  } = useNightsQuery(useCallback((app: Services) => app.nights.list(limit), [limit]));
+  const { data: nights, isError, refetch } = useNightListQuery(limit);
 
-  if (failed) return <ErrorState onRetry={retry} />;
+  if (isError) return <ErrorState onRetry={() => void refetch()} />;
   // Waiting for both keeps the trend from pushing the list down as it arrives.
-  if (!nights || (trend.data === undefined && !trend.failed)) return <LoadingState />;
+  if (!nights || (trend.data === undefined && !trend.isError)) return <LoadingState />;
 
   return (
     <FlatList

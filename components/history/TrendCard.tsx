@@ -12,10 +12,10 @@ import type { TrendQuery } from './useTrend';
 /** A range then wraps between its dates, not within one. */
 const unbroken = (date: string) => date.replaceAll(' ', '\u00a0');
 
-export function TrendCard({ data: trend, failed, retry, view, setView }: TrendQuery) {
+export function TrendCard({ data: trend, isError, refetch, view, setView }: TrendQuery) {
   const { t } = useTranslation('history', { keyPrefix: 'trend' });
   const formats = useFormats();
-  if (failed) return <ErrorState onRetry={retry} />;
+  if (isError) return <ErrorState onRetry={() => void refetch()} />;
   if (!trend) return null;
 
   const { period, from, to, earlier, later } = trend;

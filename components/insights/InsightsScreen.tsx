@@ -1,10 +1,7 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
-import { useAppStore } from '@/hooks/useAppStore';
-import { useNightsQuery } from '@/hooks/useNightsQuery';
-import type { Services } from '@/services';
+import { useInsightsQuery } from '@/hooks/queries/useInsightsQuery';
 import { MARKED_FROM_POINTS } from '@/services/statistics/insights';
 
 import { DifferenceChart } from './DifferenceChart';
@@ -13,11 +10,8 @@ import { WaitingFactors } from './WaitingFactors';
 
 function Findings() {
   const { t } = useTranslation('insights');
-  const factors = useAppStore('factors', (state) => state.factors);
-  const { data, failed, retry } = useNightsQuery(
-    useCallback((app: Services) => app.statistics.insights(factors), [factors]),
-  );
-  if (failed) return <ErrorState onRetry={retry} />;
+  const { data, isError, refetch } = useInsightsQuery();
+  if (isError) return <ErrorState onRetry={() => void refetch()} />;
   if (!data) return <LoadingState />;
 
   const { rows, waiting } = data;

@@ -13,9 +13,8 @@ import {
 } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
-import { useNightsQuery } from '@/hooks/useNightsQuery';
+import { useReportQuery } from '@/hooks/queries/useReportQuery';
 import { useServices } from '@/hooks/useServices';
-import type { Services } from '@/services';
 import type { NightReport } from '@/types/records';
 
 import { ReportBody } from './ReportBody';
@@ -23,7 +22,7 @@ import { ReportBody } from './ReportBody';
 function useHeading(report: NightReport | null | undefined) {
   const { t } = useTranslation('report');
   const formats = useFormats();
-  const { clock } = useServices().context;
+  const { clock } = useServices();
   if (!report) return { title: t('title') };
   const { night, elapsedSec } = report;
   const thisYear = night.nightDate.startsWith(String(new Date(clock.now()).getFullYear()));
@@ -37,11 +36,7 @@ function useHeading(report: NightReport | null | undefined) {
 export function ReportScreen({ id }: { id: string }) {
   const { t } = useTranslation('report');
   const { nights, playback } = useServices();
-  const {
-    data: report,
-    failed,
-    retry,
-  } = useNightsQuery(useCallback((app: Services) => app.nights.report(id), [id]));
+  const { data: report, isError, refetch } = useReportQuery(id);
   const unread = useAppStore('session', (session) => session.unreadNightId === id);
   const [confirming, setConfirming] = useState(false);
   const [deleted, setDeleted] = useState(false);
@@ -56,7 +51,7 @@ export function ReportScreen({ id }: { id: string }) {
   function content() {
     if (report) return <ReportBody report={report} onDelete={() => setConfirming(true)} />;
     if (confirming || deleted) return null;
-    if (failed) return <ErrorState onRetry={retry} />;
+    if (isError) return <ErrorState onRetry={() => void refetch()} />;
     if (report === undefined) return <LoadingState />;
     return (
       <EmptyState title={t('missing.title')} message={t('missing.message')}>

@@ -10,7 +10,7 @@ import { WakeChimeRow } from './WakeChimeRow';
 
 export function ChimesGroup() {
   const { t } = useTranslation(['settings', 'common']);
-  const { access, context } = useServices();
+  const { access, stores } = useServices();
   const [chimesOn, setChimesOn] = useSetting('chimesOn');
   const permission = useAppStore('permissions', (state) => state.notifications);
   const allowed = permission === 'granted';
@@ -22,7 +22,7 @@ export function ChimesGroup() {
     if (allowed) return;
     // Android reports a refusal before it has ever asked, so the question always comes first.
     await access.requestNotifications();
-    const answer = context.stores.permissions.getState().notifications;
+    const answer = stores.permissions.getState().notifications;
     if (permission === 'denied' && answer === 'denied') openSettings();
   }
 

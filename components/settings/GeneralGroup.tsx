@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Row } from '@/components/ui';
-import { LANGUAGE_CHOICES } from '@/types/records';
+import { LANGUAGES } from '@/i18n';
 
 import { ChoiceRow } from './ChoiceRow';
 import { useSetting } from './useSetting';
@@ -15,7 +15,10 @@ export function GeneralGroup() {
       <ChoiceRow
         icon="language-outline"
         label={t('language.label')}
-        choices={LANGUAGE_CHOICES.map((value) => ({ value, label: t(`language.${value}`) }))}
+        choices={[
+          { value: 'system' as const, label: t('language.system') },
+          ...LANGUAGES.map((value) => ({ value, label: t('language.ownName', { lng: value }) })),
+        ]}
         value={language}
         onChange={setLanguage}
       />

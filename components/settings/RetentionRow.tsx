@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, useSave } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useClipBytes } from '@/hooks/useClipBytes';
+import { useClipBytesQuery } from '@/hooks/queries/useClipBytesQuery';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 import { RETENTION_CHOICES_DAYS } from '@/types/records';
@@ -16,7 +16,7 @@ export function RetentionRow() {
   const formats = useFormats();
   const save = useSave();
   const keptDays = useAppStore('settings', (state) => state.clipRetentionDays);
-  const clipBytes = useClipBytes();
+  const clipBytes = useClipBytesQuery().data;
   const [question, setQuestion] = useState({ visible: false, days: 0, nightCount: 0 });
 
   async function keepFor(days: number | null): Promise<void> {

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
  * starts or stops looks the same as one from a button, and no link can open the microphone.
  */
 export function SessionNavigator() {
-  const { stores } = useServices().context;
+  const { stores } = useServices();
   const pathname = usePathname();
   const startsAnswered = useAppStore('session', (session) => session.startsAnswered);
   const unreadNightId = useAppStore('session', (session) => session.unreadNightId);

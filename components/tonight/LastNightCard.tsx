@@ -22,7 +22,7 @@ import { useServices } from '@/hooks/useServices';
 import { scoreBand } from '@/theme/palette';
 import type { Night, NightReport } from '@/types/records';
 
-import { isLastNight } from './recentNights';
+import { isLastNight } from './isLastNight';
 
 function Score({ night }: { night: Night }) {
   const { t } = useTranslation(['tonight', 'common']);
@@ -57,7 +57,7 @@ function Score({ night }: { night: Night }) {
 export function LastNightCard({ report }: { report: NightReport }) {
   const { t } = useTranslation(['tonight', 'common']);
   const formats = useFormats();
-  const { clock } = useServices().context;
+  const { clock } = useServices();
   const { night } = report;
   const recent = useSyncExternalStore(onFrontChange, () =>
     isLastNight(night.nightDate, clock.now()),

@@ -18,11 +18,10 @@ import {
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useMotion } from '@/hooks/useMotion';
-import { useNightsQuery } from '@/hooks/useNightsQuery';
+import { useRecentNightsQuery } from '@/hooks/queries/useRecentNightsQuery';
 
 import { BatteryTip } from './BatteryTip';
 import { LastNightCard } from './LastNightCard';
-import { loadRecentNights } from './recentNights';
 import { StartPanel } from './StartPanel';
 import { TagBeforeBed } from './TagBeforeBed';
 
@@ -68,7 +67,7 @@ export function TonightScreen() {
   const { t } = useTranslation();
   const motion = useMotion();
   const running = useAppStore('session', ({ night }) => night !== null);
-  const { data, failed, retry } = useNightsQuery(loadRecentNights);
+  const { data, isError, refetch } = useRecentNightsQuery();
 
   return (
     <Screen
@@ -76,7 +75,7 @@ export function TonightScreen() {
       action={!running && <SoundCheckLink />}
       footer={<StartPanel />}
     >
-      {!data && (failed ? <ErrorState onRetry={retry} /> : <LoadingState />)}
+      {!data && (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
       {data && (
         <>
           <MoonScene minHeight={112} floating={motion} />

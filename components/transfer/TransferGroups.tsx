@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Group, Row, SwitchRow, type IconName } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useClipBytes } from '@/hooks/useClipBytes';
+import { useClipBytesQuery } from '@/hooks/queries/useClipBytesQuery';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 import type { Tally } from '@/services/transfer/backupWriter';
@@ -15,7 +15,7 @@ export function TransferGroups({ task: { run, busy } }: { task: FileTask }) {
   const { t } = useTranslation('transfer');
   const { transfer } = useServices();
   const formats = useFormats();
-  const clipBytes = useClipBytes();
+  const clipBytes = useClipBytesQuery().data;
   const days = useAppStore('settings', (settings) => settings.clipRetentionDays);
   const [withClips, setWithClips] = useState(true);
 

@@ -1,6 +1,6 @@
+import { seededRandom } from '@/tools/simulation/sounds';
 import { sumOf } from '@/utils/numbers';
 
-import { seededRandom } from '../sounds';
 import type { SampleNight } from './night';
 
 /** How often the sample sleeper tags each factor, and how much worse it makes the night. */

@@ -5,12 +5,11 @@ import { subHours } from 'date-fns/subHours';
 import { DEFAULT_SETTINGS } from '@/data/settings';
 import { MAX_CLIP_SEC } from '@/detection/Clips';
 import { newNightFacts } from '@/services/session/nightFacts';
+import { type Random, ROOM_DB, seededRandom } from '@/tools/simulation/sounds';
 import type { Episode, Gap, Span } from '@/types/detection';
 import type { NightFacts, NightRecord } from '@/types/records';
 import { sumOf } from '@/utils/numbers';
 import { endOf, overlaps, spanBetween } from '@/utils/spans';
-
-import { type Random, ROOM_DB, seededRandom } from '../sounds';
 
 const SHORTEST = { episodeSec: 1.2, pauseSec: 3.2 };
 const BOUTS_PER_HOUR = 0.9;

@@ -1,15 +1,14 @@
 import { clipPath } from '@/data/nightReport';
 import { insertNight } from '@/data/nightWrites';
-import { announceNightsChanged, type ServiceContext } from '@/services/context';
+import type { ServiceContext } from '@/services/context';
+import { render, snoring } from '@/tools/simulation/sounds';
 import type { NightRecord } from '@/types/records';
-
-import { render, snoring } from '../sounds';
 
 const PLAYBACK_DB = 82;
 
 /** Saves ended nights as they are, with synthesised snoring behind each of their clips. */
 export async function storeNights(
-  { database, clipStore, stores }: ServiceContext,
+  { database, clipStore, nightsChanged }: ServiceContext,
   records: NightRecord[],
 ): Promise<void> {
   for (const { facts, clips } of records) {
@@ -26,5 +25,5 @@ export async function storeNights(
   await database.write(async (db) => {
     for (const record of records) await insertNight(db, record);
   });
-  announceNightsChanged(stores);
+  nightsChanged.call();
 }

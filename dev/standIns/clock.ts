@@ -9,7 +9,7 @@ let unsharedMs = 0;
 export const clock: Clock = {
   now: () => Math.round(phoneTimeMs() + unsharedMs),
   steadyMs: () => performance.now() + skippedMs,
-  onTick(listener) {
+  onHeartbeat(listener) {
     const timer = setInterval(listener, 1000);
     return () => clearInterval(timer);
   },

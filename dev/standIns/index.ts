@@ -1,12 +1,13 @@
 import { connectToExpoSqlite } from '@/data/expoSqlite';
+import { createClassifier } from '@/detection/classifier';
 import type { Adapters } from '@/types/adapters';
 
-import { createClassifier } from './classifier';
 import { clipStore } from './clipStore';
 import { clock } from './clock';
 import { device } from './device';
 import { documents } from './documents';
 import { microphone } from './microphone';
+import { loadNetwork } from './networks';
 import { notifier } from './notifier';
 import { permissions } from './permissions';
 import { chimePlayer, clipPlayer } from './players';
@@ -14,7 +15,7 @@ import { surfaces } from './surfaces';
 
 export const browserAdapters: Adapters = {
   connect: connectToExpoSqlite,
-  createClassifier,
+  createClassifier: () => createClassifier(loadNetwork),
   newId: () => crypto.randomUUID(),
   sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes.slice()),
   microphone,

@@ -1,6 +1,5 @@
+import { chunksOf, toSamples } from '@/tools/simulation/sounds';
 import { SAMPLE_RATE } from '@/types/detection';
-
-import { chunksOf, toSamples } from '../sounds';
 
 export const BUFFER_SEC = 0.1;
 

@@ -5,7 +5,7 @@ import { CHIME_SEC, type Chime } from '@/types/adapters';
 import { attempt } from '@/utils/attempt';
 
 import type { ServiceContext } from '../context';
-import type { AudioTimeline } from './AudioTimeline';
+import type { AudioIntake } from './AudioIntake';
 import type { Notices } from './Notices';
 
 const ECHO_SEC = 0.4;
@@ -30,7 +30,7 @@ export class NightChimes {
   constructor(
     private readonly context: ServiceContext,
     private readonly notices: Notices,
-    private readonly timeline: AudioTimeline,
+    private readonly intake: AudioIntake,
   ) {}
 
   async ringBedtime(): Promise<void> {
@@ -63,7 +63,7 @@ export class NightChimes {
   private ringWakeIfDue(nowMs: number): void {
     if (this.wakeAtMs === null || nowMs < this.wakeAtMs - HANDOVER_MS) return;
     if (nowMs < this.wakeAtMs) {
-      if (!this.timeline.pause) this.handover ??= this.notices.wake.set(this.wakeAtMs, null);
+      if (!this.intake.pause) this.handover ??= this.notices.wake.set(this.wakeAtMs, null);
       return;
     }
     this.wakeAtMs = null;
@@ -79,6 +79,6 @@ export class NightChimes {
   }
 
   private mute(chime: Chime): void {
-    this.timeline.muteFor(CHIME_SEC[chime] + ECHO_SEC);
+    this.intake.muteFor(CHIME_SEC[chime] + ECHO_SEC);
   }
 }

@@ -1,13 +1,13 @@
 import { insertNight, updateNight } from '@/data/nightWrites';
 import { saveSettings } from '@/data/settings';
 import { Detector } from '@/detection/Detector';
-import type { Classifier } from '@/types/detection';
+import type { Classifier } from '@/types/classifier';
 import type { NightFacts, NightRecord, NightState } from '@/types/records';
 import type { ActiveNight } from '@/types/state';
 import { coalesce } from '@/utils/coalesce';
 
 import type { ServiceContext } from '../context';
-import { AudioTimeline } from './AudioTimeline';
+import { AudioIntake } from './AudioIntake';
 import { ClipWriter } from './ClipWriter';
 import type { EndedNight } from './endedNights';
 import { newNightFacts } from './nightFacts';
@@ -21,7 +21,7 @@ export type Ending = 'finished' | 'interrupted';
 
 /** One night's detector, clips and saved row. */
 export class NightRecorder {
-  readonly timeline: AudioTimeline;
+  readonly intake: AudioIntake;
   private readonly detector: Detector;
   private readonly clips: ClipWriter;
   private saveDueSec = SAVE_EVERY_SEC;
@@ -67,7 +67,7 @@ export class NightRecorder {
       delaySec: facts.delayMin * 60,
       onClip: (clip, replaces) => this.clips.add(clip, replaces),
     });
-    this.timeline = new AudioTimeline(this.detector, context.clock);
+    this.intake = new AudioIntake(this.detector, context.clock);
   }
 
   get elapsedSec(): number {
@@ -77,8 +77,8 @@ export class NightRecorder {
   view(): ActiveNight {
     const elapsedSec = Math.floor(this.elapsedSec);
     const delaySec = this.facts.delayMin * 60;
-    const { resumedAtSec } = this.timeline;
-    const pause = this.timeline.pause ?? (this.detector.isFailing ? 'detectorFailed' : null);
+    const { resumedAtSec } = this.intake;
+    const pause = this.intake.pause ?? (this.detector.isFailing ? 'detectorFailed' : null);
     const alertedAtSec = Math.max(delaySec, resumedAtSec, this.detector.lastSoundSec ?? 0);
     return {
       id: this.facts.id,
@@ -99,7 +99,7 @@ export class NightRecorder {
 
   /** Settles the last verdicts and writes the last clips. */
   async finish(): Promise<void> {
-    void this.timeline.settle();
+    void this.intake.settle();
     await this.detector.finish();
     await this.clips.drain();
   }

@@ -22,7 +22,7 @@ interface Collaborators {
 }
 
 /**
- * Drives a night from audio buffers and the native tick. It sets no JavaScript timer, because
+ * Drives a night from audio buffers and the native heartbeat. It sets no JavaScript timer, because
  * those stop on a locked Android phone.
  */
 export class RunningNight {
@@ -35,15 +35,15 @@ export class RunningNight {
     private readonly context: ServiceContext,
     private readonly parts: Collaborators,
   ) {
-    this.chimes = new NightChimes(context, parts.notices, parts.recorder.timeline);
+    this.chimes = new NightChimes(context, parts.notices, parts.recorder.intake);
     this.recheckPermission = coalesce(parts.access.refreshMicrophone);
   }
 
   begin(): void {
     const { clock, stores } = this.context;
     this.subscriptions = [
-      clock.onTick(() => {
-        this.parts.recorder.timeline.tick();
+      clock.onHeartbeat(() => {
+        this.parts.recorder.intake.checkForGap();
         this.step();
       }),
       stores.settings.subscribe(() => this.chimes.update()),
@@ -56,17 +56,17 @@ export class RunningNight {
   }
 
   hear(samples: Float32Array): Promise<void> | undefined {
-    const { timeline } = this.parts.recorder;
+    const { intake } = this.parts.recorder;
     // An old clip played during the night is not tonight's snoring.
     const { status } = this.context.stores.playback.getState();
-    if (status === 'playing') timeline.muteFor(PLAYBACK_ECHO_SEC);
-    const analysed = timeline.hear(samples);
+    if (status === 'playing') intake.muteFor(PLAYBACK_ECHO_SEC);
+    const analysed = intake.hear(samples);
     this.step();
     return analysed;
   }
 
   loseMicrophone(): void {
-    this.parts.recorder.timeline.loseMicrophone();
+    this.parts.recorder.intake.loseMicrophone();
     this.step();
   }
 
@@ -84,7 +84,7 @@ export class RunningNight {
     if (night.elapsedSec >= MAX_NIGHT_SEC) return end('finished');
     recorder.saveIfDue();
     this.chimes.update();
-    if (recorder.timeline.pause) void this.recheckPermission();
+    if (recorder.intake.pause) void this.recheckPermission();
     else this.postponeStoppedNotice();
   }
 

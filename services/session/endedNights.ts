@@ -3,7 +3,7 @@ import { updateNight } from '@/data/nightWrites';
 import type { NightRecord } from '@/types/records';
 import { attempt } from '@/utils/attempt';
 
-import { announceNightsChanged, type ServiceContext } from '../context';
+import type { ServiceContext } from '../context';
 
 const SAVE_TRIES = 3;
 
@@ -13,7 +13,7 @@ export interface EndedNight {
 }
 
 /** Sees to it that a night which is no longer running is saved as ended. Use it while none runs. */
-export function createEndedNights({ database, stores }: ServiceContext) {
+export function createEndedNights({ database, stores, nightsChanged }: ServiceContext) {
   let unsaved: EndedNight | null = null;
 
   async function saveOnce(): Promise<void> {
@@ -26,7 +26,7 @@ export function createEndedNights({ database, stores }: ServiceContext) {
     await unsaved?.afterSave();
     unsaved = null;
     stores.session.setState({ night: null, unreadNightId: unread?.id ?? null, savePending: false });
-    announceNightsChanged(stores);
+    nightsChanged.call();
   }
 
   return {

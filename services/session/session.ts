@@ -96,7 +96,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
 
   // The user may have made room, in another app or by deleting something here.
   context.device.onForeground(() => void lock.runExclusive(retrySave));
-  stores.nights.subscribe(() => void lock.runExclusive(retrySave));
+  context.nightsChanged.add(() => void lock.runExclusive(retrySave));
 
   return {
     /** Does nothing during a night. Resolves with why no night began, or null. */
@@ -104,7 +104,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
       lock.runExclusive(async () => {
         let startProblem: StartProblem | null = null;
         try {
-          if (current?.recorder.timeline.isOver) await endCurrent('finished');
+          if (current?.recorder.intake.isOver) await endCurrent('finished');
           if (current) return null;
           stores.session.setState({ phase: 'starting', startProblem });
           startProblem = await problemOf(begin());

@@ -7,7 +7,7 @@ const PATIENCE_MS = 8000;
 export function waitBriefly(clock: Clock, work: Promise<unknown>): Promise<void> {
   const untilMs = clock.steadyMs() + PATIENCE_MS;
   return new Promise((resolve) => {
-    const unsubscribe = clock.onTick(() => {
+    const unsubscribe = clock.onHeartbeat(() => {
       if (clock.steadyMs() >= untilMs) done();
     });
     function done(): void {

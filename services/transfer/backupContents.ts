@@ -1,12 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { unpackSound, type NightSound } from '@/data/packedSound';
+import { unpackDetail, type RecordingDetail } from '@/data/packedDetail';
 import { MAX_CLIP_SEC, MAX_CLIPS } from '@/detection/Clips';
+import { LANGUAGES } from '@/i18n';
 import { SENSITIVITIES, type Span } from '@/types/detection';
 import {
   DELAY_CHOICES_MIN,
-  LANGUAGE_CHOICES,
   MAX_NIGHT_SEC,
   MAX_NOTE_LENGTH,
   RETENTION_CHOICES_DAYS,
@@ -60,7 +60,7 @@ const manifestSchema = z.object({
     chimesOn: z.boolean(),
     wakeChime: z.iso.time({ precision: -1 }).nullable(),
     clipRetentionDays: z.literal(RETENTION_CHOICES_DAYS),
-    language: z.enum(LANGUAGE_CHOICES),
+    language: z.enum(['system', ...LANGUAGES]),
     plannedFactorIds: z.array(factorId),
   }),
   factors: z
@@ -111,7 +111,7 @@ function haveAnEpisodeEach(clips: Span[], episodes: Span[]): boolean {
   return matched === clips.length;
 }
 
-function isPossible({ measurements, clips }: NightSound): boolean {
+function isPossible({ measurements, clips }: RecordingDetail): boolean {
   const { elapsedSec, listenedSec, minuteMaxDb, episodes, gaps } = measurements;
   return (
     isUpTo(MAX_ELAPSED_SEC, elapsedSec) &&
@@ -155,8 +155,8 @@ export function parseFacts(bytes: Uint8Array): NightFacts {
   return parseJson(factsSchema, bytes);
 }
 
-export function parseSound(bytes: Uint8Array): NightSound {
-  const sound = orDamaged(() => unpackSound(bytes));
-  if (!isPossible(sound)) throw new TransferError('damaged');
-  return sound;
+export function parseDetail(bytes: Uint8Array): RecordingDetail {
+  const detail = orDamaged(() => unpackDetail(bytes));
+  if (!isPossible(detail)) throw new TransferError('damaged');
+  return detail;
 }

@@ -1,7 +1,7 @@
 import type { Adapters, FileSource } from '@/types/adapters';
 import type { NightRecord, StoredClip } from '@/types/records';
 
-import { parseFacts, parseManifest, parseSound } from './backupContents';
+import { parseFacts, parseManifest, parseDetail } from './backupContents';
 import { blockBytes, FIRST_BLOCK_OFFSET, openBlocks } from './blocks';
 import { TransferError } from './problems';
 
@@ -25,16 +25,16 @@ export async function openBackup(source: FileSource, hasher: Pick<Adapters, 'sha
 
   async function readNight(offset: number): Promise<BackupNight> {
     const factsBytes = await blocks.readAt(offset);
-    const soundOffset = offset + blockBytes(factsBytes.length);
-    const soundBytes = await blocks.readAt(soundOffset);
-    const sound = parseSound(soundBytes);
-    let endOffset = soundOffset + blockBytes(soundBytes.length);
-    const clips = sound.clips.map((clip) => {
+    const detailOffset = offset + blockBytes(factsBytes.length);
+    const detailBytes = await blocks.readAt(detailOffset);
+    const detail = parseDetail(detailBytes);
+    let endOffset = detailOffset + blockBytes(detailBytes.length);
+    const clips = detail.clips.map((clip) => {
       const placed = { ...clip, offset: endOffset };
       endOffset += blockBytes(clip.sizeBytes);
       return placed;
     });
-    return { ...sound, facts: parseFacts(factsBytes), clips, offset, endOffset };
+    return { ...detail, facts: parseFacts(factsBytes), clips, offset, endOffset };
   }
 
   return {

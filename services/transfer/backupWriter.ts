@@ -1,6 +1,6 @@
 import { findRecord } from '@/data/nightQueries';
 import { clipPath } from '@/data/nightReport';
-import { packSound } from '@/data/packedSound';
+import { packDetail } from '@/data/packedDetail';
 import { listEndedIds } from '@/data/transfer';
 import type { ClipStore, FileSink } from '@/types/adapters';
 import type { NightRecord } from '@/types/records';
@@ -51,7 +51,7 @@ export async function writeBackup(
   options: BackupOptions,
 ): Promise<Tally> {
   const { database, stores, clipStore } = context;
-  const checkpoint = beginJob(stores, options);
+  const checkpoint = beginJob(context, options);
   const ids = await database.read(listEndedIds);
   const blocks = await beginBlocks(sink, context);
   await blocks.write(jsonOf(manifestOf(stores, ids.length)));
@@ -63,7 +63,7 @@ export async function writeBackup(
     if (!record) throw new TransferError('nightsChanged');
     const clips = options.withClips ? await readClips(clipStore, record) : [];
     await blocks.write(jsonOf(record.facts));
-    await blocks.write(packSound({ ...record, clips }));
+    await blocks.write(packDetail({ ...record, clips }));
     for (const clip of clips) await blocks.write(clip.bytes);
     tally.nights++;
     tally.clips += clips.length;

@@ -1,5 +1,4 @@
-import type { Stores } from '@/types/state';
-
+import type { ServiceContext } from '../context';
 import { TransferError } from './problems';
 
 export interface JobOptions {
@@ -15,12 +14,15 @@ export type Checkpoint = (fraction: number) => void;
  * Long work takes no lock, so that it never holds up a night or a deletion. It gives way instead,
  * at its next checkpoint after any change to the stored nights.
  */
-export function beginJob(stores: Stores, { onProgress, signal }: JobOptions): Checkpoint {
-  const { revision } = stores.nights.getState();
+export function beginJob(
+  { nightsChanged }: ServiceContext,
+  { onProgress, signal }: JobOptions,
+): Checkpoint {
+  const changesAtStart = nightsChanged.calls;
   let shownPct = -1;
   return (fraction) => {
     if (signal?.aborted) throw new TransferError('cancelled');
-    if (stores.nights.getState().revision !== revision) throw new TransferError('nightsChanged');
+    if (nightsChanged.calls !== changesAtStart) throw new TransferError('nightsChanged');
     const pct = Math.floor(fraction * 100);
     if (pct <= shownPct) return;
     shownPct = pct;

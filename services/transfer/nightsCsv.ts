@@ -71,11 +71,12 @@ function rowOf(night: Night, factors: Factor[]): Cell[] {
 
 /** One row a night, newest first. Resolves with the number of nights. */
 export async function writeNightsCsv(
-  { database, stores }: ServiceContext,
+  context: ServiceContext,
   sink: FileSink,
   options: JobOptions,
 ): Promise<number> {
-  const checkpoint = beginJob(stores, options);
+  const { database, stores } = context;
+  const checkpoint = beginJob(context, options);
   const write = (text: string) => sink.write(new TextEncoder().encode(text));
   const linesOf = (rows: Cell[][]) =>
     `${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;

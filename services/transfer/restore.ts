@@ -7,7 +7,7 @@ import type { NightRecord } from '@/types/records';
 import { sumOf } from '@/utils/numbers';
 import { endOf, overlaps } from '@/utils/spans';
 
-import { announceNightsChanged, type ServiceContext } from '../context';
+import type { ServiceContext } from '../context';
 import { openBackup, type Backup, type BackupClip, type BackupNight } from './backupReader';
 import type { Tally } from './backupWriter';
 import { beginJob, type Checkpoint, type JobOptions } from './job';
@@ -83,7 +83,7 @@ async function saveNight(db: Sql, night: BackupNight, isNew: boolean): Promise<v
 }
 
 async function saveRows(
-  { database, stores, newId }: ServiceContext,
+  { database, stores, newId, nightsChanged }: ServiceContext,
   backup: Backup,
   { changes, firstTime }: Plan,
   checkpoint: Checkpoint,
@@ -101,7 +101,7 @@ async function saveRows(
   });
   stores.factors.setState({ factors });
   stores.settings.setState(settings);
-  announceNightsChanged(stores);
+  nightsChanged.call();
 }
 
 /** A night's saves must never wait behind a restore's long transaction. */
@@ -119,7 +119,7 @@ export async function restoreBackup(
   source: FileSource,
   options: JobOptions,
 ): Promise<Tally> {
-  const jobCheckpoint = beginJob(context.stores, options);
+  const jobCheckpoint = beginJob(context, options);
   const checkpoint: Checkpoint = (fraction) => {
     refuseDuringNight(context);
     jobCheckpoint(fraction);

@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 
-import { formatReport } from '@/cli/report';
+import { formatReport } from '@/tools/cli/report';
 import { totalsOf } from '@/detection/score';
-import { render, snoring } from '@/dev/sounds';
+import { render, snoring } from '@/tools/simulation/sounds';
 
 import { recordingFolder } from './recordings';
 
@@ -74,7 +74,7 @@ it.each([
 });
 
 it('says in one line that ffmpeg is missing', () => {
-  const args = ['--import', 'tsx', 'cli/analyze.ts', join(folder, 'my night.wav')];
+  const args = ['--import', 'tsx', 'tools/cli/analyze.ts', join(folder, 'my night.wav')];
   const options = { cwd: ROOT, env: { ...process.env, PATH: folder }, encoding: 'utf8' };
   expectOneLine(spawnSync(process.execPath, args, options), 'ffmpeg could not be started');
 });

@@ -2,7 +2,7 @@ import { mkdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 
-import { decode } from '@/cli/decode';
+import { decode } from '@/tools/cli/decode';
 import { levelOf } from '@/detection/meter';
 import { tone } from '@/test/detection/listen';
 import { joinSamples } from '@/utils/pcm';

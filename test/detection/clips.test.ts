@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { Pipeline } from '@/detection/Pipeline';
-import { type Cue, endOfCue, snore, speech } from '@/dev/sounds';
+import { type Cue, endOfCue, snore, speech } from '@/tools/simulation/sounds';
 import { scriptedClassifier, snoresDuring } from '@/test/fakes/scriptedClassifier';
 
 import { type Burst, listen, loudestSample, times, tones } from './listen';

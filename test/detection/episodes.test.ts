@@ -1,4 +1,4 @@
-import { snore } from '@/dev/sounds';
+import { snore } from '@/tools/simulation/sounds';
 import { scriptedClassifier } from '@/test/fakes/scriptedClassifier';
 
 import { listen, loudestSample, startDetector, times, tones } from './listen';

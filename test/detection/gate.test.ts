@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { Baseline } from '@/detection/Baseline';
-import { fan, generate } from '@/dev/sounds';
+import { fan, generate } from '@/tools/simulation/sounds';
 import { scriptedClassifier } from '@/test/fakes/scriptedClassifier';
 
 import { type Burst, listen, loudestSample, ROOM_DB, startDetector, times, tones } from './listen';

@@ -1,8 +1,8 @@
-import { Detector, type DetectorOptions } from '@/detection/Detector';
-import { chunksOf, type Cue, generate, type Scene, setLevel } from '@/dev/sounds';
-import { scriptedClassifier } from '@/test/fakes/scriptedClassifier';
-import type { ClipAudio, Span } from '@/types/detection';
+import { type Cue, generate, setLevel } from '@/tools/simulation/sounds';
+import type { Span } from '@/types/detection';
 import { endOf } from '@/utils/spans';
+
+export { listen, loudestSample, startDetector } from '@/tools/simulation/listen';
 
 export const ROOM_DB = 30;
 
@@ -28,36 +28,4 @@ export function tone(atSec: number, seconds: number, db: number, hz = 200): Cue 
   return { atSec, samples: setLevel(wave, db) };
 }
 
-/** A detector that takes every sound for a snore, unless given another classifier. */
-export function startDetector(options: Partial<DetectorOptions> = {}) {
-  const clips: (ClipAudio & { replaces: Span | null })[] = [];
-  const detector = new Detector({
-    classifier: scriptedClassifier(() => 'snore'),
-    sensitivity: 'medium',
-    dbOffset: 100,
-    onClip: (clip, replaces) => clips.push({ ...clip, replaces }),
-    ...options,
-  });
-  return { detector, clips };
-}
-
-export async function listen(audio: Float32Array | Scene, options: Partial<DetectorOptions> = {}) {
-  const { detector, clips } = startDetector(options);
-  for (const chunk of 'seconds' in audio ? chunksOf(audio) : [audio]) await detector.push(chunk);
-  await detector.finish();
-  return { ...detector.measurements(), detector, clips };
-}
-
 export const times = (spans: Span[]) => spans.map((span) => [span.startSec, endOf(span)]);
-
-/** The largest sample that the clips hold from between two moments of the night. */
-export function loudestSample(clips: ClipAudio[], fromSec = 0, toSec = Infinity): number {
-  let loudest = 0;
-  for (const { startSec, samples } of clips) {
-    const indexOf = (sec: number) => Math.max(0, Math.round((sec - startSec) * 16_000));
-    for (const sample of samples.subarray(indexOf(fromSec), indexOf(toSec))) {
-      loudest = Math.max(loudest, Math.abs(sample));
-    }
-  }
-  return loudest;
-}

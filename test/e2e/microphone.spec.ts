@@ -1,12 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 
-import { readAudio, readCorpus } from '@/bench/corpus';
-import { render, setLevel, snoring, toSamples, type Cue } from '@/dev/sounds';
+import { readAudio, readCorpus } from '@/tools/simulation/corpus';
+import { render, setLevel, snoring, toSamples, type Cue } from '@/tools/simulation/sounds';
 import { wavOf } from '@/dev/standIns/wav';
 
 import { test as base, expect, holdToStop } from './support';
-import type { App } from './support/app';
-import { chromiumOptions } from './support/chromium';
+import type { App } from '@/tools/browser/app';
+import { chromiumOptions } from '@/tools/browser/chromium';
 
 const SNORING_FROM_SEC = 6;
 const SNORING_SEC = 10;

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
-import { WORKBENCH_VIEWPORT } from './support/app';
+import { WORKBENCH_VIEWPORT } from '@/tools/browser/app';
 
 test.use({ viewport: WORKBENCH_VIEWPORT });
 

@@ -1,8 +1,8 @@
-import { render, snoring } from '@/dev/sounds';
+import { render, snoring } from '@/tools/simulation/sounds';
 import { wavOf } from '@/dev/standIns/wav';
 
 import { expect, test } from './support';
-import { WORKBENCH_VIEWPORT } from './support/app';
+import { WORKBENCH_VIEWPORT } from '@/tools/browser/app';
 
 test.use({ viewport: WORKBENCH_VIEWPORT });
 

@@ -10,14 +10,15 @@ import type {
   PlaybackListener,
   SurfaceCommand,
 } from '@/types/adapters';
-import { SAMPLE_RATE, type Classifier } from '@/types/detection';
+import type { Classifier } from '@/types/classifier';
+import { SAMPLE_RATE } from '@/types/detection';
 
 import { FakeDocuments } from './FakeDocuments';
 import { FakeMicrophone } from './FakeMicrophone';
 import { FakeNotifier } from './FakeNotifier';
 import { FakeStorage } from './FakeStorage';
 import { FakeSurfaces } from './FakeSurfaces';
-import { Listeners } from './Listeners';
+import { Listeners } from '@/utils/Listeners';
 import { scriptedClassifier } from './scriptedClassifier';
 
 /** Resolves once the app has done all that it can without more time or audio. */
@@ -40,7 +41,7 @@ export class FakePhone {
   readonly notifier = new FakeNotifier();
   readonly surfaces = new FakeSurfaces();
   readonly documents = new FakeDocuments();
-  readonly ticks = new Listeners();
+  readonly heartbeats = new Listeners();
   readonly foreground = new Listeners();
   private process = 0;
 
@@ -62,7 +63,7 @@ export class FakePhone {
     this.process++;
     this.storage.closeDatabase();
     this.microphone.listener = null;
-    for (const listeners of [this.ticks, this.foreground, this.surfaces.listeners]) {
+    for (const listeners of [this.heartbeats, this.foreground, this.surfaces.listeners]) {
       listeners.clear();
     }
   }
@@ -74,16 +75,16 @@ export class FakePhone {
         const buffer = samples.subarray(at, at + SAMPLE_RATE);
         this.advance(buffer.length / SAMPLE_RATE);
         void this.microphone.listener?.onAudio(buffer);
-        await this.tick();
+        await this.heartbeat();
       }
     }
   }
 
-  /** Sound that queued up, with the ticks, while JavaScript was blocked, and comes all at once. */
+  /** Sound that queued up, with the heartbeats, while JavaScript was blocked, and comes all at once. */
   async hearLate(...seconds: Float32Array[]) {
     this.advance(seconds.length);
     for (const second of seconds) {
-      await this.tick();
+      await this.heartbeat();
       for (let at = 0; at < SAMPLE_RATE; at += BUFFER_SAMPLES) {
         void this.microphone.listener?.onAudio(second.subarray(at, at + BUFFER_SAMPLES));
         await idle();
@@ -91,11 +92,11 @@ export class FakePhone {
     }
   }
 
-  /** Time passes and ticks come, but no audio does. */
+  /** Time passes and heartbeats come, but no audio does. */
   async wait(seconds: number, stepSec = 1) {
     for (let waited = 0; waited < seconds; waited += stepSec) {
       this.advance(stepSec);
-      await this.tick();
+      await this.heartbeat();
     }
   }
 
@@ -111,8 +112,8 @@ export class FakePhone {
     await idle();
   }
 
-  private tick() {
-    if (this.microphone.listener) this.ticks.call();
+  private heartbeat() {
+    if (this.microphone.listener) this.heartbeats.call();
     return idle();
   }
 
@@ -131,7 +132,11 @@ export class FakePhone {
       createClassifier: () => this.createClassifier(),
       newId: randomUUID,
       sha256: async (bytes) => Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
-      clock: { now: () => this.nowMs, steadyMs: () => this.steadyMs, onTick: this.ticks.add },
+      clock: {
+        now: () => this.nowMs,
+        steadyMs: () => this.steadyMs,
+        onHeartbeat: this.heartbeats.add,
+      },
       clipPlayer: {
         play: async (path, fromSec, listener) => {
           await clipStore.read(path);

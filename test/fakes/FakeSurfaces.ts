@@ -1,7 +1,7 @@
 import type { LiveStatus, SurfaceCommand, SystemSurfaces } from '@/types/adapters';
 import type { WidgetSnapshot } from '@/types/records';
 
-import { Listeners } from './Listeners';
+import { Listeners } from '@/utils/Listeners';
 
 export class FakeSurfaces implements SystemSurfaces {
   liveStatus: LiveStatus | null = null;

@@ -1,4 +1,4 @@
-import type { Classifier, Frame, SoundLabel, Verdict } from '@/types/detection';
+import type { Classifier, Frame, SoundLabel, Verdict } from '@/types/classifier';
 
 /** A label, or the confidence that the frame is a snore. */
 type Answer = SoundLabel | number;

@@ -16,7 +16,7 @@ silenceWarnings();
 
 const never = () => new Promise(() => {});
 
-async function stopWhileTicking(phone, app) {
+async function stopWithHeartbeats(phone, app) {
   const stopped = app.session.stop();
   await phone.wait(20);
   await stopped;
@@ -94,7 +94,7 @@ describe('a classifier', () => {
     await snoreOnce(phone, 55, 20);
     expect(sessionOf(app)).toMatchObject({ phase: 'running', night: { status: 'detectorFailed' } });
     expect(phone.surfaces.liveStatus.paused).toBe(true);
-    const { night, gaps, listenedSec, elapsedSec } = await stopWhileTicking(phone, app);
+    const { night, gaps, listenedSec, elapsedSec } = await stopWithHeartbeats(phone, app);
     const failedSec = sumOf(
       gaps.filter(({ reason }) => reason === 'detectorFailed'),
       (gap) => gap.durationSec,
@@ -126,7 +126,7 @@ test('an encoder that outlasts Stop neither holds it up nor leaves a file', asyn
   phone.storage.beforeOperation = (operation) =>
     operation.startsWith('complete ') && new Promise((resolve) => (resume = resolve));
   await snoreOnce(phone);
-  expect(await stopWhileTicking(phone, app)).toMatchObject({ episodes: [{}], clips: [] });
+  expect(await stopWithHeartbeats(phone, app)).toMatchObject({ episodes: [{}], clips: [] });
   resume();
   await idle();
   expect(phone.storage.files.size).toBe(0);
@@ -140,5 +140,5 @@ test('a notifier that hangs is not asked again and again, and Stop still works',
   );
   await phone.hear(QUIET, 600);
   expect(schedule).toHaveBeenCalledTimes(3);
-  expect((await stopWhileTicking(phone, app)).night.state).toBe('finished');
+  expect((await stopWithHeartbeats(phone, app)).night.state).toBe('finished');
 });

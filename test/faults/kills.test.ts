@@ -13,7 +13,7 @@ import {
   tone,
 } from '../support/app';
 import { expectConsistentStorage, killAtEveryOperation } from '../support/faults';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 
 async function withTwoNights(settings = {}) {
   const { phone, app } = await freshApp(settings);

@@ -94,7 +94,7 @@ test('whatever happens, no night is doubled or stuck and the microphone is relea
     for (const name of [...names, 'inspect', 'mend', 'tapStop', 'inspect'])
       await ACTIONS[name](run);
     expect(sessionOf(run.app)).toMatchObject({ phase: 'idle', savePending: false });
-    expect(run.phone.notifier.scheduled.size + run.phone.ticks.size).toBe(0);
+    expect(run.phone.notifier.scheduled.size + run.phone.heartbeats.size).toBe(0);
     await expectConsistentStorage(run.phone, run.app);
     for (const { listenedSec, gaps, elapsedSec, night } of await allReports(run.app)) {
       expect(night.snoreMin * 60).toBeLessThanOrEqual(listenedSec + 1e-6);

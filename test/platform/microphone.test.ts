@@ -19,7 +19,7 @@ async function openMicrophone(os: Os) {
 }
 
 describe.each(BOTH)('on %s', (os) => {
-  test('a stream that dies without a word is rebuilt on a tick', async () => {
+  test('a stream that dies without a word is rebuilt on a heartbeat', async () => {
     const { system, heard, stream } = await openMicrophone(os);
     await system.pass(20, SOUND);
     expect(stream.starts).toBe(1);
@@ -55,7 +55,7 @@ describe.each(BOTH)('on %s', (os) => {
     await Promise.all([system.moveApp('active'), microphone.close()]);
     await system.moveApp('active');
     expect(stream).toMatchObject({ starts: 2, delivering: false, released: true });
-    expect(system.nightWatch.ticking).toBe(false);
+    expect(system.nightWatch.beating).toBe(false);
   });
 
   test('a microphone that cannot open holds nothing, and can open later', async () => {
@@ -67,7 +67,7 @@ describe.each(BOTH)('on %s', (os) => {
       system.pass(4),
     ]);
     expect(system.audio.stream!.released).toBe(true);
-    expect(system.nightWatch).toMatchObject({ ticking: false, status: null });
+    expect(system.nightWatch).toMatchObject({ beating: false, status: null });
     system.audio.refusing = false;
     await microphone.open(listener, 'night');
     expect(system.audio.stream!.delivering).toBe(true);
@@ -77,7 +77,7 @@ describe.each(BOTH)('on %s', (os) => {
     const { system, microphone } = newPhone(os);
     await microphone.open({ onAudio: async () => {}, onBusy() {} }, 'soundCheck');
     expect(system.audio.stream!.delivering).toBe(true);
-    expect(system.nightWatch).toMatchObject({ ticking: false, status: null });
+    expect(system.nightWatch).toMatchObject({ beating: false, status: null });
   });
 });
 

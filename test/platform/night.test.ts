@@ -48,7 +48,7 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
     expect(audio.players.map(({ source }) => source)).toEqual(['bedtime.wav', 'wake.wav']);
     expect(notifications.everShown).toEqual(['bedtime', 'wake']);
     expect(notifications.shown.size + notifications.waiting.size).toBe(0);
-    expect(nightWatch).toMatchObject({ ticking: false, status: null, score: { score: 21 } });
+    expect(nightWatch).toMatchObject({ beating: false, status: null, score: { score: 21 } });
     expect(audio.stream).toMatchObject({ delivering: false, released: true });
     expect(sessionOf(app).unreadNightId).toBe(night.id);
   });
@@ -89,7 +89,7 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
     system.audio.dieSilently();
     await system.pass(10, room);
     expect((await lastReport(app)).night.state).toBe('interrupted');
-    expect(system.nightWatch).toMatchObject({ ticking: false, status: null });
+    expect(system.nightWatch).toMatchObject({ beating: false, status: null });
   });
 });
 

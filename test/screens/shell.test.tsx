@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { FakePhone } from '../fakes/FakePhone';
 import { freshApp, sessionOf, snoreOnce, startedNight } from '../support/app';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 import { mount, perform } from './nativeScreens';
 
 let screen: Awaited<ReturnType<typeof mount>>;

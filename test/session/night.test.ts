@@ -35,7 +35,7 @@ describe('a night', () => {
     expect(clips).toMatchObject([{ episodeId: episodes[0].id, durationSec: 30, peakDb: 55 }]);
     expect(sessionOf(app)).toMatchObject({ phase: 'idle', night: null, unreadNightId: night.id });
     expect(phone.microphone.listener).toBeNull();
-    expect(phone.ticks.size).toBe(0);
+    expect(phone.heartbeats.size).toBe(0);
     await expectConsistentStorage(phone, app);
   });
 
@@ -151,7 +151,7 @@ describe('an interruption', () => {
     });
   });
 
-  test('that suspends the app, ticks and all, is still measured', async () => {
+  test('that suspends the app, heartbeats and all, is still measured', async () => {
     const { phone, app } = await startedNight();
     await phone.hear(QUIET, 10);
     phone.advance(600);

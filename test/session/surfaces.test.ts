@@ -1,7 +1,7 @@
 import { idle } from '../fakes/FakePhone';
 import { freshApp, lastReport, QUIET, sessionOf, snoreOnce, startedNight } from '../support/app';
 import { silenceWarnings } from '../support/faults';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 
 silenceWarnings();
 

@@ -45,7 +45,7 @@ describe('audio that queued up while JavaScript was blocked', () => {
   });
 });
 
-test('ticks that queued up behind Stop do not cost the last clip', async () => {
+test('heartbeats that queued up behind Stop do not cost the last clip', async () => {
   const { phone, app } = await startedNight();
   await phone.hear(QUIET, 2);
   await phone.hear(SNORE, 3);
@@ -54,7 +54,7 @@ test('ticks that queued up behind Stop do not cost the last clip', async () => {
     operation.startsWith('complete ') && new Promise((resolve) => (resume = resolve));
   const stopped = app.session.stop();
   await idle();
-  for (let tick = 0; tick < 20; tick++) phone.ticks.call();
+  for (let heartbeat = 0; heartbeat < 20; heartbeat++) phone.heartbeats.call();
   await idle();
   resume();
   await stopped;

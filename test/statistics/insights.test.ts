@@ -6,7 +6,7 @@ import { marginOfDifference, meanOf } from '@/services/statistics/tally';
 import { sumOf } from '@/utils/numbers';
 
 import { freshApp } from '../support/app';
-import { addNights } from '../support/records';
+import { addNights } from '@/tools/simulation/records';
 import { scoredNight } from './scoredNight';
 
 const nightsOf = (scores: number[], ...factorIds: string[]) =>

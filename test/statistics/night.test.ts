@@ -7,7 +7,7 @@ import { readingAt, spacedClips, TIMELINE_SLOTS, timelineOf } from '@/services/s
 import type { Measurements } from '@/types/detection';
 import { sumOf } from '@/utils/numbers';
 
-import { nightRecord } from '../support/records';
+import { nightRecord } from '@/tools/simulation/records';
 
 const episode = (startSec: number, durationSec: number, meanDb = 55) => ({
   startSec,

@@ -1,6 +1,6 @@
 import type { NightFacts } from '@/types/records';
 
-import { nightRecord } from '../support/records';
+import { nightRecord } from '@/tools/simulation/records';
 
 /** A night whose episodes really add up to the score. */
 export function scoredNight(score: number, shape: Partial<NightFacts> & { minutes?: number } = {}) {

@@ -1,7 +1,7 @@
 import { TREND_PERIODS } from '@/services/statistics/trends';
 
 import { freshApp } from '../support/app';
-import { addNights } from '../support/records';
+import { addNights } from '@/tools/simulation/records';
 import { scoredNight } from './scoredNight';
 
 async function statisticsOf(

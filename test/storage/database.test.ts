@@ -6,7 +6,7 @@ import { FakePhone } from '../fakes/FakePhone';
 import expected from '../fixtures/database-v1.json';
 import { allReports, freshApp } from '../support/app';
 import { silenceWarnings } from '../support/faults';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 
 silenceWarnings();
 

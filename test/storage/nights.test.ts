@@ -2,7 +2,7 @@ import { totalsOf } from '@/detection/score';
 
 import { allReports, freshApp, QUIET, sessionOf, snoreOnce } from '../support/app';
 import { expectConsistentStorage, silenceWarnings } from '../support/faults';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 
 silenceWarnings();
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { packSound, unpackSound } from '@/data/packedSound';
+import { packDetail, unpackDetail } from '@/data/packedDetail';
 import { GAP_REASONS } from '@/types/detection';
 
 import { freshApp } from '../support/app';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 
 const db = fc.nat(254).map((halves) => halves / 2);
 const tenths = fc.nat(20_000);
@@ -25,7 +25,7 @@ const loudness = fc.tuple(db, db, fc.nat(100)).map(([a, b, percent]) => ({
 }));
 
 test('packing loses nothing', () => {
-  const sound = fc.record({
+  const detail = fc.record({
     measurements: fc.record({
       elapsedSec: fc.nat(504_000).map((n) => n / 10),
       listenedSec: fc.nat(504_000).map((n) => n / 10),
@@ -36,14 +36,14 @@ test('packing loses nothing', () => {
     clips: spans(fc.record({ sizeBytes: fc.nat(2e6) })),
   });
   fc.assert(
-    fc.property(sound, (night) => void expect(unpackSound(packSound(night))).toEqual(night)),
+    fc.property(detail, (night) => void expect(unpackDetail(packDetail(night))).toEqual(night)),
     { seed: 1 },
   );
 });
 
 test('each further episode takes at most 8 bytes', () => {
   const size = (episodes) =>
-    packSound(nightRecord({ minutes: 840, episodes, episodeSec: 13 })).length;
+    packDetail(nightRecord({ minutes: 840, episodes, episodeSec: 13 })).length;
   expect((size(1900) - size(1000)) / 900).toBeLessThanOrEqual(8);
 });
 

@@ -1,4 +1,4 @@
-import type { Services } from '@/services';
+import type { OpenApp } from '@/services';
 import { SAMPLE_RATE } from '@/types/detection';
 import type { Settings } from '@/types/records';
 
@@ -40,20 +40,20 @@ export async function snoreOnce(phone: FakePhone, db = 55, seconds = 2) {
   await phone.hear(QUIET, 5);
 }
 
-export const sessionOf = (app: Services) => app.context.stores.session.getState();
+export const sessionOf = (app: OpenApp) => app.context.stores.session.getState();
 
-export async function allReports(app: Services) {
+export async function allReports(app: OpenApp) {
   const nights = await app.nights.list(10_000);
   return Promise.all(nights.map(async ({ id }) => (await app.nights.report(id))!));
 }
 
-export async function lastReport(app: Services) {
+export async function lastReport(app: OpenApp) {
   const [night] = await app.nights.list(1);
   if (!night) throw new Error('There is no night');
   return (await app.nights.report(night.id))!;
 }
 
-export async function stopAndReport(app: Services) {
+export async function stopAndReport(app: OpenApp) {
   await app.session.stop();
   return lastReport(app);
 }

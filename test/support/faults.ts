@@ -1,11 +1,11 @@
 import { totalsOf } from '@/detection/score';
-import type { Services } from '@/services';
+import type { OpenApp } from '@/services';
 
 import type { FakePhone } from '../fakes/FakePhone';
 import { allReports } from './app';
 
 /** Totals agree with the episodes, no row lacks its whole file, and no file lacks its row. */
-export async function expectConsistentStorage(phone: FakePhone, app: Services) {
+export async function expectConsistentStorage(phone: FakePhone, app: OpenApp) {
   const reports = await allReports(app);
   for (const report of reports) expect(report.night).toMatchObject(totalsOf(report));
   const referenced = reports.flatMap(({ clips }) => clips).map((c) => [c.filePath, c.sizeBytes]);
@@ -38,7 +38,7 @@ async function killAtOperation(phone: FakePhone, nth: number, act: () => Promise
 export async function killAtEveryOperation<Setup extends { phone: FakePhone }>(scenario: {
   arrange(): Promise<Setup>;
   act(setup: Setup): Promise<unknown>;
-  check(relaunched: Services, setup: Setup, wasKilled: boolean): unknown;
+  check(relaunched: OpenApp, setup: Setup, wasKilled: boolean): unknown;
 }) {
   for (let nth = 1; ; nth++) {
     const setup = await scenario.arrange();

@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS } from '@/data/settings';
 import { MAX_BACKUP_BYTES } from '@/services/transfer/blocks';
 
 import { freshApp } from '../support/app';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 import { backUp, everythingOn, handMadeBackup, restore, usedPhone } from './phones';
 
 /** The causes named for some files, none of which may change anything. */

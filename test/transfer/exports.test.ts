@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { i18n } from '@/i18n';
 
 import { freshApp } from '../support/app';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 import { addFactor, january, type Installed } from './phones';
 
 afterEach(() => i18n.changeLanguage('en'));

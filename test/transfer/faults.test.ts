@@ -1,6 +1,6 @@
 import { freshApp, QUIET, sessionOf, startedNight } from '../support/app';
 import { expectConsistentStorage, killAtEveryOperation, silenceWarnings } from '../support/faults';
-import { addNights } from '../support/records';
+import { addNights } from '@/tools/simulation/records';
 import {
   backUp,
   briefNight,

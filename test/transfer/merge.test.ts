@@ -1,6 +1,6 @@
 import { allReports, freshApp, lastReport } from '../support/app';
 import { expectConsistentStorage } from '../support/faults';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 import {
   addFactor,
   backUp,

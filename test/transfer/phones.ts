@@ -1,6 +1,6 @@
-import { packSound } from '@/data/packedSound';
+import { packDetail } from '@/data/packedDetail';
 import { DEFAULT_SETTINGS } from '@/data/settings';
-import type { Services } from '@/services';
+import type { OpenApp } from '@/services';
 import { beginBlocks } from '@/services/transfer/blocks';
 import type { JobOptions } from '@/services/transfer/job';
 import type { NightRecord } from '@/types/records';
@@ -8,21 +8,21 @@ import type { NightRecord } from '@/types/records';
 import { FakeDocuments } from '../fakes/FakeDocuments';
 import type { FakePhone } from '../fakes/FakePhone';
 import { allReports, freshApp } from '../support/app';
-import { addNights, nightRecord } from '../support/records';
+import { addNights, nightRecord } from '@/tools/simulation/records';
 
 export interface Installed {
   phone: FakePhone;
-  app: Services;
+  app: OpenApp;
 }
 
 export const january = (day: number) => new Date(2027, 0, day, 23);
 /** Long enough for a score, and quick to compare. */
 export const briefNight: typeof nightRecord = (shape) =>
   nightRecord({ minutes: 30, episodes: 4, ...shape });
-export const factorsOf = (app: Services) => app.context.stores.factors.getState().factors;
-export const settingsOf = (app: Services) => app.context.stores.settings.getState();
+export const factorsOf = (app: OpenApp) => app.context.stores.factors.getState().factors;
+export const settingsOf = (app: OpenApp) => app.context.stores.settings.getState();
 
-export async function addFactor(app: Services, name: string) {
+export async function addFactor(app: OpenApp, name: string) {
   await app.factors.add({ name, icon: 'cafe' });
   return factorsOf(app).at(-1)!.id;
 }
@@ -86,7 +86,7 @@ export async function handMadeBackup(records: NightRecord[], manifestChange: obj
   await writeJson({ ...manifest, ...manifestChange });
   for (const record of records) {
     await writeJson(record.facts);
-    await blocks.write(packSound(record));
+    await blocks.write(packDetail(record));
     for (const clip of record.clips) await blocks.write(new Uint8Array(clip.sizeBytes));
   }
   await blocks.end();

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { driveApp, type App } from './app';
+import { driveApp, type App } from '@/tools/browser/app';
 
 export { expect };
 

@@ -12,7 +12,7 @@ interface Host {
 
 /** Our native module, as its Swift and Kotlin behave. */
 export class FakeNightWatch extends Emitter {
-  ticking = false;
+  beating = false;
   lingersUntilMs = 0;
   liveActivitiesOn = true;
   score: any = null;
@@ -47,12 +47,12 @@ export class FakeNightWatch extends Emitter {
       if (!this.host.inFront) throw new Error('Not allowed to start service');
       this.begin(card);
     }
-    this.ticking = true;
+    this.beating = true;
   }
 
   async endNight() {
     if (this.host.os === 'android') this.shown = null;
-    this.ticking = false;
+    this.beating = false;
   }
 
   async showStatus(card: string) {

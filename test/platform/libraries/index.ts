@@ -77,7 +77,7 @@ export class FakeSystem {
       jest.setSystemTime(Date.now() + 1000);
       if (sound) this.audio.deliver(sound, sound.length);
       if (this.audio.stream?.delivering) this.lastRecordingMs = this.steadyMs;
-      if (this.nightWatch.ticking && !this.suspended) this.nightWatch.emit('tick');
+      if (this.nightWatch.beating && !this.suspended) this.nightWatch.emit('heartbeat');
       this.notifications.showDue();
       await settle();
     }
@@ -146,6 +146,7 @@ jest.mock('react-native-fast-tflite', () => ({
     mockSystem.modelUrls.push(url);
     const output = new Float32Array(3);
     return {
+      inputs: [{ shape: [1, 16_000] }],
       runSync([input]: ArrayBuffer[]) {
         output.set(input!.byteLength === 64_000 ? [0.998, 0.001, 0.001] : [0, 0, 1]);
         return [output.buffer];

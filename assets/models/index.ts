@@ -1,0 +1,4 @@
+/** Metro's way to name an asset. Node reads `<name>.tflite` from this folder instead. */
+export const NETWORK_ASSETS = {
+  snore: require('./snore.tflite') as number,
+};

@@ -1,0 +1,34 @@
+import type { NETWORK_ASSETS } from '@/assets/models';
+
+export type SoundLabel = 'snore' | 'breathing' | 'other';
+export type Confidences = Record<SoundLabel, number>;
+
+/** A bundled `.tflite` graph with one input and one output, which the next call may overwrite. */
+export type Network = (input: Float32Array) => Float32Array | Promise<Float32Array>;
+export type NetworkName = keyof typeof NETWORK_ASSETS;
+export type LoadNetwork = (name: NetworkName) => Promise<Network>;
+
+/** One second of raw audio. The samples are reused once `classify` resolves. */
+export interface Frame {
+  startSec: number;
+  samples: Float32Array;
+}
+
+export interface Verdict extends Confidences {
+  startSec: number;
+  /** The frame may be a snore only for the company it keeps, and hold some other sound too. */
+  isDoubtful?: boolean;
+}
+
+/**
+ * Gives every frame exactly one verdict, in frame order. A verdict may come some seconds late,
+ * because snores come in rhythm and later frames are evidence too.
+ */
+export interface Classifier {
+  /** Takes the next frame and returns the verdicts that are now settled. */
+  classify(frame: Frame): Promise<Verdict[]>;
+  /** Promises that no further frame starts before `sec`, and returns what that settles. */
+  advance(sec: number): Verdict[];
+  /** Settles every waiting frame on the evidence so far. More frames may follow. */
+  flush(): Verdict[];
+}
