@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 
 import { ProblemScreen } from '@/components/shell/ProblemScreen';
@@ -8,7 +9,13 @@ import { ToastProvider } from '@/components/ui';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  return <ProblemScreen problem="crash" onAction={() => void retry()} />;
+  const queryClient = useQueryClient();
+  function tryAgain(): void {
+    // A kept answer may be what the screen failed on.
+    queryClient.clear();
+    void retry();
+  }
+  return <ProblemScreen problem="crash" onAction={tryAgain} />;
 }
 
 export default function RootLayout() {

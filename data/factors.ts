@@ -3,8 +3,7 @@ import { asc } from 'drizzle-orm';
 import { en } from '@/locales/en';
 import type { Factor } from '@/types/records';
 
-import type { Sql } from './database';
-import { factors } from './schema';
+import { factors, type Sql } from './schema';
 
 const BUILT_IN_ICONS = [
   ['alcohol', 'wine'],
@@ -22,6 +21,7 @@ export const BUILT_IN_FACTORS: Factor[] = BUILT_IN_ICONS.map(([id, icon], order)
   order,
   hidden: false,
   builtIn: true,
+  everyNight: false,
 }));
 
 /** Until the user first changes a factor, the built-in ones are the whole list. */

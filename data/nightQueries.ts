@@ -1,71 +1,69 @@
-import { and, desc, eq, getTableColumns, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, lt, lte, not, sql, type SQL } from 'drizzle-orm';
 
-import type { Night, NightRecord } from '@/types/records';
+import type { Night } from '@/types/records';
 
-import type { Sql } from './database';
-import { unpackDetail } from './packedDetail';
-import { nights, nightSounds } from './schema';
+import { nightIdOf } from './recordingQueries';
+import { nights, type Sql } from './schema';
 
-const { clipBytes, unread, ...nightColumns } = getTableColumns(nights);
-const { endedAt, listenedMin, snoreMin, snorePct, meanDb, peakDb, score, ...factColumns } =
-  nightColumns;
+const isScoredNight = and(isNotNull(nights.score), not(nights.isNap));
 
-// Spelled as in the partial indexes, which SQLite matches by their text.
-export const hasClips = sql`${clipBytes} > 0`;
-export const isUnread = sql`${unread}`;
+/** A night recorded while the clock ran ahead has no true date, so it waits for that date. */
+const hasBegun = (now: Date) => lte(nights.startedAt, now.toISOString());
 
-function endedNights(db: Sql, condition?: SQL) {
-  return db
-    .select(nightColumns)
-    .from(nights)
-    .where(and(isNotNull(endedAt), condition))
-    .orderBy(desc(nights.startedAt));
-}
-
-async function recordsWhere(db: Sql, condition: SQL | undefined): Promise<NightRecord[]> {
-  const rows = await db
-    .select({ facts: factColumns, packed: nightSounds.packed })
-    .from(nights)
-    .innerJoin(nightSounds, eq(nightSounds.nightId, nights.id))
-    .where(condition);
-  return rows.map(({ facts, packed }) => ({ facts, ...unpackDetail(packed) }));
-}
-
-/** Ended nights, newest first. */
-export function listNights(db: Sql, limit: number, offset = 0): Promise<Night[]> {
-  return endedNights(db).limit(limit).offset(offset);
-}
+/** The nights behind every average: scored, and neither naps, left out nor in the future. */
+export const countsAt = (now: Date) => and(isScoredNight, not(nights.leftOut), hasBegun(now));
 
 /** Newest first. */
-export function listScoredNights(db: Sql, limit: number): Promise<Night[]> {
-  return endedNights(db, isNotNull(score)).limit(limit);
+export function nightsWhere(db: Sql, condition?: SQL) {
+  return db.select().from(nights).where(condition).orderBy(desc(nights.startedAt));
 }
 
-export async function findLastScoredNight(db: Sql): Promise<Night | null> {
-  return (await listScoredNights(db, 1))[0] ?? null;
+async function findLatest(db: Sql, condition?: SQL): Promise<Night | null> {
+  return (await nightsWhere(db, condition).limit(1))[0] ?? null;
 }
 
-export async function findUnreadNight(db: Sql): Promise<Night | null> {
-  return (await endedNights(db, isUnread).limit(1))[0] ?? null;
+export async function findNight(db: Sql, id: string): Promise<Night | null> {
+  return (
+    (
+      await db
+        .select()
+        .from(nights)
+        .where(eq(nights.id, nightIdOf(id)))
+    )[0] ?? null
+  );
 }
 
-export async function findRecord(db: Sql, id: string): Promise<NightRecord | null> {
-  return (await recordsWhere(db, eq(nights.id, id)))[0] ?? null;
+export function listNights(db: Sql, limit: number, offset = 0): Promise<Night[]> {
+  return nightsWhere(db).limit(limit).offset(offset);
 }
 
-export async function findUnendedRecord(db: Sql): Promise<NightRecord | null> {
-  return (await recordsWhere(db, isNull(endedAt)))[0] ?? null;
+export function listCountedNights(db: Sql, now: Date, limit: number): Promise<Night[]> {
+  return nightsWhere(db, countsAt(now)).limit(limit);
 }
 
-export async function listIdsWithClipsBefore(db: Sql, time: Date): Promise<string[]> {
-  const rows = await endedNights(db, and(hasClips, lt(nights.startedAt, time.toISOString())));
-  return rows.map((night) => night.id);
+export function listDamagedNights(db: Sql): Promise<Night[]> {
+  return nightsWhere(db, sql`${nights.isDamaged}`);
 }
 
-export async function totalClipBytes(db: Sql): Promise<number> {
-  const [row] = await db
-    .select({ bytes: sql<number>`total(${clipBytes})` })
-    .from(nights)
-    .where(hasClips);
-  return row?.bytes ?? 0;
+/** "Last night": the latest that has a score, or failing that the latest. Never a nap. */
+export async function findLastNight(db: Sql, now: Date): Promise<Night | null> {
+  const scored = await findLatest(db, and(isScoredNight, hasBegun(now)));
+  return scored ?? findLatest(db, and(not(nights.isNap), hasBegun(now)));
+}
+
+/** The rows on either side in History. */
+export async function findNeighbours(db: Sql, { startedAt }: Night) {
+  const nearest = async (condition: SQL, order: typeof asc) =>
+    (
+      await db
+        .select({ id: nights.id })
+        .from(nights)
+        .where(condition)
+        .orderBy(order(nights.startedAt))
+        .limit(1)
+    )[0]?.id ?? null;
+  return {
+    previousId: await nearest(lt(nights.startedAt, startedAt), desc),
+    nextId: await nearest(gt(nights.startedAt, startedAt), asc),
+  };
 }

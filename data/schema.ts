@@ -1,43 +1,74 @@
-import { customType, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { SENSITIVITIES } from '@/types/detection';
-import { NIGHT_STATES } from '@/types/records';
+import { NIGHT_STATES, type ClockShift } from '@/types/recordings';
 
-// Drizzle's own blob type needs Node's Buffer.
-const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
+import { bytes, jsonCorrections, jsonList } from './columnTypes';
 
-/** What lists and statistics read, kept apart from the larger packed sound. */
-export const nights = sqliteTable('nights', {
+export type Sql = SqliteRemoteDatabase;
+
+const flag = () => integer({ mode: 'boolean' }).notNull();
+
+const factColumns = () => ({
   id: text().primaryKey(),
   startedAt: text().notNull(),
-  endedAt: text(),
   utcOffsetMin: integer().notNull(),
+  clockShifts: jsonList<ClockShift>().notNull(),
   nightDate: text().notNull(),
   delayMin: integer().notNull(),
   sensitivity: text({ enum: SENSITIVITIES }).notNull(),
+  detectorVersion: integer().notNull(),
+  levelOffsetDb: real(),
+  nudgesOn: flag(),
   state: text({ enum: NIGHT_STATES }).notNull(),
+  /** Sorted. */
+  factorIds: jsonList<string>().notNull(),
+  note: text().notNull(),
+});
+
+export const recordings = sqliteTable('recordings', {
+  ...factColumns(),
+  endedAt: text(),
+  /** As measured, whatever was corrected. */
+  listenedMin: integer().notNull(),
+  nightId: text().notNull(),
+  corrections: jsonCorrections().notNull(),
+  clipBytes: integer().notNull(),
+  /** Of the clips that are not starred. */
+  oldestClipAt: text(),
+  unread: flag(),
+});
+
+export const recordingDetails = sqliteTable('recording_details', {
+  recordingId: text().primaryKey(),
+  packed: bytes().notNull(),
+});
+
+/** What lists and statistics read. `nightRows.ts` works each row out from the ended recordings. */
+export const nights = sqliteTable('nights', {
+  ...factColumns(),
+  endedAt: text().notNull(),
   listenedMin: integer().notNull(),
   snoreMin: real().notNull(),
   snorePct: real().notNull(),
   meanDb: real(),
   peakDb: real(),
   score: integer(),
-  /** Sorted, so that nights with the same factors group together. */
-  factorIds: text({ mode: 'json' }).$type<string[]>().notNull(),
-  note: text().notNull(),
-  clipBytes: integer().notNull(),
-  unread: integer({ mode: 'boolean' }).notNull(),
+  recordingCount: integer().notNull(),
+  asleepSec: real(),
+  wokeSec: real(),
+  roomDb: real(),
+  undecidedVoices: integer().notNull(),
+  isNap: flag(),
+  leftOut: flag(),
+  isDamaged: flag(),
 });
 
-export const nightSounds = sqliteTable('night_sounds', {
-  nightId: text().primaryKey(),
-  packed: bytes().notNull(),
-});
-
-/** Clip folders that may hold files which no night refers to. */
+/** Clip folders that may hold files which no recording refers to. */
 export const untidyFolders = sqliteTable('untidy_folders', {
   id: integer().primaryKey(),
-  nightId: text().notNull(),
+  recordingId: text().notNull(),
 });
 
 export const factors = sqliteTable('factors', {
@@ -45,11 +76,17 @@ export const factors = sqliteTable('factors', {
   name: text().notNull(),
   icon: text().notNull(),
   order: integer('position').notNull(),
-  hidden: integer({ mode: 'boolean' }).notNull(),
-  builtIn: integer({ mode: 'boolean' }).notNull(),
+  hidden: flag(),
+  builtIn: flag(),
+  everyNight: flag(),
 });
 
 export const settings = sqliteTable('settings', {
   key: text().primaryKey(),
+  json: text().notNull(),
+});
+
+export const trials = sqliteTable('trials', {
+  id: text().primaryKey(),
   json: text().notNull(),
 });

@@ -1,24 +1,14 @@
-import type { Settings } from '@/types/records';
+import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 
-import type { Sql } from './database';
-import { settings } from './schema';
-
-export const DEFAULT_SETTINGS: Settings = {
-  delayMin: 0,
-  sensitivity: 'medium',
-  chimesOn: true,
-  wakeChime: null,
-  clipRetentionDays: null,
-  onboardingDone: false,
-  language: 'system',
-  plannedFactorIds: [],
-  batteryTipDismissed: false,
-};
+import { parseStored } from './columnTypes';
+import { settings, type Sql } from './schema';
 
 export async function loadSettings(db: Sql): Promise<Settings> {
   const rows = await db.select().from(settings);
-  const stored = Object.fromEntries(rows.map(({ key, json }) => [key, JSON.parse(json)]));
-  return { ...DEFAULT_SETTINGS, ...stored };
+  const stored = rows
+    .map(({ key, json }) => [key, parseStored(json)])
+    .filter(([, value]) => value !== undefined);
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(stored) };
 }
 
 export async function saveSettings(db: Sql, change: Partial<Settings>): Promise<void> {

@@ -1,7 +1,7 @@
-import { and, asc, between, count, desc, eq, isNotNull, max, sql } from 'drizzle-orm';
+import { and, asc, between, count, desc, eq, max, sql } from 'drizzle-orm';
 
-import type { Sql } from './database';
-import { nights } from './schema';
+import { countsAt } from './nightQueries';
+import { nights, type Sql } from './schema';
 
 /** Enough about some scores to give their mean and variance, and to add to another tally. */
 export interface ScoreTally {
@@ -20,8 +20,6 @@ export interface DateRange {
   to: string;
 }
 
-const scored = isNotNull(nights.score);
-
 const tally = {
   nights: count(),
   sum: sql<number>`total(${nights.score})`,
@@ -29,16 +27,16 @@ const tally = {
 };
 
 /** Finished nights with a score, a row for each combination of factors. It reads only an index. */
-export function tallyByFactorSet(db: Sql): Promise<FactorSetTally[]> {
+export function tallyByFactorSet(db: Sql, now: Date): Promise<FactorSetTally[]> {
   return db
     .select({ factorIds: nights.factorIds, ...tally })
     .from(nights)
-    .where(and(eq(nights.state, 'finished'), scored))
+    .where(and(eq(nights.state, 'finished'), countsAt(now)))
     .groupBy(nights.factorIds);
 }
 
 /** Scored nights by date, or by the first date of their month, with the longest of each group. */
-export function tallyByDate(db: Sql, { from, to }: DateRange, unit: 'day' | 'month') {
+export function tallyByDate(db: Sql, now: Date, { from, to }: DateRange, unit: 'day' | 'month') {
   const date =
     unit === 'day' ? nights.nightDate : sql<string>`date(${nights.nightDate}, 'start of month')`;
   // Beside max(), SQLite takes a bare column from the row that holds the maximum.
@@ -46,16 +44,16 @@ export function tallyByDate(db: Sql, { from, to }: DateRange, unit: 'day' | 'mon
   return db
     .select({ date, ...tally, ...longest })
     .from(nights)
-    .where(and(between(nights.nightDate, from, to), scored))
+    .where(and(between(nights.nightDate, from, to), countsAt(now)))
     .groupBy(date);
 }
 
-export async function findScoredDates(db: Sql): Promise<DateRange | null> {
+export async function findScoredDates(db: Sql, now: Date): Promise<DateRange | null> {
   const edge = (order: typeof asc) =>
     db
       .select({ date: nights.nightDate })
       .from(nights)
-      .where(scored)
+      .where(countsAt(now))
       .orderBy(order(nights.nightDate))
       .limit(1);
   const [first] = await edge(asc);

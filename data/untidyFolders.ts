@@ -1,17 +1,16 @@
 import { sql } from 'drizzle-orm';
 
-import type { Sql } from './database';
-import { untidyFolders } from './schema';
+import { untidyFolders, type Sql } from './schema';
 
 // Lists travel as one JSON value, since they may outnumber SQLite's parameters.
 
-export async function markUntidy(db: Sql, nightIds: string[]): Promise<void> {
+export async function markUntidy(db: Sql, recordingIds: string[]): Promise<void> {
   await db
     .insert(untidyFolders)
-    .select(sql`SELECT NULL, value FROM json_each(${JSON.stringify(nightIds)})`);
+    .select(sql`SELECT NULL, value FROM json_each(${JSON.stringify(recordingIds)})`);
 }
 
-export function listUntidy(db: Sql): Promise<{ id: number; nightId: string }[]> {
+export function listUntidy(db: Sql): Promise<{ id: number; recordingId: string }[]> {
   return db.select().from(untidyFolders);
 }
 

@@ -111,7 +111,7 @@ export class Detector {
   measurements(): Measurements {
     const isHeldUp = this.backlog.some(({ kind }) => kind !== 'audio');
     const ledger = isHeldUp ? this.ledgerWithBacklog() : this.pipeline.ledger;
-    return { ...ledger.measurements(), episodes: this.pipeline.episodes.list() };
+    return { ...ledger.measurements(), episodes: this.pipeline.episodes.list(), voiceprints: [] };
   }
 
   private ledgerWithBacklog() {

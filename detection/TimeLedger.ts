@@ -50,7 +50,7 @@ export class TimeLedger {
     return copy;
   }
 
-  measurements(): Omit<Measurements, 'episodes'> {
+  measurements(): Omit<Measurements, 'episodes' | 'voiceprints'> {
     return {
       elapsedSec: toSec(this.now),
       listenedSec: toSec(this.listened),
@@ -58,6 +58,7 @@ export class TimeLedger {
         const db = this.minuteMaxDb[minute];
         return db === undefined ? null : roundDb(db);
       }),
+      minuteRoomDb: [],
       gaps: this.gaps.map((gap) => ({ ...toSpan(gap), reason: gap.reason })),
     };
   }

@@ -15,7 +15,8 @@ import {
   type SoundOptions,
 } from '@/tools/simulation/sounds';
 import { SAMPLE_RATE } from '@/types/detection';
-import type { NightRecord, Settings } from '@/types/records';
+import type { Recording } from '@/types/recordings';
+import type { Settings } from '@/types/settings';
 
 import { sampleHistory } from './samples/history';
 import { sampleNight, type SampleNight } from './samples/night';
@@ -62,7 +63,7 @@ function createControls({ session, settings, nights }: Services, context: Servic
   }
 
   /** Resolves with the nights' ids. */
-  async function addNights(list: (SampleNight | NightRecord)[]): Promise<string[]> {
+  async function addNights(list: (SampleNight | Recording)[]): Promise<string[]> {
     const records = list.map((night) =>
       'facts' in night ? night : sampleNight(night, clock.now()),
     );

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { Settings } from '@/types/records';
+import type { Settings } from '@/types/settings';
 
 import { setRegion } from './formats';
 import { i18n, resources } from './index';

@@ -1,6 +1,5 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
-import type { NightFacts } from '@/types/records';
+import type { BedroomClock } from '@/types/recordings';
+import { clockFaceAt } from '@/utils/bedroomClock';
 
 import { i18n } from './index';
 
@@ -13,7 +12,6 @@ export interface Region {
 
 export type Formats = ReturnType<typeof createFormats>;
 export type DateStyle = keyof typeof DATE_STYLES;
-type NightStart = Pick<NightFacts, 'startedAt' | 'utcOffsetMin'>;
 
 const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
@@ -54,11 +52,6 @@ export function createFormats(language: string, region: Region) {
     return minute === null ? t('hour', parts) : t('time', { ...parts, minute: twoDigits(minute) });
   }
 
-  /** A date whose UTC fields read as the bedroom's clock did. */
-  function wallClock({ startedAt, utcOffsetMin }: NightStart, sec: number): Date {
-    return new Date(Date.parse(startedAt) + utcOffsetMin * millisecondsInMinute + sec * 1000);
-  }
-
   function minutes(totalMin: number): string {
     const whole = Math.round(totalMin);
     const parts = { hours: Math.floor(whole / 60), minutes: whole % 60 };
@@ -85,13 +78,13 @@ export function createFormats(language: string, region: Region) {
     timeOfDay: (time: string) => clock(Number(time.slice(0, 2)), Number(time.slice(3))),
 
     /** The clock time, where the night was recorded, `sec` after its start. */
-    nightTime(night: NightStart, sec = 0): string {
-      const time = wallClock(night, sec);
+    nightTime(night: BedroomClock, sec = 0): string {
+      const time = clockFaceAt(night, sec);
       return clock(time.getUTCHours(), time.getUTCMinutes());
     },
 
     /** The same without minutes, for an axis: "2 AM" or "02:00". */
-    nightHour: (night: NightStart, sec = 0) => clock(wallClock(night, sec).getUTCHours(), null),
+    nightHour: (night: BedroomClock, sec = 0) => clock(clockFaceAt(night, sec).getUTCHours(), null),
 
     /** "12 s" under a minute, and otherwise as `minutes`. */
     duration(sec: number): string {

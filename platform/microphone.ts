@@ -40,12 +40,13 @@ export function createMicrophone(session: AudioSession): Microphone {
   let capture: Capture | null = null;
   let subscriptions: Unsubscribe[] = [];
 
-  async function close(): Promise<void> {
+  async function close(finishing?: Promise<unknown>): Promise<void> {
     for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
     linger();
     await attempt(() => capture?.stop());
     capture = null;
     session.capturing = false;
+    await attempt(() => finishing);
     await NightWatch.endNight();
   }
 

@@ -1,11 +1,14 @@
 import { Mutex } from 'async-mutex';
 
-import type { Database } from '@/data/database';
-import { findRecord } from '@/data/nightQueries';
-import { clipPath } from '@/data/nightReport';
+import { isFullError, type Database } from '@/data/database';
+import { clipPath } from '@/data/night/clips';
+import { findRecording } from '@/data/recordingQueries';
+import type { Sql } from '@/data/schema';
 import { clearUntidy, listUntidy, markUntidy } from '@/data/untidyFolders';
-import type { ClipStore } from '@/types/adapters';
+import type { Adapters } from '@/types/adapters';
 import { attempt } from '@/utils/attempt';
+
+import { waitBriefly } from './waitBriefly';
 
 export type ClipFolders = ReturnType<typeof createClipFolders>;
 
@@ -13,25 +16,31 @@ export type ClipFolders = ReturnType<typeof createClipFolders>;
  * Keeps rows and files in step through any kill. A file is written before its row and removed
  * after it, and its folder is marked in the database for as long as the two may differ.
  */
-export function createClipFolders(database: Database, clipStore: ClipStore) {
+export function createClipFolders(
+  database: Database,
+  { clipStore, clock }: Pick<Adapters, 'clipStore' | 'clock'>,
+) {
   const lock = new Mutex();
   const beingWritten = new Set<string>();
 
-  async function removeStrayFiles(nightId: string): Promise<void> {
-    const record = await database.read((db) => findRecord(db, nightId));
-    const wanted = record?.clips.map((clip) => clipPath(nightId, clip)) ?? [];
-    if (wanted.length === 0) return clipStore.remove(nightId);
-    for (const name of await clipStore.list(nightId)) {
-      const path = `${nightId}/${name}`;
+  async function removeStrayFiles(id: string): Promise<void> {
+    const recording = await database.read((db) => findRecording(db, id));
+    if (recording?.isDamaged) return;
+    const wanted = recording?.clips.map((clip) => clipPath(id, clip)) ?? [];
+    if (wanted.length === 0) return clipStore.remove(id);
+    for (const name of await clipStore.list(id)) {
+      const path = `${id}/${name}`;
       if (!wanted.includes(path)) await clipStore.remove(path);
     }
   }
 
   async function tidyMarked(): Promise<void> {
     const done: number[] = [];
-    for (const { id, nightId } of await database.read(listUntidy)) {
-      if (beingWritten.has(nightId)) continue;
-      if (await attempt(() => removeStrayFiles(nightId))) done.push(id);
+    for (const { id, recordingId } of await database.read(listUntidy)) {
+      if (beingWritten.has(recordingId)) continue;
+      const tidied = attempt(() => removeStrayFiles(recordingId).then(() => done.push(id)));
+      // After one hang the rest wait too, or each would hold up the next Start in turn.
+      if (!(await waitBriefly(clock, tidied))) break;
     }
     if (done.length > 0) await database.write((db) => clearUntidy(db, done));
   }
@@ -41,17 +50,34 @@ export function createClipFolders(database: Database, clipStore: ClipStore) {
     await attempt(() => lock.runExclusive(tidyMarked));
   }
 
-  /** Call before writing files for these nights, and call the result once their rows are saved. */
-  async function openForWriting(nightIds: string[]): Promise<() => Promise<void>> {
+  /** Call before writing these recordings' files, and call the result once their rows are saved. */
+  async function openForWriting(ids: string[]): Promise<() => Promise<void>> {
     await lock.runExclusive(async () => {
-      await database.write((db) => markUntidy(db, nightIds));
-      for (const id of nightIds) beingWritten.add(id);
+      await database.write((db) => markUntidy(db, ids));
+      for (const id of ids) beingWritten.add(id);
     });
     return () => {
-      for (const id of nightIds) beingWritten.delete(id);
+      for (const id of ids) beingWritten.delete(id);
       return tidy();
     };
   }
 
-  return { tidy, openForWriting };
+  /**
+   * Saves a deletion, after which `tidy` removes these files and folders. Only where there is no
+   * room even for that write do they go first.
+   */
+  async function erase(
+    paths: Iterable<string>,
+    deleteRows: (db: Sql) => Promise<void>,
+  ): Promise<void> {
+    try {
+      await database.write(deleteRows);
+    } catch (error) {
+      if (!isFullError(error)) throw error;
+      for (const path of paths) await attempt(() => clipStore.remove(path));
+      await database.write(deleteRows);
+    }
+  }
+
+  return { tidy, openForWriting, erase };
 }

@@ -1,6 +1,9 @@
 import { BUILT_IN_FACTORS, saveFactors } from '@/data/factors';
-import { deleteAllNights } from '@/data/nightWrites';
-import { DEFAULT_SETTINGS, saveSettings } from '@/data/settings';
+import { listIdsWithClips } from '@/data/recordingQueries';
+import { deleteAllNights } from '@/data/recordingWrites';
+import { saveSettings } from '@/data/settings';
+import { deleteAllTrials } from '@/data/trials';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import { attempt } from '@/utils/attempt';
 
 import type { ServiceContext } from './context';
@@ -17,8 +20,9 @@ export async function deleteAllData(
   await session.whileErasing(async () => {
     const { language, onboardingDone } = stores.settings.getState();
     const settings = { ...DEFAULT_SETTINGS, language, onboardingDone };
-    await database.write(async (db) => {
+    await clipFolders.erase(await database.read(listIdsWithClips), async (db) => {
       await deleteAllNights(db);
+      await deleteAllTrials(db);
       await saveFactors(db, BUILT_IN_FACTORS);
       await saveSettings(db, settings);
     });

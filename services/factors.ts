@@ -27,7 +27,15 @@ export function createFactors({ database, stores, newId }: ServiceContext) {
       change((factors) => {
         const name = tidyFactorName(typed);
         const order = factors.length;
-        const added = { id: newId(), name, icon, order, hidden: false, builtIn: false };
+        const added = {
+          id: newId(),
+          name,
+          icon,
+          order,
+          hidden: false,
+          builtIn: false,
+          everyNight: false,
+        };
         return checkFactorName(name, factors) ?? [...factors, added];
       }),
 

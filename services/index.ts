@@ -6,6 +6,7 @@ import type { Adapters } from '@/types/adapters';
 import type { ReadableStores, Stores } from '@/types/state';
 import { attempt } from '@/utils/attempt';
 import { Listeners } from '@/utils/Listeners';
+import { twice } from '@/utils/twice';
 
 import { createAccess } from './access';
 import { createClipFolders } from './clipFolders';
@@ -21,7 +22,9 @@ import { createSoundCheck } from './soundCheck';
 import { createStatistics } from './statistics';
 import { obeySurfaces } from './surfaceCommands';
 import { feedSurfaces } from './surfaceFeed';
+import { createTonightTags } from './tonightTags';
 import { createTransfer } from './transfer';
+import { waitBriefly } from './waitBriefly';
 
 /** With the context that the services are built on, which only tests and developer tools use. */
 export type OpenApp = Awaited<ReturnType<typeof openServices>>;
@@ -31,7 +34,7 @@ export type Services = Omit<OpenApp, 'context'>;
 async function openAndLoad(adapters: Adapters, stores: Stores): Promise<Database> {
   const connection = await adapters.connect();
   try {
-    const database = await openDatabase(connection);
+    const database = await openDatabase(connection, new Date(adapters.clock.now()));
     stores.settings.setState(await database.read(loadSettings));
     stores.factors.setState({ factors: await database.read(loadFactors) });
     // Damaged nights should show as a damaged database now, not as failures on every screen.
@@ -48,8 +51,8 @@ async function openAndLoad(adapters: Adapters, stores: Stores): Promise<Database
  * the database cannot be read or is newer than this release (`NewerDatabaseError`).
  */
 export async function openServices(adapters: Adapters, stores: Stores) {
-  const database = await openAndLoad(adapters, stores);
-  const clipFolders = createClipFolders(database, adapters.clipStore);
+  const database = await twice(() => openAndLoad(adapters, stores));
+  const clipFolders = createClipFolders(database, adapters);
   const nightsChanged = new Listeners();
   const context: ServiceContext = { ...adapters, database, stores, clipFolders, nightsChanged };
 
@@ -61,8 +64,7 @@ export async function openServices(adapters: Adapters, stores: Stores) {
   const session = createSession(context, { access, playback, soundCheck, surfaceFeed });
 
   await Promise.all([access.refresh(), session.recover()]);
-  await attempt(nights.applyRetention);
-  await clipFolders.tidy();
+  await waitBriefly(adapters.clock, attempt(nights.applyRetention).then(clipFolders.tidy));
   adapters.device.onForeground(() => void access.refresh());
   // An app that listens every night may go for weeks without another launch.
   stores.session.subscribe(({ night }, before) => {
@@ -85,6 +87,7 @@ export async function openServices(adapters: Adapters, stores: Stores) {
     soundCheck,
     session,
     settings: createSettings(context),
+    tonightTags: createTonightTags(context),
     factors: createFactors(context),
     readiness: createReadiness(context),
     statistics: createStatistics(context),

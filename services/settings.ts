@@ -1,5 +1,5 @@
 import { saveSettings } from '@/data/settings';
-import type { Settings } from '@/types/records';
+import type { Settings } from '@/types/settings';
 
 import type { ServiceContext } from './context';
 

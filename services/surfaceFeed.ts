@@ -1,4 +1,4 @@
-import { findLastScoredNight } from '@/data/nightQueries';
+import { findLastNight } from '@/data/nightQueries';
 import type { ActiveNight } from '@/types/state';
 import { coalesce } from '@/utils/coalesce';
 
@@ -32,7 +32,8 @@ export function feedSurfaces(context: ServiceContext) {
     });
   });
   const sendSnapshot = coalesce(async () => {
-    const night = await database.read(findLastScoredNight);
+    const last = await database.read((db) => findLastNight(db, new Date(clock.now())));
+    const night = last?.score === null ? null : last;
     await surfaces.publishSnapshot({
       score: night?.score ?? null,
       nightDate: night?.nightDate ?? null,
@@ -48,7 +49,8 @@ export function feedSurfaces(context: ServiceContext) {
   stores.settings.subscribe((now, before) => {
     if (now.language !== before.language) void Promise.all([sendSnapshot(), sendLiveStatus()]);
   });
-  device.onForeground(() => void sendLiveStatus());
+  // The clock may have been put right meanwhile, which can change what last night is.
+  device.onForeground(() => void Promise.all([sendSnapshot(), sendLiveStatus()]));
 
   return { settled: () => Promise.all([liveStatusSent, snapshotSent]) };
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { DEFAULT_SETTINGS } from '@/data/settings';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import { NOTHING_PLAYING } from '@/services/playback';
 import type { Factor } from '@/types/records';
 import type { PermissionsState, SessionState, Stores } from '@/types/state';

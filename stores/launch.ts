@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { NewerDatabaseError } from '@/data/database';
+import { NewerDatabaseError } from '@/data/migrations';
 import { applyLanguage } from '@/i18n/applyLanguage';
 import { openServices, type Services } from '@/services';
 import type { ServiceContext } from '@/services/context';

@@ -30,8 +30,8 @@ export interface Microphone {
    * lock screen. Never called while open.
    */
   open(listener: MicrophoneListener, purpose: 'night' | 'soundCheck'): Promise<void>;
-  /** A night calls this last, since an open microphone is what keeps a locked app running. */
-  close(): Promise<void>;
+  /** Stops hearing at once. A locked app and its heartbeat run on until `finishing` settles. */
+  close(finishing?: Promise<unknown>): Promise<void>;
 }
 
 export interface Clock {

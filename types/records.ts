@@ -1,15 +1,12 @@
-import type { Language } from '@/i18n';
+import type { Episode, GapReason, Span } from './detection';
+import type { RecordingFacts, StoredClip } from './recordings';
+import type { Voice, VoiceChoice, Voiceprint } from './voices';
 
-import type { Episode, Gap, Measurements, Sensitivity, Span } from './detection';
-
-export const NIGHT_STATES = ['delaying', 'listening', 'finished', 'interrupted'] as const;
-export type NightState = (typeof NIGHT_STATES)[number];
+// What the screens read. Times in seconds count from the night's first Start.
 
 export const MAX_NIGHT_SEC = 14 * 3600;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_FACTOR_NAME_LENGTH = 30;
-export const DELAY_CHOICES_MIN = [0, 15, 30, 45, 60] as const;
-export const RETENTION_CHOICES_DAYS = [7, 30, null] as const;
 
 /** Always derived from the episodes and the listened time. */
 export interface NightTotals {
@@ -21,69 +18,82 @@ export interface NightTotals {
   score: number | null;
 }
 
-/** What is known of a night apart from its sound. */
-export interface NightFacts {
-  id: string;
-  startedAt: string;
-  /** Minutes east of UTC at Start, so that travel changes no old night's clock times. */
-  utcOffsetMin: number;
-  /** The local date of the evening, as YYYY-MM-DD. */
-  nightDate: string;
-  delayMin: number;
-  sensitivity: Sensitivity;
-  state: NightState;
-  factorIds: string[];
-  note: string;
+/** One sleep, of one recording or several, with the user's corrections applied. */
+export interface Night extends RecordingFacts, NightTotals {
+  endedAt: string;
+  recordingCount: number;
+  /** Where the user said that they fell asleep and woke. */
+  asleepSec: number | null;
+  wokeSec: number | null;
+  /** The room's usual level. Null where it was not measured. */
+  roomDb: number | null;
+  /** How many voices were heard that nobody has said whose they are. They all count. */
+  undecidedVoices: number;
+  isNap: boolean;
+  leftOut: boolean;
+  /** Its detail cannot be read. The totals are the last that could be. */
+  isDamaged: boolean;
 }
 
-export interface Night extends NightFacts, NightTotals {
-  endedAt: string | null;
-}
-
-export interface StoredClip extends Span {
-  sizeBytes: number;
-}
-
-/** One whole night with nothing derived: what is saved, edited and backed up. */
-export interface NightRecord {
-  facts: NightFacts;
-  measurements: Measurements;
-  clips: StoredClip[];
-}
-
-export interface MinuteSample {
+export interface MinuteSample extends Span {
   nightId: string;
   minuteIndex: number;
   maxDb: number;
+  roomDb: number | null;
   snoreSec: number;
 }
+
+/** Only `own` snoring counts. `disowned` is "Not my snore". */
+export type Standing = 'own' | 'otherVoice' | 'disowned' | 'awake';
 
 export interface SnoreEpisode extends Episode {
   id: string;
   nightId: string;
   startAt: string;
   clipId: string | null;
+  standing: Standing;
 }
 
 export interface Clip extends StoredClip {
   id: string;
   episodeId: string;
+  recordingId: string;
   /** Relative to the clip store, whose own place changes when iOS updates the app. */
   filePath: string;
   peakDb: number;
   createdAt: string;
+  voice?: Voice;
+  standing: Standing;
 }
 
-/** One whole night as the screens read it. Minutes that were not analysed have no sample. */
+export interface NightGap extends Span {
+  reason: Exclude<GapReason, 'chime' | 'nudge'> | 'betweenRecordings';
+}
+
+export interface ReportedRecording extends Span {
+  id: string;
+  voiceprints: Voiceprint[];
+  voiceChoice: VoiceChoice | null;
+}
+
+/** One whole night. Lists are in time order. Minutes that were not analysed have no sample. */
 export interface NightReport {
   night: Night;
   elapsedSec: number;
   listenedSec: number;
+  recordings: ReportedRecording[];
   minutes: MinuteSample[];
+  /** The snoring that counts, and at most 20 of its clips. */
   episodes: SnoreEpisode[];
   clips: Clip[];
-  /** Pauses worth showing, so without the moments of our own chimes. */
-  gaps: Gap[];
+  /** The snoring that does not count, and its clips. */
+  uncountedEpisodes: SnoreEpisode[];
+  uncountedClips: Clip[];
+  /** Pauses worth showing, so without the moments of our own sounds. */
+  gaps: NightGap[];
+  delays: Span[];
+  awake: Span[];
+  nudges: Span[];
 }
 
 export interface Factor {
@@ -95,20 +105,8 @@ export interface Factor {
   order: number;
   hidden: boolean;
   builtIn: boolean;
-}
-
-export interface Settings {
-  delayMin: number;
-  sensitivity: Sensitivity;
-  chimesOn: boolean;
-  /** HH:mm, local time. */
-  wakeChime: string | null;
-  clipRetentionDays: number | null;
-  onboardingDone: boolean;
-  language: Language | 'system';
-  /** Tagged before bed. They move to the next night that starts. */
-  plannedFactorIds: string[];
-  batteryTipDismissed: boolean;
+  /** Tagged on each new night until the user turns this off. */
+  everyNight: boolean;
 }
 
 /** Both are null when no night has a score. */

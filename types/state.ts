@@ -3,9 +3,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PermissionState } from './adapters';
 import type { SoundLabel } from './classifier';
 import type { GapReason } from './detection';
-import type { Factor, Settings } from './records';
+import type { Factor } from './records';
+import type { Settings } from './settings';
 
-export type PauseReason = Exclude<GapReason, 'chime'>;
+export type PauseReason = Exclude<GapReason, 'chime' | 'nudge'>;
 
 export interface ActiveNight {
   id: string;

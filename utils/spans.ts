@@ -25,3 +25,15 @@ export function sharedSec(a: Span, b: Span): number {
   // Spans that only touch may share a rounding error.
   return shared > 1e-6 ? shared : 0;
 }
+
+export function shifted<T extends Span>(span: T, bySec: number): T {
+  return bySec === 0 ? span : { ...span, startSec: toTenths(span.startSec + bySec) / 10 };
+}
+
+/** What is left of a span on either side of another. */
+export function without<T extends Span>(span: T, cut: Span): T[] {
+  if (!overlaps(span, cut)) return [span];
+  return [spanBetween(span.startSec, cut.startSec), spanBetween(endOf(cut), endOf(span))]
+    .filter(({ durationSec }) => durationSec > 0)
+    .map((rest) => ({ ...span, ...rest }));
+}

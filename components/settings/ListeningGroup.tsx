@@ -4,7 +4,7 @@ import { Group } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
 import { SENSITIVITIES } from '@/types/detection';
-import { DELAY_CHOICES_MIN } from '@/types/records';
+import { DELAY_CHOICES_MIN } from '@/types/settings';
 
 import { ChoiceRow } from './ChoiceRow';
 import { useSetting } from './useSetting';

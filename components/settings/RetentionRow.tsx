@@ -6,7 +6,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useClipBytesQuery } from '@/hooks/queries/useClipBytesQuery';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
-import { RETENTION_CHOICES_DAYS } from '@/types/records';
+import { RETENTION_CHOICES_DAYS } from '@/types/settings';
 
 import { ChoiceRow } from './ChoiceRow';
 

@@ -1,7 +1,7 @@
 import { useSave } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import type { Settings } from '@/types/records';
+import type { Settings } from '@/types/settings';
 
 /** A setting, and a function that saves it and tells the user if that fails. */
 export function useSetting<Key extends keyof Settings>(key: Key) {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { Button, Card, Dialog, ErrorText, FactorChips, Row, useSave } from '@/components/ui';
+import { useTonightTagsQuery } from '@/hooks/queries/useTonightTagsQuery';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useServices } from '@/hooks/useServices';
@@ -14,11 +15,11 @@ const NAMES_SHOWN = 3;
 
 export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
   const { t, i18n } = useTranslation(['tonight', 'common']);
-  const { settings } = useServices();
+  const { tonightTags } = useServices();
   const save = useSave();
   const largeText = useLargeText();
   const factors = useAppStore('factors', (state) => state.factors);
-  const plannedIds = useAppStore('settings', (state) => state.plannedFactorIds);
+  const plannedIds = useTonightTagsQuery().data ?? [];
   const [open, setOpen] = useState(false);
   const [failed, setFailed] = useState(false);
   // Shown while it is being saved, so that a quick second tap builds on the first.
@@ -36,10 +37,10 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
     return labels.length > NAMES_SHOWN ? `${names} +${labels.length - NAMES_SHOWN}` : names;
   }
 
-  function plan(plannedFactorIds: string[]): void {
+  function plan(ids: string[]): void {
     startTransition(async () => {
-      showIds(plannedFactorIds);
-      setFailed(!(await attempt(() => settings.update({ plannedFactorIds }))));
+      showIds(ids);
+      setFailed(!(await attempt(() => tonightTags.set(ids))));
     });
   }
 
@@ -60,7 +61,7 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
           variant="secondary"
           label={t('tag.repeat')}
           aria-label={t('tag.repeatSpoken')}
-          onPress={() => void save(settings.update({ plannedFactorIds: repeatIds }))}
+          onPress={() => void save(tonightTags.set(repeatIds))}
           style={largeText ? styles.repeatBelow : styles.repeatBeside}
         />
       )}

@@ -18,7 +18,7 @@ import {
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useMotion } from '@/hooks/useMotion';
-import { useRecentNightsQuery } from '@/hooks/queries/useRecentNightsQuery';
+import { useLastNightQuery } from '@/hooks/queries/useLastNightQuery';
 
 import { BatteryTip } from './BatteryTip';
 import { LastNightCard } from './LastNightCard';
@@ -67,7 +67,7 @@ export function TonightScreen() {
   const { t } = useTranslation();
   const motion = useMotion();
   const running = useAppStore('session', ({ night }) => night !== null);
-  const { data, isError, refetch } = useRecentNightsQuery();
+  const { data: report, isError, refetch } = useLastNightQuery();
 
   return (
     <Screen
@@ -75,12 +75,13 @@ export function TonightScreen() {
       action={!running && <SoundCheckLink />}
       footer={<StartPanel />}
     >
-      {!data && (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
-      {data && (
+      {report === undefined &&
+        (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
+      {report !== undefined && (
         <>
           <MoonScene minHeight={112} floating={motion} />
-          {data.report ? <LastNightCard report={data.report} /> : <NoNightsYet />}
-          {!running && <TagBeforeBed lastFactorIds={data.lastFactorIds} />}
+          {report ? <LastNightCard report={report} /> : <NoNightsYet />}
+          {!running && <TagBeforeBed lastFactorIds={report?.night.factorIds ?? []} />}
           <BatteryTip />
         </>
       )}

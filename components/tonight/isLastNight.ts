@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 
-import { nightDateOf } from '@/services/session/nightFacts';
+import { nightDateOf } from '@/services/session/recordingFacts';
 
 /** A night's date turns over at noon, so this makes "last night" move on at six in the morning. */
 const LAST_NIGHT_HOURS_AGO = 18;

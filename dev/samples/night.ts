@@ -2,19 +2,20 @@ import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
-import { DEFAULT_SETTINGS } from '@/data/settings';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import { MAX_CLIP_SEC } from '@/detection/Clips';
-import { newNightFacts } from '@/services/session/nightFacts';
+import { newRecordingFacts } from '@/services/session/recordingFacts';
 import { type Random, ROOM_DB, seededRandom } from '@/tools/simulation/sounds';
 import type { Episode, Gap, Span } from '@/types/detection';
-import type { NightFacts, NightRecord } from '@/types/records';
+import { NO_CORRECTIONS, type RecordingFacts, type Recording } from '@/types/recordings';
+import { zoneShiftsDuring } from '@/utils/bedroomClock';
 import { sumOf } from '@/utils/numbers';
 import { endOf, overlaps, spanBetween } from '@/utils/spans';
 
 const SHORTEST = { episodeSec: 1.2, pauseSec: 3.2 };
 const BOUTS_PER_HOUR = 0.9;
 
-export interface SampleNight extends Partial<NightFacts> {
+export interface SampleNight extends Partial<RecordingFacts> {
   /** 1 is last night. */
   daysAgo?: number;
   hours?: number;
@@ -24,6 +25,7 @@ export interface SampleNight extends Partial<NightFacts> {
   /** How many of the loudest episodes have a clip. */
   clips?: number;
   gaps?: Gap[];
+  roomDb?: number;
 }
 
 const toHalfDb = (db: number) => Math.round(db * 2) / 2;
@@ -91,7 +93,7 @@ function minuteLevels(random: Random, elapsedSec: number, episodes: Episode[], u
 }
 
 /** Makes up an ended night with the given totals. Its clips get their files when it is stored. */
-export function sampleNight(options: SampleNight, nowMs: number): NightRecord {
+export function sampleNight(options: SampleNight, nowMs: number): Recording {
   const {
     daysAgo = 1,
     hours = 7.5,
@@ -100,6 +102,7 @@ export function sampleNight(options: SampleNight, nowMs: number): NightRecord {
     episodes: count = Math.ceil(snoreMin * 2),
     clips = 0,
     gaps = [],
+    roomDb = ROOM_DB,
     ...facts
   } = options;
   const random = seededRandom(daysAgo);
@@ -124,18 +127,24 @@ export function sampleNight(options: SampleNight, nowMs: number): NightRecord {
     meanDb,
   ).filter((episode) => !gaps.some((gap) => overlaps(gap, episode)));
   const loudest = episodes.toSorted((a, b) => b.peakDb - a.peakDb).slice(0, clips);
+  const atStart = newRecordingFacts(crypto.randomUUID(), start, DEFAULT_SETTINGS);
+  const levels = minuteLevels(random, elapsedSec, episodes, unheard);
   return {
     facts: {
-      ...newNightFacts(crypto.randomUUID(), start, DEFAULT_SETTINGS),
+      ...atStart,
+      clockShifts: zoneShiftsDuring(atStart, elapsedSec),
       state: 'finished',
       ...facts,
     },
+    corrections: NO_CORRECTIONS,
     measurements: {
       elapsedSec,
       listenedSec: elapsedSec - sumOf(unheard, (span) => span.durationSec),
-      minuteMaxDb: minuteLevels(random, elapsedSec, episodes, unheard),
+      minuteMaxDb: levels.map((db) => db && Math.max(db, roomDb)),
+      minuteRoomDb: levels.map((db) => db && roomDb),
       episodes,
       gaps,
+      voiceprints: [],
     },
     clips: episodes
       .filter((episode) => loudest.includes(episode))
@@ -143,6 +152,7 @@ export function sampleNight(options: SampleNight, nowMs: number): NightRecord {
         startSec,
         durationSec: Math.min(durationSec, MAX_CLIP_SEC),
         sizeBytes: 0,
+        starred: false,
       })),
   };
 }

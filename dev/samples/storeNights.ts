@@ -1,15 +1,15 @@
-import { clipPath } from '@/data/nightReport';
-import { insertNight } from '@/data/nightWrites';
+import { clipPath } from '@/data/night/clips';
+import { addRecordings } from '@/data/recordingWrites';
 import type { ServiceContext } from '@/services/context';
 import { render, snoring } from '@/tools/simulation/sounds';
-import type { NightRecord } from '@/types/records';
+import type { Recording } from '@/types/recordings';
 
 const PLAYBACK_DB = 82;
 
 /** Saves ended nights as they are, with synthesised snoring behind each of their clips. */
 export async function storeNights(
   { database, clipStore, nightsChanged }: ServiceContext,
-  records: NightRecord[],
+  records: Recording[],
 ): Promise<void> {
   for (const { facts, clips } of records) {
     for (const clip of clips) {
@@ -22,8 +22,6 @@ export async function storeNights(
       clip.sizeBytes = await clipStore.encode(clipPath(facts.id, clip), samples);
     }
   }
-  await database.write(async (db) => {
-    for (const record of records) await insertNight(db, record);
-  });
+  await database.write((db) => addRecordings(db, records));
   nightsChanged.call();
 }

@@ -1,8 +1,8 @@
-import { clipPath } from '@/data/nightReport';
+import { clipPath } from '@/data/night/clips';
 import { MAX_CLIPS } from '@/detection/Clips';
 import type { Adapters } from '@/types/adapters';
 import type { ClipAudio, Span } from '@/types/detection';
-import type { StoredClip } from '@/types/records';
+import type { StoredClip } from '@/types/recordings';
 import { attempt } from '@/utils/attempt';
 import { coalesce } from '@/utils/coalesce';
 
@@ -25,7 +25,7 @@ export class ClipWriter {
   });
 
   constructor(
-    private readonly nightId: string,
+    private readonly recordingId: string,
     private readonly adapters: Pick<Adapters, 'clipStore' | 'device'>,
     private readonly saveRow: () => Promise<void>,
   ) {}
@@ -50,7 +50,7 @@ export class ClipWriter {
   private async write({ startSec, durationSec, samples }: ClipAudio): Promise<void> {
     const { clipStore, device } = this.adapters;
     if ((await device.freeBytes()) < RESERVED_BYTES) return;
-    const path = clipPath(this.nightId, { startSec, durationSec });
+    const path = clipPath(this.recordingId, { startSec, durationSec });
     const sizeBytes = await clipStore.encode(path, samples);
     if (this.closed) return clipStore.remove(path);
 
@@ -58,9 +58,9 @@ export class ClipWriter {
     const evicted =
       this.stored.length >= MAX_CLIPS && this.stored.find((clip) => this.isOutranked(clip));
     const kept = this.stored.filter((clip) => clip !== evicted);
-    this.stored = [...kept, { startSec, durationSec, sizeBytes }];
+    this.stored = [...kept, { startSec, durationSec, sizeBytes, starred: false }];
     if (!evicted) return;
     await this.saveRow();
-    if (!this.closed) await clipStore.remove(clipPath(this.nightId, evicted));
+    if (!this.closed) await clipStore.remove(clipPath(this.recordingId, evicted));
   }
 }

@@ -1,16 +1,23 @@
-import { insertNight, updateNight } from '@/data/nightWrites';
-import { saveSettings } from '@/data/settings';
+import { beginRecording, saveProgress } from '@/data/recordingWrites';
 import { Detector } from '@/detection/Detector';
 import type { Classifier } from '@/types/classifier';
-import type { NightFacts, NightRecord, NightState } from '@/types/records';
+import {
+  NO_CORRECTIONS,
+  type RecordingFacts,
+  type Recording,
+  type NightState,
+} from '@/types/recordings';
 import type { ActiveNight } from '@/types/state';
 import { coalesce } from '@/utils/coalesce';
+import { twice } from '@/utils/twice';
 
 import type { ServiceContext } from '../context';
+import { tagsAtStart } from '../tonightTags';
 import { AudioIntake } from './AudioIntake';
 import { ClipWriter } from './ClipWriter';
+import { ClockWatch } from './ClockWatch';
 import type { EndedNight } from './endedNights';
-import { newNightFacts } from './nightFacts';
+import { newRecordingFacts } from './recordingFacts';
 
 // With the wait for a verdict, and one failed write, this keeps a kill's loss under 30 s.
 const SAVE_EVERY_SEC = 15;
@@ -24,6 +31,7 @@ export class NightRecorder {
   readonly intake: AudioIntake;
   private readonly detector: Detector;
   private readonly clips: ClipWriter;
+  private readonly clockWatch: ClockWatch;
   private saveDueSec = SAVE_EVERY_SEC;
   private closed = false;
 
@@ -37,28 +45,30 @@ export class NightRecorder {
   static async open(context: ServiceContext, classifier: Classifier): Promise<NightRecorder> {
     const { database, stores, clock, clipFolders } = context;
     const id = context.newId();
-    const closeFolder = await clipFolders.openForWriting([id]);
-    const facts = newNightFacts(id, new Date(clock.now()), stores.settings.getState());
+    const closeFolder = await twice(() => clipFolders.openForWriting([id]));
+    const [now, settings] = [new Date(clock.now()), stores.settings.getState()];
+    const facts = {
+      ...newRecordingFacts(id, now, settings),
+      levelOffsetDb: context.microphone.dbOffset,
+      factorIds: tagsAtStart(settings.plannedTags, stores.factors.getState().factors, now),
+    };
     const recorder = new NightRecorder(context, facts, closeFolder, classifier);
     try {
-      await database.write(async (db) => {
-        await insertNight(db, recorder.record());
-        await saveSettings(db, { plannedFactorIds: [] });
-      });
+      await twice(() => database.write((db) => beginRecording(db, recorder.record())));
     } catch (error) {
       await closeFolder();
       throw error;
     }
-    stores.settings.setState({ plannedFactorIds: [] });
     return recorder;
   }
 
   private constructor(
     private readonly context: ServiceContext,
-    private readonly facts: NightFacts,
+    private readonly facts: RecordingFacts,
     private readonly closeFolder: () => Promise<void>,
     classifier: Classifier,
   ) {
+    this.clockWatch = new ClockWatch(context.clock);
     this.clips = new ClipWriter(facts.id, context, () => this.save());
     this.detector = new Detector({
       classifier,
@@ -92,6 +102,7 @@ export class NightRecorder {
   }
 
   saveIfDue(): void {
+    this.clockWatch.look(this.elapsedSec);
     if (this.elapsedSec < this.saveDueSec) return;
     this.saveDueSec = this.elapsedSec + RETRY_AFTER_SEC;
     void this.saveOrRetrySoon();
@@ -111,9 +122,10 @@ export class NightRecorder {
     return { record: this.record(ending), afterSave: this.closeFolder };
   }
 
-  private record(state: NightState = this.view().state): NightRecord {
+  private record(state: NightState = this.view().state): Recording {
     return {
-      facts: { ...this.facts, state },
+      facts: { ...this.facts, state, clockShifts: this.clockWatch.shifts },
+      corrections: NO_CORRECTIONS,
       measurements: this.detector.measurements(),
       clips: this.clips.stored,
     };
@@ -121,7 +133,7 @@ export class NightRecorder {
 
   private save(): Promise<void> {
     return this.context.database.write(async (db) => {
-      if (!this.closed) await updateNight(db, this.record());
+      if (!this.closed) await saveProgress(db, this.record());
     });
   }
 }

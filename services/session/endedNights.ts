@@ -1,14 +1,15 @@
-import { findUnendedRecord, findUnreadNight } from '@/data/nightQueries';
-import { updateNight } from '@/data/nightWrites';
-import type { NightRecord } from '@/types/records';
+import { findUnendedRecording, findUnreadNightId } from '@/data/recordingQueries';
+import { endRecording } from '@/data/recordingWrites';
+import type { Recording } from '@/types/recordings';
 import { attempt } from '@/utils/attempt';
 
 import type { ServiceContext } from '../context';
+import { spendPlannedTags } from '../tonightTags';
 
 const SAVE_TRIES = 3;
 
 export interface EndedNight {
-  record: NightRecord;
+  record: Recording;
   afterSave(): Promise<void>;
 }
 
@@ -17,15 +18,20 @@ export function createEndedNights({ database, stores, nightsChanged }: ServiceCo
   let unsaved: EndedNight | null = null;
 
   async function saveOnce(): Promise<void> {
-    const left = await database.read(findUnendedRecord);
+    const left = await database.read(findUnendedRecording);
     if (left) {
-      const partial: NightRecord = { ...left, facts: { ...left.facts, state: 'interrupted' } };
-      await database.write((db) => updateNight(db, unsaved?.record ?? partial));
+      const partial: Recording = { ...left, facts: { ...left.facts, state: 'interrupted' } };
+      const plannedTags = await database.write(async (db) => {
+        await endRecording(db, unsaved?.record ?? partial);
+        return spendPlannedTags(db, left.facts.id);
+      });
+      stores.settings.setState({ plannedTags });
     }
-    const unread = await database.read(findUnreadNight);
-    await unsaved?.afterSave();
+    const unreadNightId = await database.read(findUnreadNightId);
+    // Tidying waits on files, which must not hold up the Report.
+    void unsaved?.afterSave();
     unsaved = null;
-    stores.session.setState({ night: null, unreadNightId: unread?.id ?? null, savePending: false });
+    stores.session.setState({ night: null, unreadNightId, savePending: false });
     nightsChanged.call();
   }
 

@@ -9,12 +9,12 @@ import type { ServiceContext } from '../context';
 import type { Playback } from '../playback';
 import type { SoundCheck } from '../soundCheck';
 import type { SurfaceFeed } from '../surfaceFeed';
+import { waitBriefly } from '../waitBriefly';
 import { createEndedNights } from './endedNights';
 import { NightRecorder, type Ending } from './NightRecorder';
 import { clearNotices, createNotices } from './Notices';
 import { RunningNight } from './RunningNight';
 import { orRefuse, problemOf, StartRefused } from './startRefused';
-import { waitBriefly } from './waitBriefly';
 
 interface Collaborators {
   access: Access;
@@ -74,12 +74,18 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
     current = null;
     stores.session.setState({ phase: 'stopping' });
     night.halt();
-    const noticesCleared = clearNotices(notices);
-    await waitBriefly(clock, recorder.finish());
-    endedNights.hold(recorder.close(ending));
-    await save();
-    await waitBriefly(clock, Promise.all([noticesCleared, surfaceFeed.settled()]));
-    await attempt(() => microphone.close());
+    async function finish(): Promise<void> {
+      const noticesCleared = clearNotices(notices);
+      await waitBriefly(clock, recorder.finish());
+      endedNights.hold(recorder.close(ending));
+      if (!(await waitBriefly(clock, save())))
+        stores.session.setState({ night: null, savePending: true });
+      await waitBriefly(clock, Promise.all([noticesCleared, surfaceFeed.settled()]));
+    }
+    const finished = Promise.resolve().then(finish);
+    const closed = attempt(() => microphone.close(finished));
+    await finished;
+    await waitBriefly(clock, closed);
     stores.session.setState({ phase: 'idle' });
   }
 

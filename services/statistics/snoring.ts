@@ -1,3 +1,4 @@
+import { snoringIn, type SnoringSlot } from '@/data/night/slots';
 import { intensityOf, type Intensity } from '@/detection/score';
 import type { Episode, Span } from '@/types/detection';
 import type { NightReport } from '@/types/records';
@@ -5,30 +6,6 @@ import { sumOf } from '@/utils/numbers';
 import { sharedSec } from '@/utils/spans';
 
 import { clockMarks } from './clockMarks';
-
-export interface SnoringSlot extends Span {
-  snoreSec: number;
-  /** Of the duration-weighted mean level. Null without snoring. */
-  intensity: Intensity | null;
-}
-
-/** Shares the episodes among slots in one pass. Both lists are in time order. */
-export function snoringIn(episodes: Episode[], slots: Span[]): SnoringSlot[] {
-  let next = 0;
-  return slots.map((slot) => {
-    const slotEnd = slot.startSec + slot.durationSec;
-    let snoreSec = 0;
-    let dbSec = 0;
-    for (let episode = episodes[next]; episode; episode = episodes[++next]) {
-      const shared = sharedSec(episode, slot);
-      snoreSec += shared;
-      dbSec += shared * episode.meanDb;
-      if (episode.startSec + episode.durationSec > slotEnd) break;
-    }
-    const meanDb = Math.round((100 * dbSec) / snoreSec) / 100;
-    return { ...slot, snoreSec, intensity: snoreSec > 0 ? intensityOf(meanDb) : null };
-  });
-}
 
 export function snoreSecWithin(episodes: Episode[], stretch: Span): number {
   return sumOf(episodes, (episode) => sharedSec(episode, stretch));

@@ -1,11 +1,11 @@
+import { snoringIn, type SnoringSlot } from '@/data/night/slots';
 import type { Intensity } from '@/detection/score';
-import type { GapReason, Span } from '@/types/detection';
-import type { Clip, NightReport } from '@/types/records';
+import type { Span } from '@/types/detection';
+import type { Clip, NightGap, NightReport } from '@/types/records';
 import { clamp } from '@/utils/numbers';
-import { endOf, overlaps } from '@/utils/spans';
+import { endOf, overlaps, without } from '@/utils/spans';
 
 import { clockMarks, roundStepSec } from './clockMarks';
-import { snoringIn, type SnoringSlot } from './snoring';
 
 /** Every night is drawn from this many slots, so a long one costs no more than a short one. */
 export const TIMELINE_SLOTS = 120;
@@ -18,7 +18,7 @@ export interface SnoreBand extends Span {
 
 /** Time that was not analysed. */
 interface Pause extends Span {
-  reason: GapReason | 'delay';
+  reason: NightGap['reason'] | 'delay';
 }
 
 export interface NightTimeline {
@@ -41,16 +41,11 @@ export type Reading =
   | { pause: Pause['reason'] }
   | { pause: null; maxDb: number; snoreSec: number; intensity: Intensity | null };
 
-function pausesOf({ night, elapsedSec, gaps }: NightReport): Pause[] {
-  const delaySec = Math.min(night.delayMin * 60, elapsedSec);
-  const afterDelay = gaps
-    .filter((gap) => endOf(gap) > delaySec)
-    .map((gap) => {
-      const startSec = Math.max(gap.startSec, delaySec);
-      return { ...gap, startSec, durationSec: endOf(gap) - startSec };
-    });
-  const delay: Pause = { startSec: 0, durationSec: delaySec, reason: 'delay' };
-  return delaySec > 0 ? [delay, ...afterDelay] : afterDelay;
+function pausesOf({ delays, gaps }: NightReport): Pause[] {
+  return [
+    ...delays.map((delay) => ({ ...delay, reason: 'delay' as const })),
+    ...delays.reduce((rest, delay) => rest.flatMap((gap) => without(gap, delay)), gaps),
+  ];
 }
 
 function bandsOf(slots: SnoringSlot[]): SnoreBand[] {
@@ -87,9 +82,9 @@ export function timelineOf(report: NightReport): NightTimeline {
   const slotAt = (sec: number) => Math.min(TIMELINE_SLOTS, (sec * TIMELINE_SLOTS) / lengthSec);
 
   const levelsDb: (number | null)[] = slots.map(() => null);
-  for (const { minuteIndex, maxDb } of report.minutes) {
-    const end = slotAt((minuteIndex + 1) * 60);
-    for (let slot = Math.floor(slotAt(minuteIndex * 60)); slot < end; slot++) {
+  for (const { startSec, durationSec: length, maxDb } of report.minutes) {
+    const end = slotAt(startSec + length);
+    for (let slot = Math.floor(slotAt(startSec)); slot < end; slot++) {
       levelsDb[slot] = Math.max(levelsDb[slot] ?? 0, maxDb);
     }
   }
@@ -112,10 +107,9 @@ export function timelineOf(report: NightReport): NightTimeline {
 export function readingAt(report: NightReport, sec: number): Reading {
   const moment = { startSec: clamp(sec, 0, report.elapsedSec - 0.1), durationSec: 0.1 };
   const pause = pausesOf(report).find((span) => overlaps(span, moment));
-  const minute = Math.floor(moment.startSec / 60);
-  const sample = report.minutes.find(({ minuteIndex }) => minuteIndex === minute);
+  const sample = report.minutes.find((minute) => overlaps(minute, moment));
   if (pause || !sample) return { pause: pause?.reason ?? 'noAudio' };
-  const [slot] = snoringIn(report.episodes, [{ startSec: minute * 60, durationSec: 60 }]);
+  const [slot] = snoringIn(report.episodes, [sample]);
   return { ...sample, pause: null, intensity: slot?.intensity ?? null };
 }
 

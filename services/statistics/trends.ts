@@ -8,7 +8,7 @@ import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { sub } from 'date-fns/sub';
 
-import type { Sql } from '@/data/database';
+import type { Sql } from '@/data/schema';
 import { findScoredDates, tallyByDate, type DateRange } from '@/data/statistics';
 
 import { combine, differenceOfMeans, meanOf } from './tally';
@@ -51,10 +51,11 @@ const dateOf = (day: Date) => formatISO(day, { representation: 'date' });
 /** The period that ends on `until`, or with the newest scored night. Null if none has a score. */
 export async function loadTrend(
   db: Sql,
+  now: Date,
   period: TrendPeriod,
   until?: string,
 ): Promise<Trend | null> {
-  const scored = await findScoredDates(db);
+  const scored = await findScoredDates(db, now);
   if (!scored) return null;
 
   const asked = until ?? scored.to;
@@ -67,7 +68,7 @@ export async function loadTrend(
   const start = sub(after, length);
   const from = dateOf(start);
 
-  const tallies = await tallyByDate(db, { from: dateOf(sub(start, length)), to }, unit);
+  const tallies = await tallyByDate(db, now, { from: dateOf(sub(start, length)), to }, unit);
   const current = combine(tallies.filter(({ date }) => date >= from));
   const before = combine(tallies.filter(({ date }) => date < from));
 

@@ -1,19 +1,14 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { unpackDetail, type RecordingDetail } from '@/data/packedDetail';
+import { unpackDetail } from '@/data/packing';
+import { unpackVersion1 } from '@/data/packing/version1';
 import { MAX_CLIP_SEC, MAX_CLIPS } from '@/detection/Clips';
 import { LANGUAGES } from '@/i18n';
 import { SENSITIVITIES, type Span } from '@/types/detection';
-import {
-  DELAY_CHOICES_MIN,
-  MAX_NIGHT_SEC,
-  MAX_NOTE_LENGTH,
-  RETENTION_CHOICES_DAYS,
-  type Factor,
-  type NightFacts,
-  type Settings,
-} from '@/types/records';
+import { type RecordingDetail, type RecordingFacts } from '@/types/recordings';
+import { MAX_NIGHT_SEC, MAX_NOTE_LENGTH, type Factor } from '@/types/records';
+import { DELAY_CHOICES_MIN, RETENTION_CHOICES_DAYS, type Settings } from '@/types/settings';
 import { endOf, overlaps } from '@/utils/spans';
 
 import { checkFactorName, tidyFactorName } from '../factorNames';
@@ -26,8 +21,11 @@ const MAX_DB = 200;
 // Rounding may carry the last gap a moment past the automatic stop.
 const MAX_ELAPSED_SEC = MAX_NIGHT_SEC + 60;
 
-/** The other two settings are about one phone, so they stay with it. */
-export type PortableSettings = Omit<Settings, 'onboardingDone' | 'batteryTipDismissed'>;
+/** The other settings are about one phone, so they stay with it. */
+export type PortableSettings = Pick<
+  Settings,
+  'delayMin' | 'sensitivity' | 'chimesOn' | 'wakeChime' | 'clipRetentionDays' | 'language'
+>;
 export type PortableFactor = Omit<Factor, 'order' | 'builtIn'>;
 
 export interface Manifest {
@@ -50,6 +48,7 @@ const factorSchema = z.object({
     .refine((name) => checkFactorName(name, []) === null),
   icon: z.string().regex(/^[a-z0-9-]{1,64}$/),
   hidden: z.boolean(),
+  everyNight: z.boolean().default(false),
 });
 
 const manifestSchema = z.object({
@@ -61,7 +60,6 @@ const manifestSchema = z.object({
     wakeChime: z.iso.time({ precision: -1 }).nullable(),
     clipRetentionDays: z.literal(RETENTION_CHOICES_DAYS),
     language: z.enum(['system', ...LANGUAGES]),
-    plannedFactorIds: z.array(factorId),
   }),
   factors: z
     .array(factorSchema)
@@ -76,6 +74,10 @@ const factsSchema = z
       .int()
       .min(-18 * 60)
       .max(18 * 60),
+    clockShifts: z.array(z.object({ atSec: z.number(), byMin: z.int() })).default([]),
+    detectorVersion: z.int().default(1),
+    levelOffsetDb: z.number().nullable().default(null),
+    nudgesOn: z.boolean().default(false),
     nightDate: z.iso.date(),
     delayMin,
     sensitivity,
@@ -151,12 +153,12 @@ export function parseManifest(bytes: Uint8Array): Manifest {
   return manifest;
 }
 
-export function parseFacts(bytes: Uint8Array): NightFacts {
+export function parseFacts(bytes: Uint8Array): RecordingFacts {
   return parseJson(factsSchema, bytes);
 }
 
-export function parseDetail(bytes: Uint8Array): RecordingDetail {
-  const detail = orDamaged(() => unpackDetail(bytes));
+export function parseDetail(bytes: Uint8Array, version: number): RecordingDetail {
+  const detail = orDamaged(() => (version === 1 ? unpackVersion1 : unpackDetail)(bytes));
   if (!isPossible(detail)) throw new TransferError('damaged');
   return detail;
 }

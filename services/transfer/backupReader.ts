@@ -1,5 +1,5 @@
 import type { Adapters, FileSource } from '@/types/adapters';
-import type { NightRecord, StoredClip } from '@/types/records';
+import { NO_CORRECTIONS, type Recording, type StoredClip } from '@/types/recordings';
 
 import { parseFacts, parseManifest, parseDetail } from './backupContents';
 import { blockBytes, FIRST_BLOCK_OFFSET, openBlocks } from './blocks';
@@ -9,7 +9,7 @@ export interface BackupClip extends StoredClip {
   offset: number;
 }
 
-export interface BackupNight extends NightRecord {
+export interface BackupNight extends Recording {
   clips: BackupClip[];
   offset: number;
   endOffset: number;
@@ -27,14 +27,21 @@ export async function openBackup(source: FileSource, hasher: Pick<Adapters, 'sha
     const factsBytes = await blocks.readAt(offset);
     const detailOffset = offset + blockBytes(factsBytes.length);
     const detailBytes = await blocks.readAt(detailOffset);
-    const detail = parseDetail(detailBytes);
+    const detail = parseDetail(detailBytes, blocks.version);
     let endOffset = detailOffset + blockBytes(detailBytes.length);
     const clips = detail.clips.map((clip) => {
       const placed = { ...clip, offset: endOffset };
       endOffset += blockBytes(clip.sizeBytes);
       return placed;
     });
-    return { ...detail, facts: parseFacts(factsBytes), clips, offset, endOffset };
+    return {
+      ...detail,
+      facts: parseFacts(factsBytes),
+      corrections: NO_CORRECTIONS,
+      clips,
+      offset,
+      endOffset,
+    };
   }
 
   return {

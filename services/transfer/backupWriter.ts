@@ -1,9 +1,9 @@
-import { findRecord } from '@/data/nightQueries';
-import { clipPath } from '@/data/nightReport';
-import { packDetail } from '@/data/packedDetail';
+import { findRecording } from '@/data/recordingQueries';
+import { clipPath } from '@/data/night/clips';
+import { packDetail } from '@/data/packing';
 import { listEndedIds } from '@/data/transfer';
 import type { ClipStore, FileSink } from '@/types/adapters';
-import type { NightRecord } from '@/types/records';
+import type { Recording } from '@/types/recordings';
 import type { Stores } from '@/types/state';
 
 import type { ServiceContext } from '../context';
@@ -26,13 +26,14 @@ function jsonOf(value: unknown): Uint8Array {
 }
 
 function manifestOf(stores: Stores, nightCount: number): Manifest {
-  const { onboardingDone, batteryTipDismissed, ...settings } = stores.settings.getState();
+  const { onboardingDone, batteryTipDismissed, plannedTags, ...settings } =
+    stores.settings.getState();
   const factors = stores.factors.getState().factors.map(({ order, builtIn, ...factor }) => factor);
   return { nightCount, settings, factors };
 }
 
 /** A clip whose file has gone missing is left out, so that it cannot block every backup. */
-async function readClips(clipStore: ClipStore, { facts, clips }: NightRecord) {
+async function readClips(clipStore: ClipStore, { facts, clips }: Recording) {
   if (clips.length === 0) return [];
   const paths = (await clipStore.list(facts.id)).map((name) => `${facts.id}/${name}`);
   const present = clips.filter((clip) => paths.includes(clipPath(facts.id, clip)));
@@ -59,7 +60,7 @@ export async function writeBackup(
   const tally = { nights: 0, clips: 0 };
   for (const id of ids) {
     checkpoint(tally.nights / ids.length);
-    const record = await database.read((db) => findRecord(db, id));
+    const record = await database.read((db) => findRecording(db, id));
     if (!record) throw new TransferError('nightsChanged');
     const clips = options.withClips ? await readClips(clipStore, record) : [];
     await blocks.write(jsonOf(record.facts));

@@ -4,7 +4,7 @@ import { TransferError } from './problems';
 
 // The framing of a backup file, as docs/backup-format.md describes it.
 
-const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTES = 64e9;
 export const MAX_BLOCK_BYTES = 2e6;
 
@@ -74,6 +74,7 @@ export async function openBlocks(source: FileSource, { sha256 }: Hasher) {
   }
 
   return {
+    version,
     /** Where the last block must end. */
     endOffset,
 

@@ -1,9 +1,9 @@
-import type { Sql } from '@/data/database';
+import type { Sql } from '@/data/schema';
 import { loadFactors, saveFactors } from '@/data/factors';
-import { totalClipBytes } from '@/data/nightQueries';
-import { DEFAULT_SETTINGS, loadSettings, saveSettings } from '@/data/settings';
+import { totalClipBytes } from '@/data/recordingQueries';
+import { loadSettings, saveSettings } from '@/data/settings';
 import { listTaggedFactorIds } from '@/data/transfer';
-import type { Settings } from '@/types/records';
+import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 
 import type { Manifest, PortableSettings } from './backupContents';
 import { mergeFactors } from './mergeFactors';
@@ -19,7 +19,6 @@ function mergeSettings(own: Settings, theirs: PortableSettings): PortableSetting
     wakeChime: pick('wakeChime'),
     clipRetentionDays: pick('clipRetentionDays'),
     language: pick('language'),
-    plannedFactorIds: (own.plannedFactorIds.length > 0 ? own : theirs).plannedFactorIds,
   };
 }
 
@@ -44,7 +43,6 @@ export async function mergeChoices(
       ...manifest.settings,
       // Another phone's time limit must not delete this phone's clips.
       clipRetentionDays: hasOwnClips ? null : manifest.settings.clipRetentionDays,
-      plannedFactorIds: localIds(manifest.settings.plannedFactorIds),
     };
     await saveSettings(db, mergeSettings(await loadSettings(db), theirs));
   }

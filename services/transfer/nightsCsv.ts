@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import Papa from 'papaparse';
 
 import { listNights } from '@/data/nightQueries';
-import { countEndedNights } from '@/data/transfer';
+import { countNights } from '@/data/transfer';
 import { i18n } from '@/i18n';
 import { factorLabel } from '@/i18n/factorNames';
 import type { FileSink } from '@/types/adapters';
@@ -85,7 +85,7 @@ export async function writeNightsCsv(
   await write(Papa.BYTE_ORDER_MARK);
   await write(linesOf([COLUMNS.map((column) => i18n.t(`transfer:csv.columns.${column}`))]));
   const { factors } = stores.factors.getState();
-  const total = await database.read(countEndedNights);
+  const total = await database.read(countNights);
   for (let done = 0; done < total; done += PAGE_NIGHTS) {
     checkpoint(done / total);
     const nights = await database.read((db) => listNights(db, PAGE_NIGHTS, done));

@@ -1,9 +1,10 @@
-import type { Sql } from '@/data/database';
-import { findRecord } from '@/data/nightQueries';
-import { clipPath } from '@/data/nightReport';
-import { insertNight, updateNight } from '@/data/nightWrites';
+import type { Sql } from '@/data/schema';
+import { findRecording } from '@/data/recordingQueries';
+import { clipPath } from '@/data/night/clips';
+import { regroupNights } from '@/data/nightRows';
+import { insertRecording, updateRecording } from '@/data/recordingWrites';
 import type { FileSource } from '@/types/adapters';
-import type { NightRecord } from '@/types/records';
+import type { Recording } from '@/types/recordings';
 import { sumOf } from '@/utils/numbers';
 import { endOf, overlaps } from '@/utils/spans';
 
@@ -25,9 +26,10 @@ interface Plan {
 }
 
 /** A clip comes only if its snoring is still here, so "Not my snore" is never undone. */
-function clipsToAdd(own: NightRecord | null, { clips }: BackupNight): BackupClip[] {
+function clipsToAdd(own: Recording | null, { clips }: BackupNight): BackupClip[] {
   if (!own) return clips;
   return clips.filter((clip) => {
+    if (own.corrections.claims.some((claim) => !claim.isOwn && overlaps(claim, clip))) return false;
     const episode = own.measurements.episodes.findLast(({ startSec }) => startSec <= clip.startSec);
     return (
       episode && endOf(clip) <= endOf(episode) && !own.clips.some((kept) => overlaps(kept, episode))
@@ -49,7 +51,7 @@ async function planRestore(
   await backup.forEachNight(async (night, index) => {
     checkpoint(index / backup.manifest.nightCount);
     const { id } = night.facts;
-    const own = await database.read((db) => findRecord(db, id));
+    const own = await database.read((db) => findRecording(db, id));
     const clips = clipsToAdd(own, night);
     if (own) plan.firstTime = false;
     if (own && clips.length === 0) return;
@@ -68,7 +70,7 @@ async function copyClips(
   for (const [index, { id, offset }] of changes.entries()) {
     checkpoint(index / changes.length);
     // A phone's file calls are synchronous, so this wait is also what lets the screen draw.
-    const own = await database.read((db) => findRecord(db, id));
+    const own = await database.read((db) => findRecording(db, id));
     for (const clip of clipsToAdd(own, await backup.readNight(offset))) {
       await clipStore.write(clipPath(id, clip), await backup.readClip(clip));
     }
@@ -76,10 +78,10 @@ async function copyClips(
 }
 
 async function saveNight(db: Sql, night: BackupNight, isNew: boolean): Promise<void> {
-  const own = isNew ? null : await findRecord(db, night.facts.id);
-  if (!own) return insertNight(db, night);
+  const own = isNew ? null : await findRecording(db, night.facts.id);
+  if (!own) return insertRecording(db, night);
   const clips = [...own.clips, ...clipsToAdd(own, night)].sort((a, b) => a.startSec - b.startSec);
-  await updateNight(db, { ...own, clips });
+  await updateRecording(db, { ...own, clips });
 }
 
 async function saveRows(
@@ -96,6 +98,7 @@ async function saveRows(
       const factorIds = choices.localIds(night.facts.factorIds);
       await saveNight(db, { ...night, facts: { ...night.facts, factorIds } }, isNew);
     }
+    await regroupNights(db);
     checkpoint(1);
     return choices;
   });

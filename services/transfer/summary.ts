@@ -1,4 +1,4 @@
-import { listScoredNights } from '@/data/nightQueries';
+import { listCountedNights } from '@/data/nightQueries';
 import type { Factor, Night } from '@/types/records';
 import { sumOf } from '@/utils/numbers';
 
@@ -43,8 +43,14 @@ function trendOf(nights: ScoredNight[]): Summary['trend'] {
 }
 
 /** The latest nights that have a score, or null if there is none. */
-export async function loadSummary({ database, stores }: ServiceContext): Promise<Summary | null> {
-  const latest = await database.read((db) => listScoredNights(db, SUMMARY_NIGHTS));
+export async function loadSummary({
+  database,
+  stores,
+  clock,
+}: ServiceContext): Promise<Summary | null> {
+  const latest = await database.read((db) =>
+    listCountedNights(db, new Date(clock.now()), SUMMARY_NIGHTS),
+  );
   const nights = latest.filter((night): night is ScoredNight => night.score !== null).reverse();
   const [first, last] = [nights[0], nights.at(-1)];
   if (!first || !last) return null;

@@ -47,12 +47,13 @@ test('factors tagged before bed, or repeated with one tap, go to the next night'
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Done' }).click();
   await expect
-    .poll(async () => (await app.state()).settings.plannedFactorIds)
+    .poll(async () => (await app.state()).settings.plannedTags?.on)
     .toEqual(['alcohol', 'mouthTape']);
 
   await app.relaunch();
   await expect(tagTonight).toContainText('Alcohol, Mouth tape');
   await app.start();
+  await app.feedQuiet(31);
   await app.stop();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Alcohol/, /Mouth tape/]);
   await page.getByRole('button', { name: 'Back', exact: true }).click();

@@ -4,6 +4,7 @@ export class FakeMicrophone implements Microphone {
   readonly dbOffset = 100;
   /** Null while closed. */
   listener: MicrophoneListener | null = null;
+  isFinishing = false;
   broken = false;
   openedWhileOpen = false;
 
@@ -13,7 +14,10 @@ export class FakeMicrophone implements Microphone {
     this.listener = listener;
   }
 
-  async close() {
+  async close(finishing?: Promise<unknown>) {
     this.listener = null;
+    this.isFinishing = true;
+    await finishing;
+    this.isFinishing = false;
   }
 }

@@ -113,7 +113,7 @@ export class FakePhone {
   }
 
   private heartbeat() {
-    if (this.microphone.listener) this.heartbeats.call();
+    if (this.microphone.listener || this.microphone.isFinishing) this.heartbeats.call();
     return idle();
   }
 

@@ -78,7 +78,7 @@ const ACTIONS = {
       running,
     ]);
     expect(phone.microphone.openedWhileOpen).toBe(false);
-    const active = phone.storage.rows('SELECT id FROM nights WHERE ended_at IS NULL');
+    const active = phone.storage.rows('SELECT id FROM recordings WHERE ended_at IS NULL');
     expect(active).toHaveLength(running || savePending ? 1 : 0);
   },
 };

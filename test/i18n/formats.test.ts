@@ -15,7 +15,7 @@ test('clock times follow the 24-hour switch, or the region where the phone has n
 });
 
 test('a night keeps the clock times of the place where it was recorded', () => {
-  const inKathmandu = { startedAt: '2026-03-07T17:30:00.000Z', utcOffsetMin: 345 };
+  const inKathmandu = { startedAt: '2026-03-07T17:30:00.000Z', clockShifts: [], utcOffsetMin: 345 };
   expect(american.nightTime(inKathmandu)).toBe('11:15 PM');
   expect(british.nightTime(inKathmandu, 3600)).toBe('00:15');
   expect(american.nightHour(inKathmandu, 3 * 3600)).toBe('2 AM');

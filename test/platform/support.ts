@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { createPhoneAdapters } from '@/platform';
 import { openServices } from '@/services';
 import { createStores } from '@/stores';
-import type { Settings } from '@/types/records';
+import type { Settings } from '@/types/settings';
 
 export function newPhone(os: Os) {
   const system = new FakeSystem(os);

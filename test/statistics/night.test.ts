@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { reportOf } from '@/data/nightReport';
+import { reportOf } from '@/data/night/report';
 import { snoreSecByIntensity, snoreSecWithin, snoringByHour } from '@/services/statistics/snoring';
 import { moveEdge, nextStop, stretchAround } from '@/services/statistics/stretch';
 import { readingAt, spacedClips, TIMELINE_SLOTS, timelineOf } from '@/services/statistics/timeline';
@@ -21,7 +21,7 @@ const episode = (startSec: number, durationSec: number, meanDb = 55) => ({
 function report(minutes: number, measured: Partial<Measurements> = {}, delayMin = 0) {
   const startedAt = '2027-01-05T16:55:00.000Z';
   const record = nightRecord({ minutes, episodes: 0, startedAt, utcOffsetMin: 345, delayMin });
-  return reportOf({ ...record, measurements: { ...record.measurements, ...measured } });
+  return reportOf([{ ...record, measurements: { ...record.measurements, ...measured } }]);
 }
 
 test('the night chart splits an episode at the hours of the night’s own clock', () => {

@@ -1,9 +1,12 @@
-import type { NightFacts } from '@/types/records';
+import type { RecordingFacts } from '@/types/recordings';
 
 import { nightRecord } from '@/tools/simulation/records';
 
 /** A night whose episodes really add up to the score. */
-export function scoredNight(score: number, shape: Partial<NightFacts> & { minutes?: number } = {}) {
+export function scoredNight(
+  score: number,
+  shape: Partial<RecordingFacts> & { minutes?: number } = {},
+) {
   const minutes = shape.minutes ?? 100;
   const timePoints = Math.min(score, 60);
   return nightRecord({

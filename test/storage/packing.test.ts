@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { packDetail, unpackDetail } from '@/data/packedDetail';
+import { packDetail, unpackDetail } from '@/data/packing';
 import { GAP_REASONS } from '@/types/detection';
 
 import { freshApp } from '../support/app';
@@ -18,11 +18,17 @@ const spans = (fields) =>
     });
   });
 
-const loudness = fc.tuple(db, db, fc.nat(100)).map(([a, b, percent]) => ({
+const snoring = fc.tuple(db, db, fc.constantFrom(undefined, 1, 2)).map(([a, b, voice]) => ({
   meanDb: Math.min(a, b),
   peakDb: Math.max(a, b),
-  confidence: percent / 100,
+  voice,
 }));
+const part = fc
+  .tuple(snoring, tenths)
+  .map(([rest, length]) => ({ ...rest, durationSec: length / 10 }));
+const episode = fc
+  .tuple(snoring, fc.nat(100), fc.option(fc.array(part, { minLength: 2 }), { nil: undefined }))
+  .map(([rest, percent, parts]) => ({ ...rest, confidence: percent / 100, parts }));
 
 test('packing loses nothing', () => {
   const detail = fc.record({
@@ -30,10 +36,12 @@ test('packing loses nothing', () => {
       elapsedSec: fc.nat(504_000).map((n) => n / 10),
       listenedSec: fc.nat(504_000).map((n) => n / 10),
       minuteMaxDb: fc.array(fc.option(db)),
-      episodes: spans(loudness),
+      minuteRoomDb: fc.array(fc.option(db)),
+      voiceprints: fc.array(fc.array(fc.integer({ min: -127, max: 127 })), { maxLength: 2 }),
+      episodes: spans(episode),
       gaps: spans(fc.record({ reason: fc.constantFrom(...GAP_REASONS) })),
     }),
-    clips: spans(fc.record({ sizeBytes: fc.nat(2e6) })),
+    clips: spans(fc.record({ sizeBytes: fc.nat(2e6), starred: fc.boolean() })),
   });
   fc.assert(
     fc.property(detail, (night) => void expect(unpackDetail(packDetail(night))).toEqual(night)),

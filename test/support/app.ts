@@ -1,6 +1,6 @@
 import type { OpenApp } from '@/services';
 import { SAMPLE_RATE } from '@/types/detection';
-import type { Settings } from '@/types/records';
+import type { Settings } from '@/types/settings';
 
 import { FakePhone, idle } from '../fakes/FakePhone';
 

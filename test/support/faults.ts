@@ -8,11 +8,15 @@ import { allReports } from './app';
 export async function expectConsistentStorage(phone: FakePhone, app: OpenApp) {
   const reports = await allReports(app);
   for (const report of reports) expect(report.night).toMatchObject(totalsOf(report));
-  const referenced = reports.flatMap(({ clips }) => clips).map((c) => [c.filePath, c.sizeBytes]);
+  const referenced = reports
+    .flatMap(({ clips, uncountedClips }) => [...clips, ...uncountedClips])
+    .map((c) => [c.filePath, c.sizeBytes]);
   const onDisk = [...phone.storage.files].map(([path, bytes]) => [path, bytes.length]);
   expect(onDisk.sort()).toEqual(referenced.sort());
-  for (const table of ['nights', 'night_sounds']) {
-    expect(phone.storage.rows(`SELECT count(*) FROM ${table}`)).toEqual([[reports.length]]);
+  for (const table of ['recordings', 'recording_details']) {
+    expect(phone.storage.rows(`SELECT count(*) FROM ${table}`)).toEqual([
+      [reports.flatMap(({ recordings }) => recordings).length],
+    ]);
   }
 }
 

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/data/settings';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import { MAX_BACKUP_BYTES } from '@/services/transfer/blocks';
 
 import { freshApp } from '../support/app';
@@ -106,7 +106,7 @@ describe('content that the app could not have written', () => {
     ['more listening than night', withSound({ listenedSec: 9 * 3600 }), {}],
     ['snoring after the end', withSound({ episodes: [{ ...episode, durationSec: 9e4 }] }), {}],
     ['an impossible level', withSound({ minuteMaxDb: [900] }), {}],
-    ['a number that overflows', withSound({ listenedSec: 2 ** 31 / 10 }), {}],
+    ['a huge number', withSound({ listenedSec: 2 ** 23 / 10 }), {}],
     ['a clip without an episode', withClip({ startSec: 100 }), {}],
     ['too large a clip', withClip({ sizeBytes: 2e6 + 1 }), {}],
     ['too many clips', [nightRecord({ episodes: 21, clips: 21 })], {}],

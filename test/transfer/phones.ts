@@ -1,9 +1,9 @@
-import { packDetail } from '@/data/packedDetail';
-import { DEFAULT_SETTINGS } from '@/data/settings';
+import { packDetail } from '@/data/packing';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import type { OpenApp } from '@/services';
 import { beginBlocks } from '@/services/transfer/blocks';
 import type { JobOptions } from '@/services/transfer/job';
-import type { NightRecord } from '@/types/records';
+import type { Recording } from '@/types/recordings';
 
 import { FakeDocuments } from '../fakes/FakeDocuments';
 import type { FakePhone } from '../fakes/FakePhone';
@@ -40,7 +40,6 @@ export async function usedPhone() {
     wakeChime: '06:45',
     clipRetentionDays: 30,
     language: 'ko',
-    plannedFactorIds: [coffee],
   });
   await addNights(app, [
     briefNight({
@@ -75,7 +74,7 @@ export function restore({ phone, app }: Installed, file: Uint8Array, options: Jo
 }
 
 /** A file with right digests around any content, as another program might write it. */
-export async function handMadeBackup(records: NightRecord[], manifestChange: object = {}) {
+export async function handMadeBackup(records: Recording[], manifestChange: object = {}) {
   const documents = new FakeDocuments();
   const sink = (await documents.create('file'))!;
   const blocks = await beginBlocks(sink, {

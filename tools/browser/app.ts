@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Controls } from '@/dev/controls';
 import type { PhoneState } from '@/dev/standIns/phone';
-import type { Settings } from '@/types/records';
+import type { Settings } from '@/types/settings';
 
 /** Wide enough for the panel and the Lock Screen. */
 export const WORKBENCH_VIEWPORT = { width: 900, height: 900 };

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { clipPath } from '@/data/nightReport';
-import { insertNight } from '@/data/nightWrites';
-import { DEFAULT_SETTINGS } from '@/data/settings';
+import { clipPath } from '@/data/night/clips';
+import { addRecordings } from '@/data/recordingWrites';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 import type { OpenApp } from '@/services';
-import { newNightFacts } from '@/services/session/nightFacts';
-import type { NightFacts, NightRecord } from '@/types/records';
+import { newRecordingFacts } from '@/services/session/recordingFacts';
+import { NO_CORRECTIONS, type RecordingFacts, type Recording } from '@/types/recordings';
 
-interface RecordShape extends Partial<NightFacts> {
+interface RecordShape extends Partial<RecordingFacts> {
   start?: Date;
   minutes?: number;
   episodes?: number;
@@ -27,7 +27,7 @@ export function nightRecord({
   clips = 0,
   clipBytes = 64,
   ...facts
-}: RecordShape = {}): NightRecord {
+}: RecordShape = {}): Recording {
   const episodes = Array.from({ length: episodeCount }, (_, index) => ({
     startSec: Math.floor((index * minutes * 60) / episodeCount),
     durationSec: episodeSec,
@@ -36,32 +36,38 @@ export function nightRecord({
     confidence: 0.9,
   }));
   return {
-    facts: { ...newNightFacts(randomUUID(), start, DEFAULT_SETTINGS), state: 'finished', ...facts },
+    facts: {
+      ...newRecordingFacts(randomUUID(), start, DEFAULT_SETTINGS),
+      state: 'finished',
+      ...facts,
+    },
+    corrections: NO_CORRECTIONS,
     measurements: {
       elapsedSec: minutes * 60,
       listenedSec: minutes * 60,
       minuteMaxDb: Array.from({ length: minutes }, () => meanDb + 6.5),
+      minuteRoomDb: Array.from({ length: minutes }, () => 30),
       episodes,
       gaps: [],
+      voiceprints: [],
     },
     clips: episodes.slice(0, clips).map(({ startSec }) => ({
       startSec,
       durationSec: Math.min(30, episodeSec),
       sizeBytes: clipBytes,
+      starred: false,
     })),
   };
 }
 
 /** Stores ended nights, each clip with a file of its own content. */
-export async function addNights({ context }: OpenApp, records: NightRecord[]) {
+export async function addNights({ context }: OpenApp, records: Recording[]) {
   for (const { facts, clips } of records) {
     for (const [index, clip] of clips.entries()) {
       const bytes = new Uint8Array(clip.sizeBytes).fill(facts.id.charCodeAt(0) + index);
       await context.clipStore.write(clipPath(facts.id, clip), bytes);
     }
   }
-  await context.database.write(async (db) => {
-    for (const record of records) await insertNight(db, record);
-  });
+  await context.database.write((db) => addRecordings(db, records));
   context.nightsChanged.call();
 }

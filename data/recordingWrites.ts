@@ -1,0 +1,130 @@
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { Recording } from '@/types/recordings';
+import { momentIn } from '@/utils/bedroomClock';
+import { sumOf } from '@/utils/numbers';
+
+import { nightOf, placeRecordings, sortedSet } from './night/assemble';
+import { clipCreatedAt } from './night/clips';
+import { refreshNight, regroupNights } from './nightRows';
+import { packDetail } from './packing';
+import { isUnread, nightIdOf } from './recordingQueries';
+import { nights, recordingDetails, recordings, type Sql } from './schema';
+import { markUntidy } from './untidyFolders';
+
+/** The columns that change while a recording runs. */
+function progressOf({ facts, measurements, clips, isDamaged }: Recording) {
+  const { state, clockShifts, nudgesOn } = facts;
+  const hasEnded = state === 'finished' || state === 'interrupted';
+  const oldest = clips.find(({ starred }) => !starred);
+  return {
+    state,
+    clockShifts,
+    nudgesOn,
+    endedAt: hasEnded ? momentIn(facts, measurements.elapsedSec).toISOString() : null,
+    oldestClipAt: isDamaged ? sql`oldest_clip_at` : oldest ? clipCreatedAt(facts, oldest) : null,
+    listenedMin: isDamaged ? sql`listened_min` : Math.floor(measurements.listenedSec / 60),
+    clipBytes: isDamaged ? sql`clip_bytes` : sumOf(clips, (clip) => clip.sizeBytes),
+  };
+}
+
+/** Follow any number of ended ones with one `regroupNights`. */
+export async function insertRecording(db: Sql, recording: Recording): Promise<void> {
+  const { facts, corrections } = recording;
+  const progress = progressOf(recording);
+  await db.insert(recordings).values({
+    ...facts,
+    ...progress,
+    factorIds: sortedSet(facts.factorIds),
+    nightId: facts.id,
+    corrections,
+    // One that is still running has a Report to come.
+    unread: progress.endedAt === null,
+  });
+  await db
+    .insert(recordingDetails)
+    .values({ recordingId: facts.id, packed: packDetail(recording) });
+  if (progress.endedAt)
+    await db.insert(nights).values(nightOf(placeRecordings([recording]), false));
+}
+
+export async function addRecordings(db: Sql, list: Recording[]): Promise<void> {
+  for (const recording of list) await insertRecording(db, recording);
+  await regroupNights(db);
+}
+
+/** A Start whose answer was lost may have left a row with nothing in it, which would block this. */
+export async function beginRecording(db: Sql, recording: Recording): Promise<void> {
+  const { endedAt, listenedMin, clipBytes } = recordings;
+  await db.delete(recordings).where(and(isNull(endedAt), eq(listenedMin, 0), eq(clipBytes, 0)));
+  await insertRecording(db, recording);
+}
+
+/** Saves what was measured, and leaves tags, note and corrections as they are stored. */
+export async function saveProgress(db: Sql, recording: Recording): Promise<void> {
+  const { id } = recording.facts;
+  await db.update(recordings).set(progressOf(recording)).where(eq(recordings.id, id));
+  if (recording.isDamaged) return;
+  await db
+    .update(recordingDetails)
+    .set({ packed: packDetail(recording) })
+    .where(eq(recordingDetails.recordingId, id));
+}
+
+export async function endRecording(db: Sql, recording: Recording): Promise<void> {
+  await saveProgress(db, recording);
+  await regroupNights(db);
+}
+
+/** Saves all of an ended recording. Follow a change of its corrections with `regroupNights`. */
+export async function updateRecording(db: Sql, recording: Recording): Promise<void> {
+  const { facts, corrections } = recording;
+  await saveProgress(db, recording);
+  await db
+    .update(recordings)
+    .set({ note: facts.note, factorIds: sortedSet(facts.factorIds), corrections })
+    .where(eq(recordings.id, facts.id));
+  await refreshNight(db, facts.id);
+}
+
+export async function forgetClipsOfDamaged(db: Sql, id: string): Promise<void> {
+  await db
+    .update(recordings)
+    .set({ clipBytes: 0, oldestClipAt: null })
+    .where(eq(recordings.id, id));
+  await refreshNight(db, id);
+}
+
+export async function tagUnendedRecording(db: Sql, factorIds: string[]): Promise<void> {
+  await db
+    .update(recordings)
+    .set({ factorIds: sortedSet(factorIds) })
+    .where(isNull(recordings.endedAt));
+}
+
+export async function markEndedRecordingsRead(db: Sql): Promise<void> {
+  await db
+    .update(recordings)
+    .set({ unread: false })
+    .where(and(isUnread, isNotNull(recordings.endedAt)));
+}
+
+/** The rows go before their folders are marked, which makes room in a full database. */
+async function deleteRecordings(db: Sql, condition?: SQL): Promise<void> {
+  const gone = await db.select({ id: recordings.id }).from(recordings).where(condition);
+  await db.delete(recordings).where(condition);
+  await markUntidy(
+    db,
+    gone.map(({ id }) => id),
+  );
+}
+
+export async function deleteNight(db: Sql, id: string): Promise<void> {
+  await deleteRecordings(db, eq(recordings.nightId, nightIdOf(id)));
+  await regroupNights(db);
+}
+
+export async function deleteAllNights(db: Sql): Promise<void> {
+  await db.delete(nights);
+  await deleteRecordings(db);
+}

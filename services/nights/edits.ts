@@ -1,0 +1,87 @@
+import { corrected, type Correction } from '@/data/night/corrections';
+import { reportOf } from '@/data/night/report';
+import { listSplitsAround, regroupNights } from '@/data/nightRows';
+import { findRecording, listRecordingsOfNight } from '@/data/recordingQueries';
+import { updateRecording } from '@/data/recordingWrites';
+import type { Sql } from '@/data/schema';
+import type { Recording, RecordingFacts } from '@/types/recordings';
+import { MAX_NOTE_LENGTH, type Night, type NightReport } from '@/types/records';
+import { sumOf } from '@/utils/numbers';
+
+import type { ServiceContext } from '../context';
+
+const lengthOf = (text: string) => [...text].length;
+
+/** What the user says about a night. Nothing that was measured changes. */
+export function createNightEdits({ database, clock, nightsChanged }: ServiceContext) {
+  async function save(work: (db: Sql) => Promise<void>): Promise<void> {
+    await database.write(work);
+    nightsChanged.call();
+  }
+
+  const annotate = (id: string, changeOf: (all: Recording[]) => Partial<RecordingFacts>[]) =>
+    save(async (db) => {
+      const recordings = await listRecordingsOfNight(db, id);
+      const changes = changeOf(recordings);
+      for (const [index, recording] of recordings.entries()) {
+        await updateRecording(db, {
+          ...recording,
+          facts: { ...recording.facts, ...changes[index] },
+        });
+      }
+    });
+
+  async function saveCorrected(db: Sql, recordings: Recording[]): Promise<void> {
+    const changedAt = new Date(clock.now()).toISOString();
+    for (const recording of recordings) {
+      await updateRecording(db, {
+        ...recording,
+        corrections: { ...recording.corrections, changedAt },
+      });
+    }
+    await regroupNights(db);
+  }
+
+  return {
+    setFactors: (id: string, factorIds: string[]) =>
+      annotate(id, (recordings) => recordings.map(() => ({ factorIds }))),
+
+    /** Notes that joining or a restore put together may be over the limit, and can still be edited. */
+    setNote: (id: string, note: string) =>
+      annotate(id, (recordings) => {
+        const storedLength = sumOf(recordings, ({ facts }) => lengthOf(facts.note) + 1) - 1;
+        if (lengthOf(note) > Math.max(MAX_NOTE_LENGTH, storedLength)) {
+          throw new RangeError(`A note holds at most ${MAX_NOTE_LENGTH} characters.`);
+        }
+        return recordings.map((_, index) => ({ note: index === 0 ? note : '' }));
+      }),
+
+    correct: (id: string, correction: Correction) =>
+      save(async (db) =>
+        saveCorrected(db, corrected(await listRecordingsOfNight(db, id), correction)),
+      ),
+
+    /** The Report as it would be after a trim, a claim or a choice of voices. */
+    async preview({ id, isNap }: Night, correction: Correction): Promise<NightReport> {
+      const recordings = await database.read((db) => listRecordingsOfNight(db, id));
+      return reportOf(corrected(recordings, correction), isNap);
+    },
+
+    canRejoin: async (night: Night) =>
+      (await database.read((db) => listSplitsAround(db, night))).length > 0,
+
+    /** Undoes a split, from either side of it. */
+    rejoin: (night: Night) =>
+      save(async (db) => {
+        const mended: Recording[] = [];
+        for (const id of await listSplitsAround(db, night)) {
+          const recording = (await findRecording(db, id))!;
+          mended.push({
+            ...recording,
+            corrections: { ...recording.corrections, standsApart: false },
+          });
+        }
+        await saveCorrected(db, mended);
+      }),
+  };
+}

@@ -1,0 +1,77 @@
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { loadFactors } from '@/data/factors';
+import { findNight } from '@/data/nightQueries';
+import { findUnendedRecording } from '@/data/recordingQueries';
+import { tagUnendedRecording } from '@/data/recordingWrites';
+import type { Sql } from '@/data/schema';
+import { loadSettings, saveSettings } from '@/data/settings';
+import type { Factor } from '@/types/records';
+import type { PlannedTags } from '@/types/settings';
+
+import type { ServiceContext } from './context';
+
+const DAWN_HOUR = 6;
+const NOON_HOUR = 12;
+
+/** An evening lasts until noon. Tags from the morning are for a day's sleep or the night to come. */
+function endOfEvening(plannedAt: Date): Date {
+  const at = (daysOn: number, hour: number) =>
+    setHours(startOfDay(addDays(plannedAt, daysOn)), hour);
+  if (plannedAt.getHours() < DAWN_HOUR) return at(0, NOON_HOUR);
+  return at(1, plannedAt.getHours() < NOON_HOUR ? DAWN_HOUR : NOON_HOUR);
+}
+
+/** What a night that starts now is tagged with. */
+export function tagsAtStart(planned: PlannedTags | null, factors: Factor[], now: Date): string[] {
+  const plan = planned && now < endOfEvening(new Date(planned.plannedAt)) ? planned : null;
+  return factors
+    .filter(
+      ({ id, hidden, everyNight }) =>
+        !hidden && (plan?.on.includes(id) || (everyNight && !plan?.off.includes(id))),
+    )
+    .map(({ id }) => id);
+}
+
+/**
+ * Planned tags are used up by a night with a score, so a false start or a nap leaves them for the
+ * real one. Resolves with what is left of the plan.
+ */
+export async function spendPlannedTags(db: Sql, recordingId: string): Promise<PlannedTags | null> {
+  const night = await findNight(db, recordingId);
+  if (night && night.score !== null && !night.isNap) await saveSettings(db, { plannedTags: null });
+  return (await loadSettings(db)).plannedTags;
+}
+
+/** The tags of the night that is running, or else of the one to come. */
+export function createTonightTags({ database, stores, clock }: ServiceContext) {
+  const isRunning = () => stores.session.getState().night !== null;
+  return {
+    async get(): Promise<string[]> {
+      const running = isRunning() && (await database.read(findUnendedRecording));
+      if (running) return running.facts.factorIds;
+      const { plannedTags } = stores.settings.getState();
+      return tagsAtStart(plannedTags, stores.factors.getState().factors, new Date(clock.now()));
+    },
+
+    /** Rejects, changing nothing, if it cannot be saved. */
+    async set(ids: string[]): Promise<void> {
+      const change = await database.write(async (db) => {
+        const nightly = (await loadFactors(db))
+          .filter((each) => each.everyNight)
+          .map(({ id }) => id);
+        const plannedTags = {
+          plannedAt: new Date(clock.now()).toISOString(),
+          on: ids.filter((id) => !nightly.includes(id)),
+          off: nightly.filter((id) => !ids.includes(id)),
+        };
+        await saveSettings(db, { plannedTags });
+        if (isRunning()) await tagUnendedRecording(db, ids);
+        return { plannedTags };
+      });
+      stores.settings.setState(change);
+    },
+  };
+}
