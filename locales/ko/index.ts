@@ -10,6 +10,8 @@ import soundCheck from './soundCheck.json';
 import system from './system.json';
 import tonight from './tonight.json';
 import transfer from './transfer.json';
+import trials from './trials.json';
+import voices from './voices.json';
 
 export const ko = {
   common,
@@ -24,4 +26,6 @@ export const ko = {
   system,
   tonight,
   transfer,
+  trials,
+  voices,
 };
