@@ -13,6 +13,7 @@ import { createClipFolders } from './clipFolders';
 import type { ServiceContext } from './context';
 import { deleteAllData } from './deleteAllData';
 import { createFactors } from './factors';
+import { createHistory } from './history';
 import { createNights } from './nights';
 import { createPlayback } from './playback';
 import { createReadiness } from './readiness';
@@ -90,6 +91,7 @@ export async function openServices(adapters: Adapters, stores: Stores) {
     tonightTags: createTonightTags(context),
     factors: createFactors(context),
     readiness: createReadiness(context),
+    history: createHistory(context),
     statistics: createStatistics(context),
     transfer: createTransfer(context),
     deleteAllData: () => deleteAllData(context, session, playback),

@@ -1,77 +1,87 @@
-import { useScrollToTop } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { YStack } from 'tamagui';
 
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Screen,
-  screenContentStyle,
-  ScrollArea,
-  Section,
-} from '@/components/ui';
-import { useFormats } from '@/hooks/useFormats';
-import { useNightListQuery } from '@/hooks/queries/useNightListQuery';
-import type { Night } from '@/types/records';
+import { Button, EmptyState, ErrorState, IconButton, Screen } from '@/components/ui';
+import { useTrendQuery } from '@/hooks/queries/useTrendQuery';
+import type { NightFilter } from '@/services/history';
+import { datesListedWith, type TrendView } from '@/services/history/trends';
 
-import { NightRow } from './NightRow';
+import { DamagedNights } from './DamagedNights';
+import { NightList } from './NightList';
+import { SearchCard } from './SearchCard';
 import { TrendCard } from './TrendCard';
-import { useTrend } from './useTrend';
-
-const FIRST_PAGE = 30;
-
-const monthOf = (night: Night | undefined) => night?.nightDate.slice(0, 7);
-
-function NightList() {
-  const { t } = useTranslation('history');
-  const formats = useFormats();
-  const trend = useTrend();
-  const list = useRef<FlatList<Night>>(null);
-  useScrollToTop(list);
-  // Each page doubles the list. Read in one query, it can never skip or repeat a night.
-  const [limit, setLimit] = useState(FIRST_PAGE);
-  const { data: nights, isError, refetch } = useNightListQuery(limit);
-
-  if (isError) return <ErrorState onRetry={() => void refetch()} />;
-  // Waiting for both keeps the trend from pushing the list down as it arrives.
-  if (!nights || (trend.data === undefined && !trend.isError)) return <LoadingState />;
-
-  return (
-    <FlatList
-      ref={list}
-      testID="nights"
-      renderScrollComponent={(props) => <ScrollArea {...props} />}
-      data={nights}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <YStack paddingTop="2">
-          {monthOf(item) === monthOf(nights[index - 1]) ? (
-            <NightRow night={item} />
-          ) : (
-            <Section title={formats.date(item.nightDate, 'monthYear')}>
-              <NightRow night={item} />
-            </Section>
-          )}
-        </YStack>
-      )}
-      ListHeaderComponent={<TrendCard {...trend} />}
-      ListEmptyComponent={<EmptyState title={t('empty.title')} message={t('empty.message')} />}
-      initialNumToRender={8}
-      windowSize={7}
-      onEndReached={() => nights.length === limit && setLimit(limit * 2)}
-      contentContainerStyle={screenContentStyle}
-    />
-  );
-}
 
 export function HistoryScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['history', 'common']);
+  const [view, setView] = useState<TrendView>({ period: 'week', periodsBack: 0 });
+  const [listsEarlier, setListsEarlier] = useState(false);
+  // A search takes the chart's place, because it looks through every period.
+  const [search, setSearch] = useState<NightFilter | null>(null);
+  const { data: trend, isError, refetch } = useTrendQuery(view);
+
+  function filterOf(): NightFilter | undefined {
+    if (search || trend === null) return search ?? {};
+    return trend && datesListedWith({ ...trend, hasEarlier: trend.hasEarlier && !listsEarlier });
+  }
+  const filter = filterOf();
+
+  function show(chosen: TrendView): void {
+    setView(chosen);
+    setListsEarlier(false);
+  }
+
+  function emptyState() {
+    const why = search ? 'noMatch' : trend ? 'emptyPeriod' : 'empty';
+    const icon = (
+      { noMatch: 'search', emptyPeriod: 'calendar-outline', empty: undefined } as const
+    )[why];
+    return <EmptyState icon={icon} title={t(`${why}.title`)} message={t(`${why}.message`)} />;
+  }
+
   return (
-    <Screen title={t('tabs.history')} scroll={false}>
-      <NightList />
+    <Screen
+      title={t('common:tabs.history')}
+      scroll={false}
+      action={
+        (trend || search) && (
+          <IconButton
+            icon={search ? 'close' : 'search'}
+            label={t(search ? 'search.close' : 'search.open')}
+            onPress={() => setSearch(search ? null : {})}
+          />
+        )
+      }
+    >
+      {isError ? (
+        <ErrorState onRetry={() => void refetch()} />
+      ) : (
+        <NightList
+          key={search ? 'search' : 'period'}
+          filter={filter}
+          empty={emptyState()}
+          header={
+            <YStack gap="3">
+              <DamagedNights />
+              {search ? (
+                <SearchCard search={search} onChange={setSearch} />
+              ) : (
+                trend && <TrendCard trend={trend} onView={show} />
+              )}
+            </YStack>
+          }
+          footer={
+            filter?.from ? (
+              <Button
+                variant="text"
+                label={t('listEarlier')}
+                onPress={() => setListsEarlier(true)}
+                style={{ marginTop: 8 }}
+              />
+            ) : null
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -8,28 +8,41 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
 import { factorLabel } from '@/i18n/factorNames';
 import type { Night } from '@/types/records';
+import { clockFaceAt } from '@/utils/bedroomClock';
 
 export const NightRow = memo(function NightRow({ night }: { night: Night }) {
-  const { t, i18n } = useTranslation(['history', 'common', 'report']);
+  const { t, i18n } = useTranslation(['history', 'common']);
   const formats = useFormats();
   const allFactors = useAppStore('factors', (state) => state.factors);
   const factors = allFactors.filter(({ id }) => night.factorIds.includes(id));
   const { score, snoreMin } = night;
-  const partial = night.state === 'interrupted';
+  const labels = [
+    { tone: 'warm', label: t('damaged.label'), applies: night.isDamaged },
+    { tone: 'info', label: t('nap'), applies: night.isNap },
+    { tone: 'warm', label: t('common:partialNight'), applies: night.state === 'interrupted' },
+    { tone: 'neutral', label: t('common:tooShort'), applies: score === null && !night.isDamaged },
+    { tone: 'neutral', label: t('leftOut'), applies: night.leftOut },
+  ] as const;
+  const shownLabels = labels.filter(({ applies }) => applies);
+  const startDate = clockFaceAt(night, 0).toISOString().slice(0, 10);
+  const startDay =
+    startDate === night.nightDate ? '' : `${formats.date(startDate, 'weekdayShort')} `;
+  const note = night.note.replace(/\s+/g, ' ').trim();
   const snoring =
-    snoreMin > 0 ? t('snored', { time: formats.duration(snoreMin * 60) }) : t('report:noSnoring');
+    snoreMin > 0 ? t('snored', { time: formats.duration(snoreMin * 60) }) : t('noSnoring');
   // A night that was hardly listened to must not read as a quiet one.
   const details = [
-    formats.nightTime(night),
+    startDay + formats.nightTime(night),
     ...(night.listenedMin + snoreMin > 0 ? [snoring] : []),
   ];
 
   const spoken = [
     formats.date(night.nightDate, 'long'),
-    score === null ? t('common:tooShort') : `${t('common:snoreScore')} ${score}`,
-    ...(partial ? [t('common:partialNight')] : []),
+    ...(score === null ? [] : [`${t('common:snoreScore')} ${score}`]),
+    ...shownLabels.map(({ label }) => label),
     ...details,
     ...factors.map((factor) => factorLabel(factor, i18n.language)),
+    ...(note ? [note] : []),
   ];
 
   return (
@@ -53,10 +66,16 @@ export const NightRow = memo(function NightRow({ night }: { night: Night }) {
             ))}
           </XStack>
           <Caption>{details.join(' · ')}</Caption>
-          {(partial || score === null) && (
+          {note ? (
+            <Caption color="textSoft" numberOfLines={1}>
+              {note}
+            </Caption>
+          ) : null}
+          {shownLabels.length > 0 && (
             <XStack flexWrap="wrap" gap="1" marginTop={2}>
-              {partial && <Tag tone="warm" label={t('common:partialNight')} />}
-              {score === null && <Tag label={t('common:tooShort')} />}
+              {shownLabels.map(({ tone, label }) => (
+                <Tag key={label} tone={tone} label={label} />
+              ))}
             </XStack>
           )}
         </YStack>

@@ -1,32 +1,45 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
-import { Card, ErrorState, IconButton, Segments, Strong } from '@/components/ui';
+import { Card, IconButton, Segments, Strong } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
-import { TREND_PERIODS, type TrendBar } from '@/services/statistics/trends';
+import {
+  monthOfBar,
+  TREND_METRICS,
+  TREND_PERIODS,
+  type Trend,
+  type TrendBar,
+  type TrendMetric,
+  type TrendView,
+} from '@/services/history/trends';
 
 import { TrendChart } from './TrendChart';
-import type { TrendQuery } from './useTrend';
+import { TrendChange } from './TrendFigure';
 
 /** A range then wraps between its dates, not within one. */
 const unbroken = (date: string) => date.replaceAll(' ', '\u00a0');
 
-export function TrendCard({ data: trend, isError, refetch, view, setView }: TrendQuery) {
+interface TrendCardProps {
+  trend: Trend;
+  onView(view: TrendView): void;
+}
+
+export function TrendCard({ trend, onView }: TrendCardProps) {
   const { t } = useTranslation('history', { keyPrefix: 'trend' });
   const formats = useFormats();
-  if (isError) return <ErrorState onRetry={() => void refetch()} />;
-  if (!trend) return null;
+  const [metric, setMetric] = useState<TrendMetric>('score');
 
-  const { period, from, to, earlier, later } = trend;
+  const { view, from, to } = trend;
+  const { period, periodsBack } = view;
   const withinOneYear = from.slice(0, 4) === to.slice(0, 4);
   const datesOf = (date: string) => ({
     short: unbroken(formats.date(date, 'short')),
     withYear: unbroken(formats.date(date, 'withYear')),
   });
-  const show = (until: string | null) => until && setView({ period, until });
   function open(bar: TrendBar): void {
-    if (period === 'year') setView({ period: 'month', until: bar.to });
+    if (period === 'year') onView(monthOfBar(trend, bar));
     else router.navigate(`/night/${bar.nightId}`);
   }
 
@@ -35,16 +48,16 @@ export function TrendCard({ data: trend, isError, refetch, view, setView }: Tren
       <Segments
         label={t('title')}
         choices={TREND_PERIODS.map((value) => ({ value, label: t(`${value}.name`) }))}
-        value={view.period}
-        onChange={(chosen) => setView({ period: chosen })}
+        value={period}
+        onChange={(chosen) => onView({ period: chosen, periodsBack: 0 })}
       />
       <XStack alignItems="center" marginHorizontal={-8}>
         <IconButton
           plain
           icon="chevron-back"
           label={t(`${period}.earlier`)}
-          disabled={!earlier}
-          onPress={() => show(earlier)}
+          disabled={!trend.hasEarlier}
+          onPress={() => onView({ ...view, periodsBack: periodsBack + 1 })}
         />
         <Strong flex={1} fontSize={13} color="textSoft" textAlign="center">
           {t(withinOneYear ? 'withinYear' : 'acrossYears', {
@@ -56,11 +69,20 @@ export function TrendCard({ data: trend, isError, refetch, view, setView }: Tren
           plain
           icon="chevron-forward"
           label={t(`${period}.later`)}
-          disabled={!later}
-          onPress={() => show(later)}
+          disabled={periodsBack === 0}
+          onPress={() => onView({ ...view, periodsBack: periodsBack - 1 })}
         />
       </XStack>
-      <TrendChart trend={trend} onOpen={open} />
+      <TrendChart trend={trend} metric={metric} onOpen={open} />
+      <XStack justifyContent="center" marginVertical="2">
+        <TrendChange trend={trend} metric={metric} />
+      </XStack>
+      <Segments
+        label={t('measure')}
+        choices={TREND_METRICS.map((value) => ({ value, label: t(`${value}.name`) }))}
+        value={metric}
+        onChange={setMetric}
+      />
     </Card>
   );
 }

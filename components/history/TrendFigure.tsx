@@ -2,18 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
 import { Caption, Display, Strong, Tag } from '@/components/ui';
-import type { Trend } from '@/services/statistics/trends';
+import type { Trend, TrendMetric } from '@/services/history/trends';
+
+import { useTrendMetric } from './useTrendMetric';
 
 interface TrendFigureProps {
-  score: number | null;
+  value: number | null;
   name: string;
   detail: string;
 }
 
-export function TrendFigure({ score, name, detail }: TrendFigureProps) {
+export function TrendFigure({ value, name, detail }: TrendFigureProps) {
   return (
     <XStack alignItems="center" gap="3" paddingHorizontal="2" testID="trend-figure">
-      <Display>{score === null ? '—' : Math.round(score)}</Display>
+      <Display>{value ?? '—'}</Display>
       <YStack flex={1}>
         <Strong>{name}</Strong>
         <Caption>{detail}</Caption>
@@ -22,28 +24,27 @@ export function TrendFigure({ score, name, detail }: TrendFigureProps) {
   );
 }
 
-const CHANGES = {
+const DIRECTIONS = {
   lower: { tone: 'light', icon: 'arrow-down' },
   higher: { tone: 'heavy', icon: 'arrow-up' },
-  same: { tone: 'neutral' },
-  unknown: { tone: 'neutral' },
 } as const;
 
-export function TrendChange({ period, change }: Pick<Trend, 'period' | 'change'>) {
+export function TrendChange({ trend, metric }: { trend: Trend; metric: TrendMetric }) {
   const { t } = useTranslation('history', { keyPrefix: 'trend' });
-  const points = Math.round(Math.abs(change ?? 0));
-  function kindOfChange(): keyof typeof CHANGES {
-    if (change === null) return 'unknown';
-    if (points === 0) return 'same';
-    return change < 0 ? 'lower' : 'higher';
-  }
-  const kind = kindOfChange();
+  const { withUnit, notableChange } = useTrendMetric(metric);
+  const [now, then] = [trend[metric], trend.before[metric]];
+  const before = t(`${trend.view.period}.before`);
+  if (now === null || then === null) return <Tag label={t('change.unknown')} />;
+  if (now === then) return <Tag label={t('change.same', { before })} />;
+
+  const size = Math.abs(now - then);
+  const direction = now < then ? 'lower' : 'higher';
+  const { tone, icon } = DIRECTIONS[direction];
   return (
-    <XStack justifyContent="center" marginTop="2">
-      <Tag
-        {...CHANGES[kind]}
-        label={t(`change.${kind}`, { points, before: t(`${period}.before`) })}
-      />
-    </XStack>
+    <Tag
+      icon={icon}
+      tone={size >= notableChange ? tone : 'neutral'}
+      label={t(`change.${direction}`, { amount: withUnit(size), before })}
+    />
   );
 }

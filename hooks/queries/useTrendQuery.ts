@@ -1,15 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import type { TrendPeriod } from '@/services/statistics/trends';
+import type { TrendView } from '@/services/history/trends';
 
 import { useServices } from '../useServices';
 import { useQueryInView } from './useQueryInView';
 
-export function useTrendQuery(period: TrendPeriod, until?: string) {
-  const { statistics } = useServices();
+export function useTrendQuery(view: TrendView) {
+  const { history } = useServices();
   return useQueryInView({
-    queryKey: ['trend', period, until],
-    queryFn: () => statistics.trend(period, until),
+    queryKey: ['trend', view],
+    queryFn: () => history.trend(view),
     placeholderData: keepPreviousData,
   });
 }

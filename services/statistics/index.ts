@@ -3,15 +3,11 @@ import type { Factor } from '@/types/records';
 
 import type { ServiceContext } from '../context';
 import { insightsOf } from './insights';
-import { loadTrend, type TrendPeriod } from './trends';
 
 /** Figures across nights. SQLite adds them up, so ten years cost little more than a month. */
 export function createStatistics({ database, stores, clock }: ServiceContext) {
   return {
     insights: async (factors: Factor[] = stores.factors.getState().factors) =>
       insightsOf(await database.read((db) => tallyByFactorSet(db, new Date(clock.now()))), factors),
-
-    trend: (period: TrendPeriod, until?: string) =>
-      database.read((db) => loadTrend(db, new Date(clock.now()), period, until)),
   };
 }
