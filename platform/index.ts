@@ -4,6 +4,8 @@ import { createClassifier } from '@/detection/classifier';
 import type { Adapters } from '@/types/adapters';
 
 import { AudioSession } from './AudioSession';
+import { createChimePlayer } from './chimePlayer';
+import { createClipPlayer } from './clipPlayer';
 import { clipStore } from './clipStore';
 import { clock } from './clock';
 import { connect } from './database';
@@ -13,7 +15,6 @@ import { createMicrophone } from './microphone';
 import { loadNetwork } from './networks';
 import { createNotifier } from './notifier';
 import { createPermissions } from './permissions';
-import { createChimePlayer, createClipPlayer } from './players';
 import { createSurfaces } from './surfaces';
 
 export function createPhoneAdapters(): Adapters {
@@ -27,6 +28,7 @@ export function createPhoneAdapters(): Adapters {
     microphone: createMicrophone(audioSession),
     clock,
     clipStore,
+    clipFormat: { mimeType: 'audio/mp4', extension: 'm4a' },
     clipPlayer: createClipPlayer(audioSession),
     chimePlayer: createChimePlayer(audioSession),
     notifier: createNotifier(),

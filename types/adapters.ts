@@ -72,12 +72,34 @@ export type Chime = 'bedtime' | 'wake';
 /** The most that each bundled sound lasts. */
 export const CHIME_SEC: Record<Chime, number> = { bedtime: 1.8, wake: 6 };
 
+export const NUDGE_KINDS = ['sound', 'vibration'] as const;
+export const NUDGE_LEVELS = ['low', 'medium', 'high'] as const;
+export type NudgeLevel = (typeof NUDGE_LEVELS)[number];
+
+export interface Nudge {
+  kind: (typeof NUDGE_KINDS)[number];
+  /** A sound's volume, or one to three pulses of a vibration. */
+  level: NudgeLevel;
+}
+
+/** The most that any nudge lasts. */
+export const NUDGE_SEC = 2;
+
 export interface ChimePlayer {
   /** Resolves once the sound has begun. It leaves the microphone open. */
   play(chime: Chime): Promise<void>;
+  /** Likewise, on a locked phone in a night or as a preview outside one. */
+  nudge(nudge: Nudge): Promise<void>;
 }
 
 export type NoticeId = Chime | 'listeningStopped';
+
+export interface Reminder {
+  /** HH:mm, local time. */
+  time: string;
+  /** It does not come until after this wall time, and then returns without the app's help. */
+  quietUntilMs: number | null;
+}
 
 /** Local notifications. The adapter words each notice from its id. */
 export interface Notifier {
@@ -85,6 +107,8 @@ export interface Notifier {
   schedule(id: NoticeId, time: Date, sound: Chime | null): Promise<void>;
   /** Removes the notice, whether it is waiting or already shown. */
   cancel(id: NoticeId): Promise<void>;
+  /** Replaces the daily bedtime reminder, waiting or shown. One call at a time. */
+  setReminder(reminder: Reminder | null): Promise<void>;
   permission(): Promise<PermissionState>;
 }
 
@@ -98,6 +122,8 @@ export interface Permissions {
 export interface LiveStatus {
   /** Wall time less the night's elapsed time, so that a system timer survives a clock change. */
   startedAtMs: number;
+  /** The wall time at which listening begins. Only while the delay runs. */
+  listensAtMs?: number;
   snoreCount: number;
   paused: boolean;
 }
@@ -163,6 +189,8 @@ export interface Adapters {
   microphone: Microphone;
   clock: Clock;
   clipStore: ClipStore;
+  /** What the clip store encodes, for a clip that is saved as a file. The extension has no dot. */
+  clipFormat: { mimeType: string; extension: string };
   clipPlayer: ClipPlayer;
   chimePlayer: ChimePlayer;
   notifier: Notifier;

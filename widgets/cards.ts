@@ -8,11 +8,15 @@ import type { WidgetSnapshot } from '@/types/records';
 // Surfaces are worded here, not natively, so that they follow the language chosen in the app.
 const t = i18n.getFixedT(null, 'system');
 
-export function statusCard({ startedAtMs, snoreCount, paused }: LiveStatus): StatusCard {
+export function statusCard(status: LiveStatus): StatusCard {
+  const { startedAtMs, listensAtMs = null, snoreCount, paused } = status;
+  const waiting = listensAtMs !== null;
+  const doing = waiting ? 'live.waiting' : 'live.listening';
   return {
     startedAtMs,
-    title: t(paused ? 'live.paused' : 'live.listening'),
-    detail: t('live.snoreCount', { snoreCount }),
+    listensAtMs,
+    title: t(paused ? 'live.paused' : doing),
+    detail: waiting ? t('live.waitingDetail') : t('live.snoreCount', { snoreCount }),
     staleDetail: t('live.stale'),
     stopLabel: t('live.stop'),
     color: paused ? palette.peach : palette.periwinkle,

@@ -17,9 +17,10 @@ export const idleAdapters: Omit<Adapters, 'connect' | 'sha256' | 'newId'> = {
     list: async () => [],
     remove: nothing,
   },
+  clipFormat: { mimeType: 'audio/mp4', extension: 'm4a' },
   clipPlayer: { play: nothing, stop: nothing },
-  chimePlayer: { play: nothing },
-  notifier: { schedule: nothing, cancel: nothing, permission: granted },
+  chimePlayer: { play: nothing, nudge: nothing },
+  notifier: { schedule: nothing, cancel: nothing, setReminder: nothing, permission: granted },
   permissions: {
     microphone: granted,
     requestMicrophone: granted,

@@ -21,6 +21,7 @@ export const browserAdapters: Adapters = {
   microphone,
   clock,
   clipStore,
+  clipFormat: { mimeType: 'audio/wav', extension: 'wav' },
   clipPlayer,
   chimePlayer,
   notifier,

@@ -5,6 +5,7 @@ import type {
   Chime,
   LiveStatus,
   NoticeId,
+  Nudge,
   PermissionState,
   SurfaceCommand,
 } from '@/types/adapters';
@@ -27,6 +28,9 @@ export interface PhoneState {
   /** How far audio fed at full speed has moved the clock. */
   clockAheadMs: number;
   notices: { id: NoticeId; timeMs: number; sound: Chime | null }[];
+  /** When the bedtime reminder first comes. */
+  reminderAtMs: number | null;
+  lastNudge: (Nudge & { timeMs: number }) | null;
   liveStatus: LiveStatus | null;
   snapshot: WidgetSnapshot;
   /** The language that the app last worded its surfaces in. */
@@ -46,6 +50,8 @@ export const NEW_PHONE: PhoneState = {
   freeBytes: 32e9,
   clockAheadMs: 0,
   notices: [],
+  reminderAtMs: null,
+  lastNudge: null,
   liveStatus: null,
   snapshot: { score: null, nightDate: null },
   language: 'en',

@@ -1,14 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { Asset } from 'expo-asset';
 
-import type { Chime, ChimePlayer, ClipPlayer } from '@/types/adapters';
+import { NUDGE_VOLUMES, SOUND_ASSETS } from '@/assets/sounds';
+import type { ChimePlayer, ClipPlayer } from '@/types/adapters';
 
 import { clipFile } from './clipStore';
-
-const CHIMES: Record<Chime, number> = {
-  bedtime: require('../../assets/sounds/bedtime.wav'),
-  wake: require('../../assets/sounds/wake.wav'),
-};
+import { changePhone, phoneTimeMs } from './phone';
 
 let playing = new AbortController();
 
@@ -37,9 +34,18 @@ export const clipPlayer: ClipPlayer = {
 
 const chimeStarting = new Mutex();
 
+function ring(asset: number, volume: number): Promise<void> {
+  const audio = Object.assign(new Audio(Asset.fromModule(asset).uri), { volume });
+  return chimeStarting.runExclusive(() => audio.play());
+}
+
+/** A computer cannot vibrate, so the panel lists the last nudge. */
 export const chimePlayer: ChimePlayer = {
-  play: (chime) =>
-    chimeStarting.runExclusive(() => new Audio(Asset.fromModule(CHIMES[chime]).uri).play()),
+  play: (chime) => ring(SOUND_ASSETS[chime], 1),
+  async nudge(nudge) {
+    changePhone({ lastNudge: { ...nudge, timeMs: phoneTimeMs() } });
+    if (nudge.kind === 'sound') await ring(SOUND_ASSETS.nudge, NUDGE_VOLUMES[nudge.level]);
+  },
 };
 
 /** The app stops listening for a moment as a chime begins, which must not fall amid fed audio. */

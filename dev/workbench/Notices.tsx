@@ -4,15 +4,16 @@ import { changePhone } from '../standIns/phone';
 import { clockTime, usePhone } from './usePhone';
 import styles from './workbench.module.css';
 
-const NAMES: Record<NoticeId, string> = {
+const NAMES: Record<NoticeId | 'reminder', string> = {
   bedtime: 'Bedtime notice',
   wake: 'Wake-up notice',
   listeningStopped: '“Listening stopped” notice',
+  reminder: 'Bedtime reminder',
 };
 
 /** The phone's clock, and the notices that are scheduled by it. */
 export function Notices() {
-  const { notices, nowMs, clockAheadMs } = usePhone();
+  const { notices, lastNudge, nowMs, clockAheadMs } = usePhone();
   return (
     <ul aria-label="Clock and notices">
       <li className={styles.row}>
@@ -33,6 +34,14 @@ export function Notices() {
           </p>
         </li>
       ))}
+      {lastNudge && (
+        <li className={styles.row}>
+          <span>Last nudge</span>
+          <p>
+            {lastNudge.level} {lastNudge.kind}, {clockTime(lastNudge.timeMs)}
+          </p>
+        </li>
+      )}
     </ul>
   );
 }

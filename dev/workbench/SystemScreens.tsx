@@ -21,13 +21,14 @@ export function Widget() {
 
 function LiveActivity({ status, onStop }: { status: LiveStatus; onStop(): void }) {
   const { title, detail, stopLabel } = statusCard(status);
-  const elapsedSec = Math.max(0, Math.floor((usePhone().nowMs - status.startedAtMs) / 1000));
+  const { nowMs } = usePhone();
+  const timerMs = status.listensAtMs ? status.listensAtMs - nowMs : nowMs - status.startedAtMs;
   return (
     <article aria-label="Live Activity">
       <Moon size={48} halo={false} />
       <div>
         <h3>
-          {title} <time>{currentFormats().timer(elapsedSec)}</time>
+          {title} <time>{currentFormats().timer(Math.max(0, Math.floor(timerMs / 1000)))}</time>
         </h3>
         <p>{detail}</p>
       </div>

@@ -11,7 +11,9 @@ export function usePhone() {
     const timer = setInterval(() => setRealMs(Date.now()), 500);
     return () => clearInterval(timer);
   }, []);
-  return { ...state, nowMs: realMs + state.clockAheadMs };
+  const { reminderAtMs: timeMs } = state;
+  const reminder = timeMs === null ? [] : [{ id: 'reminder', timeMs, sound: null } as const];
+  return { ...state, notices: [...state.notices, ...reminder], nowMs: realMs + state.clockAheadMs };
 }
 
 export function clockTime(ms: number): string {

@@ -6,6 +6,7 @@ import { createStores } from '@/stores';
 import type {
   Adapters,
   Chime,
+  Nudge,
   PermissionState,
   PlaybackListener,
   SurfaceCommand,
@@ -37,8 +38,9 @@ export class FakePhone {
   /** By default, whatever passes the gate is a snore. */
   createClassifier = async (): Promise<Classifier> => scriptedClassifier(() => 'snore');
   readonly chimesPlayed: { chime: Chime; atMs: number }[] = [];
+  readonly nudges: (Nudge & { atMs: number })[] = [];
   readonly microphone = new FakeMicrophone();
-  readonly notifier = new FakeNotifier();
+  readonly notifier = new FakeNotifier(() => this.nowMs);
   readonly surfaces = new FakeSurfaces();
   readonly documents = new FakeDocuments();
   readonly heartbeats = new Listeners();
@@ -104,7 +106,7 @@ export class FakePhone {
   advance(seconds: number) {
     this.nowMs += seconds * 1000;
     this.steadyMs += seconds * 1000;
-    this.notifier.fireDue(this.nowMs);
+    this.notifier.fireDue();
   }
 
   async tap(name: SurfaceCommand['name'], secondsAgo = 0) {
@@ -124,6 +126,7 @@ export class FakePhone {
     );
     return {
       clipStore,
+      clipFormat: { mimeType: 'audio/mp4', extension: 'm4a' },
       microphone: this.microphone,
       notifier: this.notifier,
       surfaces: this.surfaces,
@@ -146,6 +149,7 @@ export class FakePhone {
       },
       chimePlayer: {
         play: async (chime) => void this.chimesPlayed.push({ chime, atMs: this.nowMs }),
+        nudge: async (nudge) => void this.nudges.push({ ...nudge, atMs: this.nowMs }),
       },
       permissions: {
         microphone: async () => this.microphonePermission,

@@ -18,7 +18,6 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
       wakeChime: '04:15',
     });
     const { audio, nightWatch, notifications } = system;
-    audio.players[0]!.finish();
 
     for (let hour = 0; hour < 6; hour++) {
       await system.pass(1800, room);
@@ -45,7 +44,10 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
       ['noAudio', 5],
       ['microphoneBusy', 60],
     ]);
-    expect(audio.players.map(({ source }) => source)).toEqual(['bedtime.wav', 'wake.wav']);
+    expect(nightWatch.sounds.map(({ uri }) => uri)).toEqual([
+      'file:///bedtime.wav',
+      'file:///wake.wav',
+    ]);
     expect(notifications.everShown).toEqual(['bedtime', 'wake']);
     expect(notifications.shown.size + notifications.waiting.size).toBe(0);
     expect(nightWatch).toMatchObject({ beating: false, status: null, score: { score: 21 } });

@@ -50,6 +50,6 @@ test('neither a chime nor a clip takes the microphone away', async () => {
   await chimePlayer.play('wake');
   await clipPlayer.play('night/1.m4a', 0, newListener());
   for (const player of system.audio.players) player.finish();
-  expect(system.audio.players[0]).toMatchObject({ source: 'wake.wav', heard: true });
+  expect(system.nightWatch.sounds).toEqual([{ uri: 'file:///wake.wav', volume: 1 }]);
   expect(system.audio.stream!.delivering).toBe(true);
 });

@@ -1,10 +1,11 @@
-/** Synthesises the two chimes into assets/sounds. It needs ffmpeg, which writes the WAV files. */
+/** Synthesises the chimes and the nudge into assets/sounds. It needs ffmpeg, which writes the WAV files. */
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 
-import { CHIME_SEC, type Chime } from '@/types/adapters';
+import { CHIME_SEC, NUDGE_SEC } from '@/types/adapters';
 import { sumOf } from '@/utils/numbers';
 
+const SOUND_SEC = { ...CHIME_SEC, nudge: NUDGE_SEC };
 const RATE = 22_050;
 const ATTACK_SEC = 0.014;
 const FADE_SEC = 0.6;
@@ -26,7 +27,7 @@ const PARTIALS = [
 type Strike = [atSec: number, note: keyof typeof NOTE_HZ, force: number];
 
 interface Tune {
-  chime: Chime;
+  chime: keyof typeof SOUND_SEC;
   peak: number;
   ringSec: number;
   strikes: Strike[];
@@ -58,6 +59,16 @@ const TUNES: Tune[] = [
       [3.5, 'D5', 0.45],
     ],
   },
+  {
+    chime: 'nudge',
+    peak: 0.7,
+    ringSec: 0.3,
+    strikes: [
+      [0, 'D5', 0.6],
+      [0.45, 'D5', 0.8],
+      [0.9, 'D5', 1],
+    ],
+  },
 ];
 
 const easeIn = (share: number) => Math.sin((Math.PI / 2) * Math.min(1, share)) ** 2;
@@ -73,7 +84,7 @@ function bell(sec: number, hz: number, ringSec: number): number {
 }
 
 function render({ chime, peak, ringSec, strikes }: Tune): Float32Array {
-  const seconds = CHIME_SEC[chime] - SPARE_SEC;
+  const seconds = SOUND_SEC[chime] - SPARE_SEC;
   const samples = Float32Array.from({ length: Math.floor(seconds * RATE) }, (_, index) => {
     const sec = index / RATE;
     const bells = sumOf(

@@ -17,6 +17,7 @@ export class FakeNightWatch extends Emitter {
   liveActivitiesOn = true;
   score: any = null;
   lastPcm?: Uint8Array;
+  readonly sounds: { uri: string; volume: number }[] = [];
   readonly outsideBackups: string[] = [];
   private shown: { card: any; sinceMs: number } | null = null;
   private commands: object[] = [];
@@ -74,6 +75,10 @@ export class FakeNightWatch extends Emitter {
     this.lastPcm = pcm;
     const seconds = pcm.length / 2 / sampleRate;
     this.host.files.save(uri, new Uint8Array(Math.ceil((seconds * bitRate) / 8)));
+  }
+
+  async playSound(uri: string, volume: number) {
+    this.sounds.push({ uri, volume });
   }
 
   async saveScore(card: string) {

@@ -1,16 +1,11 @@
 import { createAudioPlayer, type AudioSource, type AudioStatus } from 'expo-audio';
 
-import type { Chime, ChimePlayer, ClipPlayer, PlaybackListener } from '@/types/adapters';
+import type { ClipPlayer, PlaybackListener } from '@/types/adapters';
 
 import type { AudioSession } from './AudioSession';
 import { clipFile } from './clipStore';
 
 const PROGRESS_MS = 100;
-
-const CHIMES: Record<Chime, number> = {
-  bedtime: require('../assets/sounds/bedtime.wav'),
-  wake: require('../assets/sounds/wake.wav'),
-};
 
 interface Sound {
   /** Resolves when the sound is heard or was stopped first, and rejects if it cannot play. */
@@ -86,19 +81,5 @@ export function createClipPlayer(session: AudioSession): ClipPlayer {
       await sound.begun;
     },
     stop,
-  };
-}
-
-export function createChimePlayer(session: AudioSession): ChimePlayer {
-  // Held here, since a player that nothing refers to can be collected in mid-chime.
-  let sound: Sound | null = null;
-
-  return {
-    async play(chime) {
-      await session.prepare();
-      sound?.stop();
-      sound = playOnce(CHIMES[chime], 0);
-      await sound.begun;
-    },
   };
 }
