@@ -14,7 +14,7 @@ interface Sound {
 }
 
 /** Plays a source once, and frees its player however it ends. */
-function playOnce(source: AudioSource, fromSec: number, listener?: PlaybackListener): Sound {
+function playOnce(source: AudioSource, fromSec: number, listener: PlaybackListener): Sound {
   // By default a player that finishes deactivates iOS's audio session, which would end the night.
   const options = { updateInterval: PROGRESS_MS, keepAudioSessionActive: true };
   const player = createAudioPlayer(source, options);
@@ -47,11 +47,11 @@ function playOnce(source: AudioSource, fromSec: number, listener?: PlaybackListe
       finish(new Error(status.error));
     } else if (status.didJustFinish || status.error || pausedBySystem) {
       finish();
-      listener?.onEnd();
+      listener.onEnd(!status.didJustFinish);
     } else if (status.playing) {
       phase = 'playing';
       settle();
-      listener?.onProgress(status.currentTime);
+      listener.onProgress(status.currentTime);
     } else if (status.isLoaded && phase === 'loading') {
       start().catch(finish);
     }

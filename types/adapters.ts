@@ -57,7 +57,8 @@ export interface ClipStore {
 
 export interface PlaybackListener {
   onProgress(positionSec: number): void;
-  onEnd(): void;
+  /** Cut short by a fault or the system, as when a call comes or the headphones go. */
+  onEnd(cutShort?: boolean): void;
 }
 
 export interface ClipPlayer {
