@@ -1,9 +1,12 @@
 import { Mutex } from 'async-mutex';
 
+import type { Clip, Night } from '@/types/records';
 import { attempt } from '@/utils/attempt';
 
 import type { ServiceContext } from '../context';
+import type { Nights } from '../nights';
 import { writeBackup, type BackupOptions, type Tally } from './backupWriter';
+import { saveClipFile } from './clipFile';
 import type { JobOptions } from './job';
 import { writeNightsCsv } from './nightsCsv';
 import { TransferError } from './problems';
@@ -16,7 +19,7 @@ import { summaryHtml } from './summaryHtml';
  * Files that the user saves or opens. Where the cause of a failure is known, a closed picker
  * included, the promise rejects with a `TransferError`.
  */
-export function createTransfer(context: ServiceContext) {
+export function createTransfer(context: ServiceContext, nights?: Nights) {
   const { documents, clock } = context;
   // One restore's tidying would remove the files that another has yet to save rows for.
   const restoring = new Mutex();
@@ -35,6 +38,7 @@ export function createTransfer(context: ServiceContext) {
   return {
     summary: () => loadSummary(context),
     restore,
+    saveClip: (night: Night, clip: Clip) => saveClipFile(context, night, clip),
 
     saveBackup: (options: BackupOptions) =>
       saveFile(context, fileName(clock, 'backup', 'hushmoon'), 'application/octet-stream', (sink) =>

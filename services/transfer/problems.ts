@@ -5,6 +5,7 @@ export type TransferProblem =
   | 'newer'
   | 'oversized'
   | 'unreadable'
+  | 'clipUnreadable'
   | 'noSpace'
   | 'nightRunning'
   | 'nightsChanged'
@@ -19,3 +20,6 @@ export class TransferError extends Error {
     super(`The transfer stopped: ${problem}`, { cause });
   }
 }
+
+export const problemOf = (error: unknown) =>
+  error instanceof TransferError ? error.problem : 'unknown';
