@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, isNotNull, lt, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Night } from '@/types/records';
 
@@ -7,8 +7,11 @@ import { nights, type Sql } from './schema';
 
 const isScoredNight = and(isNotNull(nights.score), not(nights.isNap));
 
-/** A night recorded while the clock ran ahead has no true date, so it waits for that date. */
-const hasBegun = (now: Date) => lte(nights.startedAt, now.toISOString());
+/**
+ * A night recorded while the clock ran ahead has no true date, so it waits for that date. The plus
+ * keeps SQLite from choosing its index by a test that nearly every row passes.
+ */
+export const hasBegun = (now: Date) => sql`+${nights.startedAt} <= ${now.toISOString()}`;
 
 /** The nights behind every average: scored, and neither naps, left out nor in the future. */
 export const countsAt = (now: Date) => and(isScoredNight, not(nights.leftOut), hasBegun(now));

@@ -25,7 +25,7 @@ function detailOf(
 }
 
 /** Oldest first. */
-async function recordingsWhere(db: Sql, condition: SQL): Promise<Recording[]> {
+async function recordingsWhere(db: Sql, condition: SQL | undefined): Promise<Recording[]> {
   const rows = await db
     .select({ facts, corrections, endedAt, listenedMin, packed: recordingDetails.packed })
     .from(recordings)
@@ -59,7 +59,7 @@ export const nightIdOf = (recordingId: string) =>
   sql`(SELECT night_id FROM recordings WHERE id = ${recordingId})`;
 
 export function listRecordingsOfNight(db: Sql, id: string): Promise<Recording[]> {
-  return recordingsWhere(db, eq(nightId, nightIdOf(id)));
+  return recordingsWhere(db, and(eq(nightId, nightIdOf(id)), isNotNull(endedAt)));
 }
 
 export async function findUnreadNightId(db: Sql): Promise<string | null> {

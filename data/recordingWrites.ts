@@ -95,6 +95,14 @@ export async function forgetClipsOfDamaged(db: Sql, id: string): Promise<void> {
   await refreshNight(db, id);
 }
 
+export async function tagNight(db: Sql, id: string, factorIds: string[]): Promise<void> {
+  await db
+    .update(recordings)
+    .set({ factorIds: sortedSet(factorIds) })
+    .where(eq(recordings.nightId, nightIdOf(id)));
+  await refreshNight(db, id);
+}
+
 export async function tagUnendedRecording(db: Sql, factorIds: string[]): Promise<void> {
   await db
     .update(recordings)

@@ -2,9 +2,9 @@ import { corrected, type Correction } from '@/data/night/corrections';
 import { reportOf } from '@/data/night/report';
 import { listSplitsAround, regroupNights } from '@/data/nightRows';
 import { findRecording, listRecordingsOfNight } from '@/data/recordingQueries';
-import { updateRecording } from '@/data/recordingWrites';
+import { tagNight, updateRecording } from '@/data/recordingWrites';
 import type { Sql } from '@/data/schema';
-import type { Recording, RecordingFacts } from '@/types/recordings';
+import type { Recording } from '@/types/recordings';
 import { MAX_NOTE_LENGTH, type Night, type NightReport } from '@/types/records';
 import { sumOf } from '@/utils/numbers';
 
@@ -19,18 +19,6 @@ export function createNightEdits({ database, clock, nightsChanged }: ServiceCont
     nightsChanged.call();
   }
 
-  const annotate = (id: string, changeOf: (all: Recording[]) => Partial<RecordingFacts>[]) =>
-    save(async (db) => {
-      const recordings = await listRecordingsOfNight(db, id);
-      const changes = changeOf(recordings);
-      for (const [index, recording] of recordings.entries()) {
-        await updateRecording(db, {
-          ...recording,
-          facts: { ...recording.facts, ...changes[index] },
-        });
-      }
-    });
-
   async function saveCorrected(db: Sql, recordings: Recording[]): Promise<void> {
     const changedAt = new Date(clock.now()).toISOString();
     for (const recording of recordings) {
@@ -43,17 +31,20 @@ export function createNightEdits({ database, clock, nightsChanged }: ServiceCont
   }
 
   return {
-    setFactors: (id: string, factorIds: string[]) =>
-      annotate(id, (recordings) => recordings.map(() => ({ factorIds }))),
+    setFactors: (id: string, factorIds: string[]) => save((db) => tagNight(db, id, factorIds)),
 
     /** Notes that joining or a restore put together may be over the limit, and can still be edited. */
     setNote: (id: string, note: string) =>
-      annotate(id, (recordings) => {
+      save(async (db) => {
+        const recordings = await listRecordingsOfNight(db, id);
         const storedLength = sumOf(recordings, ({ facts }) => lengthOf(facts.note) + 1) - 1;
         if (lengthOf(note) > Math.max(MAX_NOTE_LENGTH, storedLength)) {
           throw new RangeError(`A note holds at most ${MAX_NOTE_LENGTH} characters.`);
         }
-        return recordings.map((_, index) => ({ note: index === 0 ? note : '' }));
+        for (const [index, recording] of recordings.entries()) {
+          const facts = { ...recording.facts, note: index === 0 ? note : '' };
+          await updateRecording(db, { ...recording, facts });
+        }
       }),
 
     correct: (id: string, correction: Correction) =>
