@@ -18,6 +18,8 @@ export interface Verdict extends Confidences {
   startSec: number;
   /** The frame may be a snore only for the company it keeps, and hold some other sound too. */
   isDoubtful?: boolean;
+  /** Talk, a podcast or television can be heard in the frame, if only faintly or under a snore. */
+  hasSpeech?: boolean;
 }
 
 /**
@@ -31,4 +33,6 @@ export interface Classifier {
   advance(sec: number): Verdict[];
   /** Settles every waiting frame on the evidence so far. More frames may follow. */
   flush(): Verdict[];
+  /** Turns the sound of one snore into numbers that tell sleepers apart. */
+  voiceprintOf?: Network;
 }
