@@ -50,6 +50,8 @@ export interface PlaybackState {
   clipId: string | null;
   status: 'stopped' | 'playing' | 'paused' | 'failed';
   positionSec: number;
+  /** Play all is under way, so the next clip follows this one. */
+  playsOn?: boolean;
 }
 
 /** The services write these stores and the screens read them. */

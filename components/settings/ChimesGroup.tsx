@@ -5,8 +5,8 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { attempt } from '@/utils/attempt';
 
+import { TimeRow } from './TimeRow';
 import { useSetting } from './useSetting';
-import { WakeChimeRow } from './WakeChimeRow';
 
 export function ChimesGroup() {
   const { t } = useTranslation(['settings', 'common']);
@@ -43,7 +43,7 @@ export function ChimesGroup() {
           onPress={openSettings}
         />
       )}
-      <WakeChimeRow disabled={!audible} />
+      <TimeRow setting="wakeChime" disabled={!audible} />
     </Group>
   );
 }

@@ -1,5 +1,6 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 
+import { TapShield } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useMotion } from '@/hooks/useMotion';
 import { palette } from '@/theme/palette';
@@ -34,6 +35,7 @@ export function RootStack() {
         </Stack.Protected>
       </Stack>
       <SessionNavigator />
+      <TapShield />
     </ThemeProvider>
   );
 }

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
-import { Button, Card, Dialog, ErrorText, FactorChips, Row, useSave } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Dialog,
+  DialogActions,
+  ErrorText,
+  FactorChips,
+  Row,
+  useSave,
+} from '@/components/ui';
 import { useTonightTagsQuery } from '@/hooks/queries/useTonightTagsQuery';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLargeText } from '@/hooks/useLargeText';
@@ -73,7 +82,9 @@ export function TagBeforeBed({ lastFactorIds }: { lastFactorIds: string[] }) {
       >
         <FactorChips selectedIds={shownIds} onChange={plan} />
         {failed && <ErrorText>{t('common:saveFailed')}</ErrorText>}
-        <Button label={t('common:done')} onPress={() => setOpen(false)} style={{ marginTop: 8 }} />
+        <DialogActions>
+          <Button label={t('common:done')} onPress={() => setOpen(false)} />
+        </DialogActions>
       </Dialog>
     </Card>
   );

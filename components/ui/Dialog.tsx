@@ -1,13 +1,16 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isWeb, styled, YStack } from 'tamagui';
+import { isWeb, XStack, YStack } from 'tamagui';
 
 import { useMotion } from '@/hooks/useMotion';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { palette } from '@/theme/palette';
 
+import { ScrollArea } from './ScrollArea';
+import { TapShield } from './TapShield';
 import { Body, Heading } from './Text';
 
 export interface DialogProps {
@@ -21,8 +24,26 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-/** A dialog's buttons, the last of which is text alone and so needs less room below. */
-export const DialogActions = styled(YStack, { gap: '2', marginTop: '1', marginBottom: -12 });
+/**
+ * A dialog's buttons, the main one first. As its direct child they stay in view while the rest
+ * scrolls. On a short screen they share a line where they fit.
+ */
+export function DialogActions({ children }: { children: ReactNode }) {
+  const short = useShortScreen();
+  return (
+    <XStack flexDirection="row-reverse" flexWrap="wrap" gap="2" style={styles.actions}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((button) => (
+          <YStack key={button.key} flexGrow={1} maxWidth="100%" width={short ? undefined : '100%'}>
+            {button}
+          </YStack>
+        ))}
+    </XStack>
+  );
+}
+
+const isActions = (child: ReactNode) => isValidElement(child) && child.type === DialogActions;
 
 export function Dialog({ visible, title, message, onClose, onHidden, children }: DialogProps) {
   const insets = useSafeAreaInsets();
@@ -33,6 +54,7 @@ export function Dialog({ visible, title, message, onClose, onHidden, children }:
   const fadeMs = useMotion() ? 180 : 1;
   // A number pad has no key that puts it away, so people tap beside it.
   const tapOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+  const parts = Children.toArray(children);
 
   return (
     <ReactNativeModal
@@ -68,8 +90,9 @@ export function Dialog({ visible, title, message, onClose, onHidden, children }:
           backgroundColor="raised"
           overflow="hidden"
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <ScrollArea
+            aboveFooter
+            automaticallyAdjustKeyboardInsets={false}
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
@@ -79,10 +102,12 @@ export function Dialog({ visible, title, message, onClose, onHidden, children }:
               </Heading>
               {message ? <Body>{message}</Body> : null}
             </YStack>
-            {children}
-          </ScrollView>
+            {parts.filter((part) => !isActions(part))}
+          </ScrollArea>
+          {parts.filter(isActions)}
         </YStack>
       </KeyboardAvoidingView>
+      <TapShield />
     </ReactNativeModal>
   );
 }
@@ -97,5 +122,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     pointerEvents: 'box-none',
   },
-  content: { padding: 24, gap: 12 },
+  content: { padding: 24, paddingBottom: 8, gap: 12 },
+  actions: { paddingHorizontal: 24, paddingTop: 8, paddingBottom: 16 },
 });

@@ -16,11 +16,25 @@ interface SegmentsProps<Value> {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange(value: Value): void;
+  /** Stacks the choices. */
+  upright?: boolean;
 }
 
-export function Segments<Value>({ label, choices, value, onChange }: SegmentsProps<Value>) {
+export function Segments<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  upright,
+}: SegmentsProps<Value>) {
   return (
-    <XStack role="radiogroup" aria-label={label} backgroundColor="well" borderRadius="pill">
+    <XStack
+      role="radiogroup"
+      aria-label={label}
+      backgroundColor="well"
+      borderRadius="card"
+      flexDirection={upright ? 'column' : 'row'}
+    >
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (

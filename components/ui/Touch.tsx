@@ -3,20 +3,25 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { TOUCH_TARGET } from '@/theme/metrics';
 
 import { haptics } from './haptics';
+import { isShielded, shieldSpot } from './TapShield';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
   haptic?: keyof typeof haptics;
+  /** Takes quick taps one by one, as a stepper must. So does every role but a button's. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of all that can be tapped: a thumb-sized button that dims while pressed. */
-export function Touch({ onPress, haptic, style, disabled, ...props }: TouchProps) {
+export function Touch(touch: TouchProps) {
+  const { role = 'button', repeats = role !== 'button', onPress, haptic, style, ...props } = touch;
   return (
     <Pressable
-      role="button"
-      disabled={disabled}
-      onPress={() => {
+      role={role}
+      onPress={({ nativeEvent }) => {
+        if (isShielded(nativeEvent)) return;
+        if (!repeats) shieldSpot(nativeEvent);
         if (haptic) haptics[haptic]();
         onPress();
       }}
@@ -24,7 +29,7 @@ export function Touch({ onPress, haptic, style, disabled, ...props }: TouchProps
         { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
         style,
         pressed && { opacity: 0.6 },
-        disabled && { opacity: 0.45 },
+        props.disabled && { opacity: 0.45 },
       ]}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { faceOf, stepped, timeOn } from '@/components/settings/clockFace';
+import { digitsIn, faceOf, stepped, timeOn } from '@/components/ui/clockFace';
 
 test.each([
   ['00:00', { hour: '12', minute: '00', period: 'am' }],
@@ -29,4 +29,18 @@ test.each([
   for (const uses24hourClock of [true, false]) {
     expect(timeOn(stepped(faceOf(from, uses24hourClock), field, direction))).toBe(to);
   }
+});
+
+test.each([
+  ['7', '99', 'minute', 1, '7', '00'],
+  ['7', '99', 'minute', -1, '7', '00'],
+  ['7', '99', 'hour', 1, '8', '99'],
+  ['45', '55', 'minute', 1, '45', '00'],
+] as const)('%s:%s, with the %s stepped by %d, rolls nothing over', (h, m, field, way, ...to) => {
+  const { hour, minute, period } = stepped({ hour: h, minute: m, period: 'am' }, field, way);
+  expect([hour, minute, period]).toEqual([...to, 'am']);
+});
+
+test.each(['٠٩', '۰۹', '०९', '０９', '0a:9'])('typing "%s" gives 09', (typed) => {
+  expect(digitsIn(typed)).toBe('09');
 });
