@@ -67,11 +67,11 @@ export class Detector {
   get isFailing(): boolean {
     const last = this.backlog.at(-1);
     const isDropping = last?.kind === 'gap' && last.reason === 'detectorFailed';
-    return isDropping || this.pipeline.retry.isWaiting;
+    return isDropping || this.pipeline.supervisor.hasFailed;
   }
 
   get framesClassified(): number {
-    return this.pipeline.framesClassified;
+    return this.pipeline.supervisor.framesClassified;
   }
 
   /** Takes audio of any length, which the caller may reuse at once. Never rejects. */

@@ -7,14 +7,12 @@ import { snoreFrame } from './edges';
 import { Episodes } from './Episodes';
 import { Gate, GATE_MARGIN_DB } from './Gate';
 import { RecentSound } from './RecentSound';
-import { Retry } from './Retry';
-import { FRAME_TICKS, HOP_TICKS, TICK_SAMPLES, toSec, toTicks } from './ticks';
+import { Supervisor } from './Supervisor';
+import { HOP_TICKS, TICK_SAMPLES, toTicks } from './ticks';
 import { TimeLedger } from './TimeLedger';
 
 export const SNORE_CONFIDENCE = 0.6;
 const PRE_BUFFER_TICKS = toTicks(5);
-/** A verdict is demanded after this long, since its frame's audio cannot wait for ever. */
-const MAX_VERDICT_WAIT_TICKS = toTicks(20);
 
 export interface DetectorOptions {
   classifier: Classifier;
@@ -29,31 +27,32 @@ export interface DetectorOptions {
 /** Takes audio tick by tick through meter, gate, classifier and episodes. One call at a time. */
 export class Pipeline {
   readonly ledger = new TimeLedger();
-  readonly retry = new Retry();
   readonly sound: RecentSound;
   readonly gate: Gate;
   readonly episodes: Episodes;
+  readonly supervisor: Supervisor;
   levelDb = 0;
-  framesClassified = 0;
 
-  private readonly classifier: Classifier;
   private readonly marginDb: number;
   private readonly delayTicks: number;
   private readonly baseline = new Baseline();
-  private readonly frameSamples = new Float32Array(FRAME_TICKS * TICK_SAMPLES);
-  /** The starts of the frames that the classifier has not settled yet. */
-  private readonly awaitingVerdict: number[] = [];
   private snoreFramesUntil = 0;
   /** The part of the gaps so far that did not make a whole tick. */
   private gapSamples = 0;
 
   constructor({ classifier, sensitivity, dbOffset, delaySec = 0, onClip }: DetectorOptions) {
-    this.classifier = classifier;
     this.marginDb = GATE_MARGIN_DB[sensitivity];
     this.delayTicks = toTicks(delaySec);
     this.sound = new RecentSound(dbOffset);
     this.gate = new Gate(this.delayTicks);
     this.episodes = new Episodes(this.sound, onClip ? new Clips(this.sound, onClip) : null);
+    this.supervisor = new Supervisor(classifier, this.sound, {
+      onVerdict: (start, verdict) => this.take(start, verdict),
+      onFailure: () => {
+        this.episodes.close();
+        this.ledger.failSince(this.unjudgedSince);
+      },
+    });
   }
 
   get thresholdDb(): number {
@@ -62,7 +61,7 @@ export class Pipeline {
 
   /** Where the listened time that still lacks a verdict begins. */
   get unjudgedSince(): number {
-    return Math.max(this.awaitingVerdict[0] ?? this.ledger.now, this.episodes.until);
+    return Math.max(this.supervisor.waitingSince ?? this.ledger.now, this.episodes.until);
   }
 
   /**
@@ -93,18 +92,17 @@ export class Pipeline {
 
   /** Settles every verdict and closes the episode under way. */
   settleAll(): void {
-    if (this.awaitingVerdict.length > 0) this.flush();
-    if (this.awaitingVerdict.length > 0) this.fail();
+    this.supervisor.demandVerdicts(this.ledger.now);
     this.episodes.close();
     this.gate.restartAt(this.ledger.now);
   }
 
   private step(tick: number): Promise<void> | null {
     const db = (this.levelDb = this.sound.meter(tick));
-    const neededSince = this.episodes.openSince ?? this.awaitingVerdict[0] ?? tick;
+    const neededSince = this.episodes.openSince ?? this.supervisor.waitingSince ?? tick;
     this.sound.forgetBefore(Math.min(neededSince, tick + 1 - PRE_BUFFER_TICKS));
 
-    const isListening = tick >= this.delayTicks && !this.retry.isWaiting;
+    const isListening = tick >= this.delayTicks && !this.supervisor.hasFailed;
     const isLoud = isListening && this.baseline.isKnown && db > this.thresholdDb;
     // A loud tick waits for its verdict, or a snore just after Start would become the room.
     if (isLoud) this.baseline.leaveOut(tick, tick + 1);
@@ -113,99 +111,32 @@ export class Pipeline {
     if (isListening) {
       this.ledger.addListenedTick(db);
       const frameStart = this.gate.step(tick, isLoud);
-      if (frameStart !== null) return this.classify(frameStart);
-      this.advance();
-    } else if (this.retry.isWaiting) {
+      if (frameStart !== null) return this.supervisor.classify(frameStart);
+      const nextStart = this.gate.earliestStart(tick + 1);
+      this.supervisor.advance(tick + 1, nextStart);
+      this.episodes.advance(this.supervisor.waitingSince ?? nextStart);
+    } else if (this.supervisor.hasFailed) {
       this.ledger.addGap(1, 'detectorFailed');
-      if (this.retry.isDue(this.ledger.now)) return this.tryAgain();
+      this.gate.restartAt(tick + 1);
+      return this.supervisor.retryIfDue(tick + 1);
     } else {
       this.ledger.addDelayTick();
     }
     return null;
   }
 
-  private async classify(start: number): Promise<void> {
-    this.awaitingVerdict.push(start);
-    try {
-      this.settle(await this.ask(start));
-      this.framesClassified++;
-    } catch {
-      this.fail();
-    }
-  }
-
-  private ask(start: number): Promise<Verdict[]> {
-    this.sound.read(start, this.frameSamples);
-    return this.classifier.classify({ startSec: toSec(start), samples: this.frameSamples });
-  }
-
-  private advance(): void {
-    const { now } = this.ledger;
-    const nextStart = this.gate.earliestStart(now);
-    const oldest = this.awaitingVerdict[0];
-    if (oldest !== undefined) {
-      const isOverdue = now - oldest > MAX_VERDICT_WAIT_TICKS;
-      try {
-        this.settle(
-          isOverdue ? this.classifier.flush() : this.classifier.advance(toSec(nextStart)),
-        );
-        if (isOverdue && this.awaitingVerdict.length > 0) this.fail();
-      } catch {
-        this.fail();
+  private take(start: number, { snore, isDoubtful }: Verdict): void {
+    if (snore >= SNORE_CONFIDENCE) {
+      const frame = snoreFrame(this.sound, start, this.baseline, this.thresholdDb);
+      this.baseline.leaveOut(start, frame.end);
+      this.snoreFramesUntil = frame.end;
+      this.episodes.addSnoreFrame({ ...frame, isDoubtful }, snore);
+    } else {
+      // Sound in the second half is also in the next frame, which decides on it.
+      const middle = start + HOP_TICKS;
+      for (let tick = Math.max(start, this.snoreFramesUntil); tick < middle; tick++) {
+        this.baseline.include(tick, this.sound.levelAt(tick));
       }
-    }
-    this.episodes.advance(this.awaitingVerdict[0] ?? nextStart);
-  }
-
-  private settle(verdicts: Verdict[]): void {
-    for (const { startSec, snore, isDoubtful } of verdicts) {
-      const start = toTicks(startSec);
-      if (start !== this.awaitingVerdict[0] || !Number.isFinite(snore)) {
-        throw new Error(`The classifier gave no usable verdict at ${startSec} s.`);
-      }
-      this.awaitingVerdict.shift();
-      if (snore >= SNORE_CONFIDENCE) {
-        const frame = snoreFrame(this.sound, start, this.baseline, this.thresholdDb);
-        this.baseline.leaveOut(start, frame.end);
-        this.snoreFramesUntil = frame.end;
-        this.episodes.addSnoreFrame({ ...frame, isDoubtful }, snore);
-      } else {
-        // Sound in the second half is also in the next frame, which decides on it.
-        const middle = start + HOP_TICKS;
-        for (let tick = Math.max(start, this.snoreFramesUntil); tick < middle; tick++) {
-          this.baseline.include(tick, this.sound.levelAt(tick));
-        }
-      }
-    }
-  }
-
-  private flush(): void {
-    try {
-      this.settle(this.classifier.flush());
-    } catch {
-      // The frames that are still waiting become a gap.
-    }
-  }
-
-  /** Keeps what the classifier can still settle. The rest is a gap, until it answers again. */
-  private fail(): void {
-    this.flush();
-    this.episodes.close();
-    this.ledger.failSince(this.unjudgedSince);
-    this.awaitingVerdict.length = 0;
-    this.retry.failed(this.ledger.now);
-  }
-
-  /** Asks even in a quiet room, or one failure would void every silent hour after it. */
-  private async tryAgain(): Promise<void> {
-    const { now } = this.ledger;
-    try {
-      const verdicts = [...(await this.ask(now - FRAME_TICKS)), ...this.classifier.flush()];
-      if (!Number.isFinite(verdicts.at(-1)?.snore)) return this.retry.failed(now);
-      this.retry.succeeded();
-      this.gate.restartAt(now);
-    } catch {
-      this.retry.failed(now);
     }
   }
 }
