@@ -6,9 +6,10 @@ import { sumOf } from '@/utils/numbers';
 
 import { nightOf, placeRecordings, sortedSet } from './night/assemble';
 import { clipCreatedAt } from './night/clips';
+import { withErasures } from './night/erasures';
 import { refreshNight, regroupNights } from './nightRows';
 import { packDetail } from './packing';
-import { isUnread, nightIdOf } from './recordingQueries';
+import { isUnread, listRecordingsOfNight, nightIdOf } from './recordingQueries';
 import { nights, recordingDetails, recordings, type Sql } from './schema';
 import { markUntidy } from './untidyFolders';
 
@@ -96,11 +97,10 @@ export async function forgetClipsOfDamaged(db: Sql, id: string): Promise<void> {
 }
 
 export async function tagNight(db: Sql, id: string, factorIds: string[]): Promise<void> {
-  await db
-    .update(recordings)
-    .set({ factorIds: sortedSet(factorIds) })
-    .where(eq(recordings.nightId, nightIdOf(id)));
-  await refreshNight(db, id);
+  for (const recording of await listRecordingsOfNight(db, id)) {
+    const facts = { ...recording.facts, factorIds };
+    await updateRecording(db, withErasures(recording, { ...recording, facts }));
+  }
 }
 
 export async function tagUnendedRecording(db: Sql, factorIds: string[]): Promise<void> {

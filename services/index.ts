@@ -93,7 +93,7 @@ export async function openServices(adapters: Adapters, stores: Stores) {
     readiness: createReadiness(context),
     history: createHistory(context),
     statistics: createStatistics(context),
-    transfer: createTransfer(context),
+    transfer: createTransfer(context, nights),
     deleteAllData: () => deleteAllData(context, session, playback),
   };
 }

@@ -51,6 +51,13 @@ export interface Claim extends Span {
   isOwn: boolean;
 }
 
+/** A recording's tags, the fingerprints of its note's lines, and the starts of its starred clips. */
+export interface Jottings {
+  factorIds: string[];
+  noteLines: number[];
+  stars: number[];
+}
+
 /** Kept beside what was measured, never over it, so that each can be undone. */
 export interface Corrections {
   /** Time before and after these counts for nothing. */
@@ -66,6 +73,8 @@ export interface Corrections {
   leftOut: boolean;
   /** When any of these last changed, so that a restore can tell which copy is newer. */
   changedAt: string | null;
+  /** What the user took off, so that a restore does not bring it back. */
+  erased: Jottings;
 }
 
 export const NO_CORRECTIONS: Corrections = {
@@ -77,6 +86,7 @@ export const NO_CORRECTIONS: Corrections = {
   isNap: null,
   leftOut: false,
   changedAt: null,
+  erased: { factorIds: [], noteLines: [], stars: [] },
 };
 
 /** The larger part of a recording, which is stored packed. */

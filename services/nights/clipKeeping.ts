@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { clipCreatedAt, clipPath } from '@/data/night/clips';
+import { withErasures } from '@/data/night/erasures';
 import { findRecording, listWithClipsBefore, totalClipBytes } from '@/data/recordingQueries';
 import { forgetClipsOfDamaged, updateRecording } from '@/data/recordingWrites';
 import type { Sql } from '@/data/schema';
@@ -21,7 +22,7 @@ async function changeClips(
   const recording = await findRecording(db, id);
   if (!recording) return;
   const clips = recording.clips.flatMap((clip) => change(clip, clipPath(id, clip)));
-  await updateRecording(db, { ...recording, clips });
+  await updateRecording(db, withErasures(recording, { ...recording, clips }));
 }
 
 /** Which clips stay: stars, Keep clips, and deleting some by hand. The numbers always stay. */

@@ -1,4 +1,5 @@
 import { corrected, type Correction } from '@/data/night/corrections';
+import { withErasures } from '@/data/night/erasures';
 import { reportOf } from '@/data/night/report';
 import { listSplitsAround, regroupNights } from '@/data/nightRows';
 import { findRecording, listRecordingsOfNight } from '@/data/recordingQueries';
@@ -6,6 +7,7 @@ import { tagNight, updateRecording } from '@/data/recordingWrites';
 import type { Sql } from '@/data/schema';
 import type { Recording } from '@/types/recordings';
 import { MAX_NOTE_LENGTH, type Night, type NightReport } from '@/types/records';
+import { noteLimitAt } from '@/utils/noteLimit';
 import { sumOf } from '@/utils/numbers';
 
 import type { ServiceContext } from '../context';
@@ -38,12 +40,12 @@ export function createNightEdits({ database, clock, nightsChanged }: ServiceCont
       save(async (db) => {
         const recordings = await listRecordingsOfNight(db, id);
         const storedLength = sumOf(recordings, ({ facts }) => lengthOf(facts.note) + 1) - 1;
-        if (lengthOf(note) > Math.max(MAX_NOTE_LENGTH, storedLength)) {
+        if (lengthOf(note) > noteLimitAt(storedLength)) {
           throw new RangeError(`A note holds at most ${MAX_NOTE_LENGTH} characters.`);
         }
         for (const [index, recording] of recordings.entries()) {
           const facts = { ...recording.facts, note: index === 0 ? note : '' };
-          await updateRecording(db, { ...recording, facts });
+          await updateRecording(db, withErasures(recording, { ...recording, facts }));
         }
       }),
 
