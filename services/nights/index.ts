@@ -3,6 +3,7 @@ import {
   findLastNight,
   findNeighbours,
   findNight,
+  listCountedNights,
   listDamagedNights,
   listNights,
 } from '@/data/nightQueries';
@@ -61,6 +62,15 @@ export function createNights(context: ServiceContext, playback: Playback) {
     /** Newest first, naps and all. */
     list: (limit: number, offset = 0) => database.read((db) => listNights(db, limit, offset)),
     last: () => database.read((db) => findLastNight(db, new Date(clock.now()))),
+    /** The nights that count and came before this one, newest first. */
+    before: (night: Night, limit: number) =>
+      database.read((db) =>
+        listCountedNights(
+          db,
+          new Date(Math.min(clock.now(), Date.parse(night.startedAt) - 1)),
+          limit,
+        ),
+      ),
     neighboursOf: (night: Night) => database.read((db) => findNeighbours(db, night)),
     damaged: () => database.read(listDamagedNights),
     noteDamage,
