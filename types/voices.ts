@@ -1,5 +1,6 @@
 /** One of the two sleepers that a recording can tell apart. The numbers hold within it only. */
-export type Voice = 1 | 2;
+export type Voice = (typeof VOICES)[number];
+export const VOICES = [1, 2] as const;
 
 /** At most 64 whole numbers from −127 to 127, from which no sound can be rebuilt. */
 export type Voiceprint = number[];
@@ -12,11 +13,19 @@ export interface VoiceChoice {
   byUser: boolean;
 }
 
+/** From the user's latest answers, oldest first. */
+export interface RememberedVoices {
+  own: Voiceprint[];
+  others: Voiceprint[];
+}
+/** In each of the two lists. */
+export const MAX_REMEMBERED_VOICES = 8;
+
 export interface VoiceSettings {
   /** Null until the user has been asked. */
   sharesRoom: boolean | null;
   keepsOthersClips: boolean;
-  rememberedVoices: { own: Voiceprint[]; others: Voiceprint[] };
+  rememberedVoices: RememberedVoices;
 }
 
 export const DEFAULT_VOICE_SETTINGS: VoiceSettings = {

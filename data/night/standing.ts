@@ -1,9 +1,8 @@
-import { roundDb } from '@/detection/meter';
 import { MIN_EPISODE_SEC } from '@/detection/OpenEpisode';
+import { joinParts } from '@/detection/voices/parts';
 import type { Episode, EpisodePart, Span } from '@/types/detection';
 import type { Corrections, Recording } from '@/types/recordings';
 import type { Standing } from '@/types/records';
-import { maxBy, sumOf } from '@/utils/numbers';
 import { endOf, spanBetween } from '@/utils/spans';
 
 import { partsOf } from './slots';
@@ -41,14 +40,10 @@ function cutAt(edges: number[], part: Piece, minuteMaxDb: (number | null)[]): Pi
 
 function episodeOf(pieces: Piece[], confidence: number): Episode {
   if (pieces.length === 1) return { ...pieces[0]!, confidence };
-  const span = spanBetween(pieces[0]!.startSec, endOf(pieces.at(-1)!));
-  const energy = sumOf(pieces, ({ durationSec, meanDb }) => durationSec * 10 ** (meanDb / 10));
   return {
-    ...span,
+    ...spanBetween(pieces[0]!.startSec, endOf(pieces.at(-1)!)),
+    ...joinParts(pieces),
     confidence,
-    meanDb: roundDb(10 * Math.log10(energy / span.durationSec)),
-    peakDb: maxBy(pieces, ({ peakDb }) => peakDb)!.peakDb,
-    voice: maxBy(pieces, ({ durationSec }) => durationSec)!.voice,
     parts: pieces.map(({ startSec, ...part }) => part),
   };
 }

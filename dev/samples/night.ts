@@ -12,6 +12,8 @@ import { zoneShiftsDuring } from '@/utils/bedroomClock';
 import { sumOf } from '@/utils/numbers';
 import { endOf, overlaps, spanBetween } from '@/utils/spans';
 
+import { loudestOfEachVoice, SAMPLE_VOICEPRINTS, takingTurns } from './voices';
+
 const SHORTEST = { episodeSec: 1.2, pauseSec: 3.2 };
 const BOUTS_PER_HOUR = 0.9;
 
@@ -26,6 +28,8 @@ export interface SampleNight extends Partial<RecordingFacts> {
   clips?: number;
   gaps?: Gap[];
   roomDb?: number;
+  /** How many sleepers were told apart. Without it, the night is from before voices were told. */
+  voices?: 1 | 2;
 }
 
 const toHalfDb = (db: number) => Math.round(db * 2) / 2;
@@ -103,6 +107,7 @@ export function sampleNight(options: SampleNight, nowMs: number): Recording {
     clips = 0,
     gaps = [],
     roomDb = ROOM_DB,
+    voices,
     ...facts
   } = options;
   const random = seededRandom(daysAgo);
@@ -119,14 +124,15 @@ export function sampleNight(options: SampleNight, nowMs: number): Recording {
   const elapsedSec = Math.round(hours * 3600);
   const delay = spanBetween(0, (facts.delayMin ?? 0) * 60);
   const unheard = [delay, ...gaps];
-  const episodes = episodesIn(
+  const snoring = episodesIn(
     random,
     spanBetween(endOf(delay), elapsedSec),
     count,
     snoreMin * 60,
     meanDb,
   ).filter((episode) => !gaps.some((gap) => overlaps(gap, episode)));
-  const loudest = episodes.toSorted((a, b) => b.peakDb - a.peakDb).slice(0, clips);
+  const episodes = voices ? takingTurns(snoring, voices) : snoring;
+  const loudest = loudestOfEachVoice(episodes, clips);
   const atStart = newRecordingFacts(crypto.randomUUID(), start, DEFAULT_SETTINGS);
   const levels = minuteLevels(random, elapsedSec, episodes, unheard);
   return {
@@ -144,7 +150,9 @@ export function sampleNight(options: SampleNight, nowMs: number): Recording {
       minuteRoomDb: levels.map((db) => db && roomDb),
       episodes,
       gaps,
-      voiceprints: [],
+      voiceprints: SAMPLE_VOICEPRINTS.filter((_, index) =>
+        episodes.some(({ voice }) => voice === index + 1),
+      ),
     },
     clips: episodes
       .filter((episode) => loudest.includes(episode))

@@ -1,0 +1,61 @@
+import { reportOf } from '@/data/night/report';
+import { findRecording, listIdsWithClips } from '@/data/recordingQueries';
+import type { Clip, NightReport, Standing } from '@/types/records';
+import type { Voice } from '@/types/voices';
+import { attempt } from '@/utils/attempt';
+
+import type { ServiceContext } from '../context';
+import type { Nights } from '../nights';
+import { saveAnswer } from './choices';
+
+/** A star says to keep a clip, whoever is heard in it. */
+export function clipsToDrop({ uncountedClips }: NightReport, standing: Standing): Clip[] {
+  return uncountedClips.filter((clip) => clip.standing === standing && !clip.starred);
+}
+
+/** Whose snoring is whose, and what becomes of the clips of snoring that is not the user's. */
+export function createVoices(context: ServiceContext, nights: Nights) {
+  const { database, stores, clock, nightsChanged } = context;
+
+  /** Until this is called, the user can hear those clips and take back what was said. */
+  async function dropUnwantedClips(nightId: string): Promise<void> {
+    const report = await nights.report(nightId);
+    if (!report) return;
+    const { keepsOthersClips } = stores.settings.getState();
+    await nights.dropClips([
+      ...clipsToDrop(report, 'disowned'),
+      ...(keepsOthersClips ? [] : clipsToDrop(report, 'otherVoice')),
+    ]);
+  }
+
+  // The last Report may never have been opened, and so never left.
+  stores.session.subscribe(({ night }, before) => {
+    if (!night || before.night || stores.settings.getState().keepsOthersClips) return;
+    void attempt(async () => {
+      for (const { id } of await nights.list(1)) await dropUnwantedClips(id);
+    });
+  });
+
+  return {
+    dropUnwantedClips,
+
+    /** Rejects, changing nothing, if it cannot be saved. */
+    async answer(recordingId: string, own: Voice[]): Promise<void> {
+      const now = new Date(clock.now()).toISOString();
+      const rememberedVoices = await database.write((db) => saveAnswer(db, recordingId, own, now));
+      stores.settings.setState({ rememberedVoices });
+      nightsChanged.call();
+    },
+
+    /** Of all nights. */
+    async listOthersClips(): Promise<Clip[]> {
+      const clips: Clip[] = [];
+      for (const id of await database.read(listIdsWithClips)) {
+        const recording = await database.read((db) => findRecording(db, id));
+        if (!recording?.corrections.voiceChoice) continue;
+        clips.push(...clipsToDrop(reportOf([recording]), 'otherVoice'));
+      }
+      return clips;
+    },
+  };
+}
