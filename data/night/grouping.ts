@@ -3,7 +3,7 @@ import type { Corrections } from '@/types/recordings';
 import { MAX_NIGHT_SEC } from '@/types/records';
 import { maxBy } from '@/utils/numbers';
 
-const MAX_GAP_SEC = 2 * 3600;
+export const MAX_GAP_SEC = 2 * 3600;
 const MAIN_SLEEP_SEC = 3 * 3600;
 const NAP = { fromHour: 8, untilHour: 20, withinSec: 14 * 3600 };
 /** A microphone's clock can run ahead. Recordings that overlap by more came from two phones. */

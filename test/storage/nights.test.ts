@@ -176,3 +176,27 @@ test('one clip plays at a time, pauses in place, and says when its file is unrea
     status: 'failed',
   });
 });
+
+test('Delete Night leaves no trace of its note in the database file', async () => {
+  const { phone, app, id } = await appWithNight({ note: 'first-secret '.repeat(30) });
+  await addNights(app, [nightRecord({ start: new Date(2027, 0, 1) })]);
+  await app.nights.setNote(id, 'second-secret');
+  await app.nights.remove(id);
+  expect(Buffer.from(phone.storage.closeDatabase()).includes('secret')).toBe(false);
+});
+
+test('Keep clips goes by each clip’s own time, in its question too, and spares a star', async () => {
+  const { phone, app, report } = await appWithNight({ episodes: 4, clips: 4 });
+  await app.nights.setStarred((await report()).clips[0], true);
+  await app.settings.update({ clipRetentionDays: 7 });
+  async function losingAndKeptAt(hour) {
+    phone.nowMs = +new Date(2027, 0, 13, hour);
+    const losing = await app.nights.countLosingClips(7);
+    await app.nights.applyRetention();
+    return [losing, phone.storage.files.size];
+  }
+  expect(await losingAndKeptAt(0)).toEqual([0, 4]);
+  expect(await losingAndKeptAt(2)).toEqual([1, 3]);
+  expect(await losingAndKeptAt(99)).toEqual([1, 1]);
+  expect(await losingAndKeptAt(99)).toEqual([0, 1]);
+});

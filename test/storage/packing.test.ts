@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { packDetail, unpackDetail } from '@/data/packing';
+import { seededRandom } from '@/tools/simulation/sounds';
 import { GAP_REASONS } from '@/types/detection';
 
 import { freshApp } from '../support/app';
@@ -71,3 +72,40 @@ test.each([
     expect((phone.storage.closeDatabase().length - before) / 50).toBeLessThanOrEqual(limit);
   },
 );
+
+test('any changed byte is noticed', () => {
+  const packed = packDetail(nightRecord({ minutes: 30, clips: 2 }));
+  for (let at = 1; at < packed.length; at++) {
+    expect(() => unpackDetail(packed.with(at, packed[at] ^ 0x90))).toThrow();
+  }
+});
+
+test('a restless 8 h night of two voices, with 1,000 episodes and a part a minute, fits 10 KB', async () => {
+  const random = seededRandom(3);
+  const level = (low, high) => Math.round(random.between(low, high) * 2) / 2;
+  const sound = (durationSec, meanDb = level(45, 75)) => ({
+    durationSec,
+    meanDb,
+    peakDb: meanDb + level(2, 12),
+    voice: random.pick([1, 2]),
+  });
+  function restless() {
+    const night = nightRecord({ episodes: 1000, episodeSec: 14, clips: 20, clipBytes: 1 });
+    Object.assign(night.measurements, {
+      minuteMaxDb: night.measurements.minuteMaxDb.map(() => level(55, 80)),
+      minuteRoomDb: night.measurements.minuteRoomDb.map(() => level(31, 33)),
+      voiceprints: [1, 2].map(() => Array(64).fill(-127)),
+      episodes: night.measurements.episodes.map((episode, index) => ({
+        ...episode,
+        ...sound(14),
+        parts: index < 240 ? [sound(7), sound(7)] : undefined,
+      })),
+    });
+    return night;
+  }
+  const { phone, app } = await freshApp();
+  const before = phone.storage.closeDatabase().length;
+  await addNights(app, Array.from({ length: 30 }, restless));
+  console.log(packDetail(restless()).length, (phone.storage.closeDatabase().length - before) / 30);
+  expect((phone.storage.closeDatabase().length - before) / 30).toBeLessThanOrEqual(10_000);
+});

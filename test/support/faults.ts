@@ -21,7 +21,7 @@ export async function expectConsistentStorage(phone: FakePhone, app: OpenApp) {
 }
 
 /** Runs `act`, killing the app at its nth storage operation. Says whether it got that far. */
-async function killAtOperation(phone: FakePhone, nth: number, act: () => Promise<unknown>) {
+export async function killAtOperation(phone: FakePhone, nth: number, act: () => Promise<unknown>) {
   const killed = new Promise<boolean>((resolve) => {
     let seen = 0;
     phone.storage.beforeOperation = () => {
