@@ -25,6 +25,7 @@ import { obeySurfaces } from './surfaceCommands';
 import { feedSurfaces } from './surfaceFeed';
 import { createTonightTags } from './tonightTags';
 import { createTransfer } from './transfer';
+import { createVoices } from './voices';
 import { waitBriefly } from './waitBriefly';
 
 /** With the context that the services are built on, which only tests and developer tools use. */
@@ -91,6 +92,7 @@ export async function openServices(adapters: Adapters, stores: Stores) {
     tonightTags: createTonightTags(context),
     factors: createFactors(context),
     readiness: createReadiness(context),
+    voices: createVoices(context, nights),
     history: createHistory(context),
     statistics: createStatistics(context),
     transfer: createTransfer(context, nights),

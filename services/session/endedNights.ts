@@ -5,6 +5,7 @@ import { attempt } from '@/utils/attempt';
 
 import type { ServiceContext } from '../context';
 import { spendPlannedTags } from '../tonightTags';
+import { recogniseVoices } from '../voices/choices';
 
 const SAVE_TRIES = 3;
 
@@ -22,7 +23,9 @@ export function createEndedNights({ database, stores, nightsChanged }: ServiceCo
     if (left) {
       const partial: Recording = { ...left, facts: { ...left.facts, state: 'interrupted' } };
       const plannedTags = await database.write(async (db) => {
-        await endRecording(db, unsaved?.record ?? partial);
+        const ended = unsaved?.record ?? partial;
+        await endRecording(db, ended);
+        await recogniseVoices(db, ended);
         return spendPlannedTags(db, left.facts.id);
       });
       stores.settings.setState({ plannedTags });

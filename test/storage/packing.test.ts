@@ -106,6 +106,5 @@ test('a restless 8 h night of two voices, with 1,000 episodes and a part a minut
   const { phone, app } = await freshApp();
   const before = phone.storage.closeDatabase().length;
   await addNights(app, Array.from({ length: 30 }, restless));
-  console.log(packDetail(restless()).length, (phone.storage.closeDatabase().length - before) / 30);
   expect((phone.storage.closeDatabase().length - before) / 30).toBeLessThanOrEqual(10_000);
 });
