@@ -7,18 +7,13 @@ const EMPTY = -1;
 /** The share of a normal distribution that lies more than one deviation below its median. */
 const ONE_DEVIATION_BELOW = 0.16;
 
-/** The room's own level: a rolling 60 s median, kept as a histogram so that nothing is sorted. */
+/** The room's level in one band: a rolling 60 s median, from a histogram so that nothing is sorted. */
 export class Baseline {
   private readonly binOfTick = new Int16Array(WINDOW_TICKS).fill(EMPTY);
   private readonly counts = new Uint16Array(BIN_COUNT);
   private total = 0;
   private medianBin = 0;
   private belowMedian = 0;
-  private hasValue = false;
-
-  get isKnown(): boolean {
-    return this.hasValue;
-  }
 
   /** With nothing left in the window it keeps its last value. */
   get db(): number {
@@ -47,7 +42,6 @@ export class Baseline {
     const bin = Math.round(db * BINS_PER_DB);
     this.binOfTick[tick % WINDOW_TICKS] = bin;
     this.count(bin, 1);
-    this.hasValue = true;
   }
 
   leaveOut(start: number, end: number): void {

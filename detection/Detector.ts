@@ -52,6 +52,16 @@ export class Detector {
     return this.pipeline.levelDb;
   }
 
+  /** The room's steady level. */
+  get roomDb(): number {
+    return this.pipeline.room.db;
+  }
+
+  /** How far the latest 100 ms stood over the room: what the gate compares with its margin. */
+  get overRoomDb(): number {
+    return this.pipeline.overRoomDb;
+  }
+
   /** The level above which the classifier wakes. */
   get thresholdDb(): number {
     return this.pipeline.thresholdDb;
@@ -164,6 +174,8 @@ export class Detector {
         next.samples = next.samples.subarray(piece.length);
         if (next.samples.length === 0) this.backlog.shift();
       } else {
+        const lastAsking = this.pipeline.classifyRest();
+        if (lastAsking) return lastAsking;
         this.backlog.shift();
         if (next.kind === 'gap') this.pipeline.skip(next.seconds, next.reason);
         else this.pipeline.settleAll();

@@ -25,7 +25,17 @@ export class Gate {
     if (start === null || tick + 1 < start + FRAME_TICKS) return null;
     const isOpen = this.lastLoudTick !== null && this.lastLoudTick >= start;
     this.nextStart = isOpen ? start + HOP_TICKS : null;
+    this.firstTick = start + 1;
     return isOpen ? start : null;
+  }
+
+  /** Where the audio stops short of the next frame: the start of one that ends with the audio. */
+  lastFrame(now: number): number | null {
+    const start = now - FRAME_TICKS;
+    const isOpen = this.nextStart !== null && this.lastLoudTick! >= this.nextStart;
+    const isNew = start >= this.firstTick;
+    this.restartAt(now);
+    return isOpen && isNew ? start : null;
   }
 
   /** No frame that is still to come starts before this. */

@@ -1,9 +1,10 @@
 import type { Episode } from '@/types/detection';
+import { clamp } from '@/utils/numbers';
 
+import { roundDb } from './decibels';
 import { type SnoreFrame, snoresIn } from './edges';
-import { roundDb } from './meter';
-import type { Levels } from './RecentSound';
-import { type Stretch, toSpan, toTicks } from './ticks';
+import { type BandMeter, WHOLE_SOUND } from './BandMeter';
+import { FRAME_TICKS, type Stretch, toSpan, toTicks } from './ticks';
 
 export const MIN_EPISODE_SEC = 1;
 const MIN_EPISODE_TICKS = toTicks(MIN_EPISODE_SEC);
@@ -30,6 +31,8 @@ export class OpenEpisode implements Stretch {
   lastFrameEnd: number;
   /** Every frame so far was doubtful. */
   isDoubtful = true;
+  /** Another snore was heard a few breaths before or after it. */
+  isConfirmed = false;
   /** The measured snores of the last minute, in order and apart from each other. */
   private readonly snores: (Stretch & { isSeconded: boolean })[] = [];
   private run: SnoreFrame[] = [];
@@ -39,16 +42,21 @@ export class OpenEpisode implements Stretch {
   private frameCount = 0;
 
   constructor(
-    private readonly levels: Levels,
-    first: SnoreFrame,
+    private readonly meter: BandMeter,
+    private readonly first: SnoreFrame,
   ) {
     this.start = first.sound.start;
     this.end = first.sound.end;
     this.lastFrameEnd = first.end;
   }
 
-  get isLongEnough(): boolean {
-    return this.end - this.start >= MIN_EPISODE_TICKS;
+  /** The time that it counts as: none for a lone short sound, a frame for a confirmed one. */
+  get counted(): Stretch | null {
+    if (this.end - this.start >= MIN_EPISODE_TICKS) return this;
+    if (!this.isConfirmed) return null;
+    const centred = Math.floor((this.start + this.end - FRAME_TICKS) / 2);
+    const start = clamp(centred, this.first.start, this.lastFrameEnd - FRAME_TICKS);
+    return { start, end: start + FRAME_TICKS };
   }
 
   get measuredUntil(): number {
@@ -112,7 +120,7 @@ export class OpenEpisode implements Stretch {
   toEpisode(): Episode {
     const { energy, ticks, peakDb } = this.loudnessWith(this.snoresOfRun());
     return {
-      ...toSpan(this),
+      ...toSpan(this.counted ?? this),
       peakDb: roundDb(peakDb),
       meanDb: roundDb(Math.min(peakDb, 10 * Math.log10(energy / ticks))),
       confidence: Math.round((100 * this.confidenceSum) / this.frameCount) / 100,
@@ -121,14 +129,14 @@ export class OpenEpisode implements Stretch {
 
   private snoresOfRun(): Stretch[] {
     const counts = this.isDoubtful || this.run.some(isClear);
-    return counts ? snoresIn(this.levels, this.run, this.runIsNew) : [];
+    return counts ? snoresIn(this.run, this.runIsNew) : [];
   }
 
   private loudnessWith(snores: Stretch[]): Loudness {
     const sum = { ...this.loudness };
     for (const { start, end } of snores) {
       for (let tick = Math.max(start, sum.countedUntil); tick < end; tick++) {
-        const db = this.levels.levelAt(tick);
+        const db = this.meter.levelAt(tick, WHOLE_SOUND);
         sum.energy += 10 ** (db / 10);
         sum.ticks++;
         sum.countedUntil = tick + 1;

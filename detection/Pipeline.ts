@@ -1,11 +1,13 @@
-import type { Classifier, Verdict } from '@/types/classifier';
+import type { Classifier, Network, Verdict } from '@/types/classifier';
 import { type GapReason, SAMPLE_RATE, type Sensitivity } from '@/types/detection';
 
-import { Baseline } from './Baseline';
+import { Ambience } from './Ambience';
 import { type ClipListener, Clips } from './Clips';
 import { snoreFrame } from './edges';
 import { Episodes } from './Episodes';
 import { Gate, GATE_MARGIN_DB } from './Gate';
+import { BandMeter, WHOLE_SOUND } from './BandMeter';
+import { ONE_BAND_METER } from './oneBandMeter';
 import { RecentSound } from './RecentSound';
 import { Supervisor } from './Supervisor';
 import { HOP_TICKS, TICK_SAMPLES, toTicks } from './ticks';
@@ -16,6 +18,8 @@ const PRE_BUFFER_TICKS = toTicks(5);
 
 export interface DetectorOptions {
   classifier: Classifier;
+  /** The bundled `meter` graph. */
+  meter?: Network;
   sensitivity: Sensitivity;
   /** Added to RMS dBFS to estimate the sound level in the room. */
   dbOffset: number;
@@ -31,21 +35,33 @@ export class Pipeline {
   readonly gate: Gate;
   readonly episodes: Episodes;
   readonly supervisor: Supervisor;
+  readonly room: Ambience;
   levelDb = 0;
+  overRoomDb = 0;
 
+  private readonly meter: BandMeter;
   private readonly marginDb: number;
   private readonly delayTicks: number;
-  private readonly baseline = new Baseline();
   private snoreFramesUntil = 0;
   /** The part of the gaps so far that did not make a whole tick. */
   private gapSamples = 0;
 
-  constructor({ classifier, sensitivity, dbOffset, delaySec = 0, onClip }: DetectorOptions) {
+  constructor(options: DetectorOptions) {
+    const {
+      classifier,
+      meter = ONE_BAND_METER,
+      sensitivity,
+      dbOffset,
+      delaySec = 0,
+      onClip,
+    } = options;
     this.marginDb = GATE_MARGIN_DB[sensitivity];
     this.delayTicks = toTicks(delaySec);
-    this.sound = new RecentSound(dbOffset);
+    this.sound = new RecentSound();
+    this.meter = new BandMeter(meter, this.sound, dbOffset);
+    this.room = new Ambience(this.meter);
     this.gate = new Gate(this.delayTicks);
-    this.episodes = new Episodes(this.sound, onClip ? new Clips(this.sound, onClip) : null);
+    this.episodes = new Episodes(this.meter, onClip ? new Clips(this.sound, onClip) : null);
     this.supervisor = new Supervisor(classifier, this.sound, {
       onVerdict: (start, verdict) => this.take(start, verdict),
       onFailure: () => {
@@ -56,7 +72,7 @@ export class Pipeline {
   }
 
   get thresholdDb(): number {
-    return this.baseline.db + this.marginDb;
+    return this.room.baselines[WHOLE_SOUND]!.db + this.marginDb;
   }
 
   /** Where the listened time that still lacks a verdict begins. */
@@ -66,14 +82,21 @@ export class Pipeline {
 
   /**
    * Analyses the audio written to `sound`. Null means that it is done. A promise means that it
-   * stopped to ask the classifier, and must be called again after that.
+   * stopped to ask a network, and must be called again after that.
    */
   analyse(): Promise<void> | null {
     while (this.sound.samplesFrom(this.ledger.now) >= TICK_SAMPLES) {
-      const asking = this.step(this.ledger.now);
+      const tick = this.ledger.now;
+      const asking = tick < this.meter.until ? this.step(tick) : this.meter.read(tick);
       if (asking) return asking;
     }
     return null;
+  }
+
+  /** Before a gap or the finish, so that a snore under way is not lost with its next frame. */
+  classifyRest(): Promise<void> | null {
+    const start = this.gate.lastFrame(this.ledger.now);
+    return start === null || this.supervisor.hasFailed ? null : this.supervisor.classify(start);
   }
 
   skip(seconds: number, reason: GapReason): void {
@@ -84,7 +107,7 @@ export class Pipeline {
     this.gapSamples += this.sound.samplesFrom(this.ledger.now);
     const ticks = Math.round(Math.round(this.gapSamples) / TICK_SAMPLES);
     this.gapSamples -= ticks * TICK_SAMPLES;
-    this.baseline.leaveOut(this.ledger.now, this.ledger.now + ticks);
+    this.room.leaveOut(this.ledger.now, this.ledger.now + ticks);
     this.ledger.addGap(ticks, reason);
     this.sound.restartAt(this.ledger.now);
     this.gate.restartAt(this.ledger.now);
@@ -98,18 +121,23 @@ export class Pipeline {
   }
 
   private step(tick: number): Promise<void> | null {
-    const db = (this.levelDb = this.sound.meter(tick));
     const neededSince = this.episodes.openSince ?? this.supervisor.waitingSince ?? tick;
     this.sound.forgetBefore(Math.min(neededSince, tick + 1 - PRE_BUFFER_TICKS));
 
+    const db = this.meter.levelAt(tick, WHOLE_SOUND);
+    const isMetered = db >= 0;
+    if (!isMetered && !this.supervisor.hasFailed) this.supervisor.fail(tick);
+    this.levelDb = isMetered ? db : 0;
+    this.overRoomDb = this.room.riseAt(tick);
+
     const isListening = tick >= this.delayTicks && !this.supervisor.hasFailed;
-    const isLoud = isListening && this.baseline.isKnown && db > this.thresholdDb;
+    const isLoud = isListening && this.overRoomDb > this.marginDb;
     // A loud tick waits for its verdict, or a snore just after Start would become the room.
-    if (isLoud) this.baseline.leaveOut(tick, tick + 1);
-    else this.baseline.include(tick, db);
+    if (isLoud || !isMetered) this.room.leaveOut(tick, tick + 1);
+    else this.room.include(tick);
 
     if (isListening) {
-      this.ledger.addListenedTick(db);
+      this.ledger.addListenedTick(db, this.room);
       const frameStart = this.gate.step(tick, isLoud);
       if (frameStart !== null) return this.supervisor.classify(frameStart);
       const nextStart = this.gate.earliestStart(tick + 1);
@@ -127,15 +155,15 @@ export class Pipeline {
 
   private take(start: number, { snore, isDoubtful }: Verdict): void {
     if (snore >= SNORE_CONFIDENCE) {
-      const frame = snoreFrame(this.sound, start, this.baseline, this.thresholdDb);
-      this.baseline.leaveOut(start, frame.end);
+      const frame = snoreFrame(this.meter, start, this.room, this.marginDb);
+      this.room.leaveOut(start, frame.end);
       this.snoreFramesUntil = frame.end;
       this.episodes.addSnoreFrame({ ...frame, isDoubtful }, snore);
     } else {
       // Sound in the second half is also in the next frame, which decides on it.
       const middle = start + HOP_TICKS;
       for (let tick = Math.max(start, this.snoreFramesUntil); tick < middle; tick++) {
-        this.baseline.include(tick, this.sound.levelAt(tick));
+        this.room.include(tick);
       }
     }
   }

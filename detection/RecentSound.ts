@@ -1,25 +1,17 @@
-import { levelOf } from './meter';
 import { TICK_SAMPLES, toTicks } from './ticks';
 
 /** Room for a whole clip, the pause that ends its episode and the latest verdict allowed. */
-const RING_TICKS = toTicks(70);
+export const RING_TICKS = toTicks(70);
 const RING_SAMPLES = RING_TICKS * TICK_SAMPLES;
 
 /** The most that may be written before its ticks are metered. */
 export const MAX_WRITE_SAMPLES = toTicks(2) * TICK_SAMPLES;
 
-export interface Levels {
-  levelAt(tick: number): number;
-}
-
-/** The audio that is still needed and its level per tick, in a ring that lives only in memory. */
-export class RecentSound implements Levels {
+/** The audio that is still needed, in a ring that lives only in memory. */
+export class RecentSound {
   private readonly samples = new Float32Array(RING_SAMPLES);
-  private readonly levels = new Float64Array(RING_TICKS);
   private written = 0;
   private forgotten = 0;
-
-  constructor(private readonly dbOffset: number) {}
 
   /** How many samples have been written from `tick` on. */
   samplesFrom(tick: number): number {
@@ -54,21 +46,11 @@ export class RecentSound implements Levels {
     }
   }
 
-  /** Reads a newly written tick's level. Samples that are not numbers become silence. */
-  meter(tick: number): number {
-    const from = offsetOf(tick);
-    const to = from + TICK_SAMPLES;
-    let db = levelOf(this.samples, from, to, this.dbOffset);
-    if (Number.isNaN(db)) {
-      for (let i = from; i < to; i++) if (!Number.isFinite(this.samples[i])) this.samples[i] = 0;
-      db = levelOf(this.samples, from, to, this.dbOffset);
+  /** From `tick` on, samples that are not numbers become silence. */
+  mend(tick: number): void {
+    for (let i = tick * TICK_SAMPLES; i < this.written; i++) {
+      if (!Number.isFinite(this.samples[i % RING_SAMPLES])) this.samples[i % RING_SAMPLES] = 0;
     }
-    this.levels[tick % RING_TICKS] = db;
-    return db;
-  }
-
-  levelAt(tick: number): number {
-    return this.levels[tick % RING_TICKS]!;
   }
 
   /** Fills `target` with the audio from `tick` on. */

@@ -62,6 +62,14 @@ export class Supervisor {
     if (this.waiting.length > 0) this.fail(now);
   }
 
+  /** Keeps what the classifier can still settle. The rest is a gap, until it answers again. */
+  fail(now: number): void {
+    this.flush();
+    this.listener.onFailure();
+    this.waiting.length = 0;
+    this.retry.failed(now);
+  }
+
   /** Asks even in a quiet room, or one failure would void every silent hour after it. */
   retryIfDue(now: number): Promise<void> | null {
     return this.retry.isDue(now) ? this.tryAgain(now) : null;
@@ -99,13 +107,5 @@ export class Supervisor {
     } catch {
       // The frames that are still waiting become a gap.
     }
-  }
-
-  /** Keeps what the classifier can still settle. The rest is a gap, until it answers again. */
-  private fail(now: number): void {
-    this.flush();
-    this.listener.onFailure();
-    this.waiting.length = 0;
-    this.retry.failed(now);
   }
 }

@@ -1,25 +1,32 @@
 import type { GapReason, Measurements } from '@/types/detection';
 
-import { roundDb } from './meter';
+import { roundDb } from './decibels';
 import { type Stretch, toSec, toSpan, toTicks } from './ticks';
 
 const MINUTE_TICKS = toTicks(60);
+const ROOM_EVERY_TICKS = toTicks(5);
+
+type MinuteLevels = (number | undefined)[];
 
 /** Accounts for every tick of the night as delay, listened time or a gap. */
 export class TimeLedger {
   /** The ticks accounted for, which is also the number of the next one. */
   now = 0;
   listened = 0;
-  private minuteMaxDb: (number | undefined)[] = [];
+  private minuteMaxDb: MinuteLevels = [];
+  private minuteRoomDb: MinuteLevels = [];
   private gaps: (Stretch & { reason: GapReason })[] = [];
 
   addDelayTick(): void {
     this.now++;
   }
 
-  addListenedTick(db: number): void {
+  addListenedTick(db: number, room: { db: number }): void {
     const minute = Math.floor(this.now / MINUTE_TICKS);
     if (db > (this.minuteMaxDb[minute] ?? -1)) this.minuteMaxDb[minute] = db;
+    if (this.now % ROOM_EVERY_TICKS === 0 || this.minuteRoomDb.length <= minute) {
+      this.minuteRoomDb[minute] = room.db;
+    }
     this.now++;
     this.listened++;
   }
@@ -38,6 +45,7 @@ export class TimeLedger {
     this.now = tick;
     this.listened -= ticks;
     this.minuteMaxDb.splice(Math.ceil(tick / MINUTE_TICKS));
+    this.minuteRoomDb.splice(this.minuteMaxDb.length);
     this.addGap(ticks, 'detectorFailed');
   }
 
@@ -46,6 +54,7 @@ export class TimeLedger {
     copy.now = this.now;
     copy.listened = this.listened;
     copy.minuteMaxDb = this.minuteMaxDb.slice();
+    copy.minuteRoomDb = this.minuteRoomDb.slice();
     copy.gaps = this.gaps.map((gap) => ({ ...gap }));
     return copy;
   }
@@ -54,12 +63,16 @@ export class TimeLedger {
     return {
       elapsedSec: toSec(this.now),
       listenedSec: toSec(this.listened),
-      minuteMaxDb: Array.from({ length: Math.ceil(this.now / MINUTE_TICKS) }, (_, minute) => {
-        const db = this.minuteMaxDb[minute];
-        return db === undefined ? null : roundDb(db);
-      }),
-      minuteRoomDb: [],
+      minuteMaxDb: this.everyMinute(this.minuteMaxDb),
+      minuteRoomDb: this.everyMinute(this.minuteRoomDb),
       gaps: this.gaps.map((gap) => ({ ...toSpan(gap), reason: gap.reason })),
     };
+  }
+
+  private everyMinute(levels: MinuteLevels): (number | null)[] {
+    return Array.from({ length: Math.ceil(this.now / MINUTE_TICKS) }, (_, minute) => {
+      const db = levels[minute];
+      return db === undefined ? null : roundDb(db);
+    });
   }
 }

@@ -1,14 +1,13 @@
-import { Asset } from 'expo-asset';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 
 import { NETWORK_ASSETS } from '@/assets/models';
 import type { LoadNetwork } from '@/types/classifier';
 import { remembered } from '@/utils/remembered';
 
+import { unpack } from './unpack';
+
 export const loadNetwork: LoadNetwork = remembered(async (name) => {
-  // The library needs a file, and an Android release build has only a resource until it is unpacked.
-  const { localUri: url } = await Asset.fromModule(NETWORK_ASSETS[name]).downloadAsync();
-  if (!url) throw new Error(`The ${name} network could not be unpacked.`);
+  const url = await unpack(NETWORK_ASSETS[name]);
   // No delegate: a locked iPhone may not use its GPU, and the network is small.
   const model = await loadTensorflowModel({ url }, []);
   // The library takes a whole buffer, and silently ignores one of the wrong size.

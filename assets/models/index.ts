@@ -1,4 +1,5 @@
 /** Metro's way to name an asset. Node reads `<name>.tflite` from this folder instead. */
 export const NETWORK_ASSETS = {
+  meter: require('./meter.tflite') as number,
   snore: require('./snore.tflite') as number,
 };

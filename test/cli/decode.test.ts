@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 
 import { decode } from '@/tools/cli/decode';
-import { levelOf } from '@/detection/meter';
+import { levelOf } from '@/tools/simulation/sounds/signal';
 import { tone } from '@/test/detection/listen';
 import { joinSamples } from '@/utils/pcm';
 
@@ -30,7 +30,7 @@ it.each([
 ])('decodes "%s" at its true length and level', async (name, options) => {
   const { audio, onDamage } = await read(record(name, samples, options));
   expect(audio.length / 16_000).toBeCloseTo(4, 0);
-  expect(levelOf(audio, 16_000, 48_000, 100)).toBeCloseTo(70, 0);
+  expect(levelOf(audio.subarray(16_000, 48_000))).toBeCloseTo(70, 0);
   expect(onDamage).not.toHaveBeenCalled();
 });
 

@@ -1,7 +1,7 @@
 import { snore } from '@/tools/simulation/sounds';
 import { scriptedClassifier } from '@/test/fakes/scriptedClassifier';
 
-import { listen, loudestSample, startDetector, times, tones } from './listen';
+import { type Burst, listen, loudestSample, startDetector, times, tones } from './listen';
 
 describe('an episode', () => {
   it('runs from where the sound rises out of the room to where it sinks back', async () => {
@@ -35,10 +35,24 @@ describe('an episode', () => {
     expect(episodes).toHaveLength(count);
   });
 
-  it('is discarded under 1 s', async () => {
-    const { episodes, clips } = await listen(tones(40, [10, 10.9, 70], [20, 21, 60]));
-    expect(times(episodes)).toEqual([[20, 21]]);
-    expect(times(clips)).toEqual([[20, 21]]);
+  it('is discarded if it is a lone sound under 1 s', async () => {
+    const { episodes, clips } = await listen(tones(40, [10, 10.9, 70], [30, 31, 60]));
+    expect(times(episodes)).toEqual([[30, 31]]);
+    expect(times(clips)).toEqual([[30, 31]]);
+  });
+
+  it.each([6, 8, 15])('is the 1 s frame of a short snore that comes every %d s', async (pace) => {
+    const starts = [10, 10 + pace, 10 + 2 * pace];
+    const night = await listen(tones(50, ...starts.map((sec): Burst => [sec, sec + 0.6, 60])));
+    expect(times(night.episodes)).toEqual(starts.map((sec) => [sec - 0.2, sec + 0.8]));
+    expect(night.episodes.map(({ meanDb }) => meanDb)).toEqual([60, 60, 60]);
+    expect(times(night.clips)).toEqual(starts.map((sec) => [sec, sec + 0.6]));
+  });
+
+  it.each([0.3, 0.5, 0.9, 1.2, 1.4])('keeps a snore that began %d s before Stop', async (sec) => {
+    const { episodes } = await listen(tones(14 + sec, [10, 12, 55], [14, 15.2, 58]));
+    expect(times(episodes)).toEqual([[10, Math.min(14 + sec, 15.2)]]);
+    expect(episodes[0].peakDb).toBe(58);
   });
 
   it('is made of short snores that follow each other', async () => {

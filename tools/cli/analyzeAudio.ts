@@ -3,6 +3,8 @@ import { totalsOf } from '@/detection/score';
 import type { ClipAudio, Measurements, Sensitivity } from '@/types/detection';
 import type { NightTotals } from '@/types/records';
 
+import { loadNetwork } from './networks';
+
 /** A file says nothing about its microphone, so full scale is taken to be 100 dB. */
 export const RECORDING_DB_OFFSET = 100;
 
@@ -24,6 +26,7 @@ export async function analyzeAudio(
   const clips = new Map<number, Analysis['clips'][number]>();
   const detector = new Detector({
     classifier,
+    meter: await loadNetwork('meter'),
     sensitivity,
     dbOffset: RECORDING_DB_OFFSET,
     onClip({ startSec, durationSec, peakDb }, replaces) {

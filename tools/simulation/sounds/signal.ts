@@ -1,5 +1,6 @@
 import { RECORDING_DB_OFFSET } from '@/tools/cli/analyzeAudio';
-import { levelOf } from '@/detection/meter';
+import { toDb } from '@/detection/decibels';
+import { powerOf } from '@/detection/oneBandMeter';
 import { TICK_SAMPLES } from '@/detection/ticks';
 import { SAMPLE_RATE } from '@/types/detection';
 
@@ -12,6 +13,7 @@ export interface SoundOptions {
 export type Formant = [hz: number, widthHz: number, gain: number];
 
 export const toSamples = (seconds: number) => Math.round(seconds * SAMPLE_RATE);
+export const levelOf = (samples: Float32Array) => toDb(powerOf(samples)) + RECORDING_DB_OFFSET;
 export const gainOf = (db: number) => 10 ** (db / 20);
 
 export function generate(seconds: number, sampleAt: (sec: number) => number): Float32Array {
@@ -48,7 +50,7 @@ export function setLevel(samples: Float32Array, db: number, window = TICK_SAMPLE
   const size = Math.min(window, samples.length);
   let loudestDb = 0;
   for (let from = 0; size > 0 && from + size <= samples.length; from += size) {
-    loudestDb = Math.max(loudestDb, levelOf(samples, from, from + size, RECORDING_DB_OFFSET));
+    loudestDb = Math.max(loudestDb, levelOf(samples.subarray(from, from + size)));
   }
   const gain = gainOf(db - loudestDb);
   for (let i = 0; i < samples.length; i++) samples[i]! *= gain;
