@@ -3,7 +3,7 @@ import type { Voice } from '@/types/voices';
 import { maxBy, sumOf } from '@/utils/numbers';
 import { endOf } from '@/utils/spans';
 
-import { roundDb } from '../meter';
+import { roundDb, toDb, toPower } from '../decibels';
 import { toSec, toTicks } from '../ticks';
 import type { HeardSnore } from './turns';
 
@@ -16,9 +16,9 @@ const NEIGHBOURS = 8;
 export function joinParts(parts: EpisodePart[]): Omit<EpisodePart, 'durationSec'> {
   const secOf = (voice: Voice) =>
     sumOf(parts, (part) => (part.voice === voice ? part.durationSec : 0));
-  const energy = sumOf(parts, ({ durationSec, meanDb }) => durationSec * 10 ** (meanDb / 10));
+  const energy = sumOf(parts, ({ durationSec, meanDb }) => durationSec * toPower(meanDb));
   return {
-    meanDb: roundDb(10 * Math.log10(energy / sumOf(parts, ({ durationSec }) => durationSec))),
+    meanDb: roundDb(toDb(energy / sumOf(parts, ({ durationSec }) => durationSec))),
     peakDb: roundDb(maxBy(parts, ({ peakDb }) => peakDb)!.peakDb),
     ...(parts[0]!.voice && { voice: secOf(2) > secOf(1) ? 2 : 1 }),
   };
