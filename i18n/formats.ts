@@ -52,6 +52,11 @@ export function createFormats(language: string, region: Region) {
     return minute === null ? t('hour', parts) : t('time', { ...parts, minute: twoDigits(minute) });
   }
 
+  function nightTime(night: BedroomClock, sec = 0): string {
+    const time = clockFaceAt(night, sec);
+    return clock(time.getUTCHours(), time.getUTCMinutes());
+  }
+
   function minutes(totalMin: number): string {
     const whole = Math.round(totalMin);
     const parts = { hours: Math.floor(whole / 60), minutes: whole % 60 };
@@ -78,12 +83,15 @@ export function createFormats(language: string, region: Region) {
     timeOfDay: (time: string) => clock(Number(time.slice(0, 2)), Number(time.slice(3))),
 
     /** The clock time, where the night was recorded, `sec` after its start. */
-    nightTime(night: BedroomClock, sec = 0): string {
-      const time = clockFaceAt(night, sec);
-      return clock(time.getUTCHours(), time.getUTCMinutes());
+    nightTime,
+
+    /** "11:00 PM – 6:30 AM", or one time where both ends read the same. */
+    nightTimes(night: BedroomClock, fromSec: number, toSec: number): string {
+      const [from, to] = [nightTime(night, fromSec), nightTime(night, toSec)];
+      return from === to ? from : `${from} – ${to}`;
     },
 
-    /** The same without minutes, for an axis: "2 AM" or "02:00". */
+    /** A night's time without minutes, for an axis: "2 AM" or "02:00". */
     nightHour: (night: BedroomClock, sec = 0) => clock(clockFaceAt(night, sec).getUTCHours(), null),
 
     /** "12 s" under a minute, and otherwise as `minutes`. */

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { Caption, ErrorText, IconButton, Meter, Strong } from '@/components/ui';
+import { Button, Caption, ErrorText, IconButton, Meter, Strong, useSave } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
+import { useServices } from '@/hooks/useServices';
 import type { Clip, Night } from '@/types/records';
 
 import { useClipPlayback } from './useClipPlayback';
@@ -10,28 +11,30 @@ import { useClipPlayback } from './useClipPlayback';
 interface ClipRowProps {
   night: Night;
   clip: Clip;
+  onSave(): void;
   onDisown(): void;
 }
 
-export function ClipRow({ night, clip, onDisown }: ClipRowProps) {
-  const { t } = useTranslation('report', { keyPrefix: 'clips' });
+export function ClipRow({ night, clip, onSave, onDisown }: ClipRowProps) {
+  const { t } = useTranslation(['report', 'transfer']);
   const formats = useFormats();
-  const { status, positionSec, toggle } = useClipPlayback(clip);
+  const { nights } = useServices();
+  const save = useSave();
+  const { status, positionSec, leftSec, toggle } = useClipPlayback(clip);
   const playing = status === 'playing';
   const time = formats.nightTime(night, clip.startSec);
-  const length = formats.timer(Math.round(clip.durationSec));
 
   return (
-    <YStack role="listitem" testID="clip" gap="1">
+    <YStack role="listitem" testID="clip">
       <XStack alignItems="center" gap="3">
         <IconButton
           icon={playing ? 'pause' : 'play'}
           color={playing ? 'peach' : 'periwinkle'}
-          label={t(playing ? 'pause' : 'play', { time })}
+          label={t(playing ? 'clips.pause' : 'clips.play', { time })}
           haptic="select"
           onPress={toggle}
         />
-        <YStack flex={1}>
+        <YStack flex={1} gap={6}>
           <XStack
             flexWrap="wrap"
             alignItems="baseline"
@@ -39,31 +42,43 @@ export function ClipRow({ night, clip, onDisown }: ClipRowProps) {
             columnGap="2"
           >
             <Strong>{time}</Strong>
-            <Strong fontSize={13} color="textSoft">
-              {formats.decibels(clip.peakDb)}
-            </Strong>
-          </XStack>
-          <XStack alignItems="center" gap="2">
-            <YStack flex={1}>
-              <Meter share={positionSec / clip.durationSec} />
-            </YStack>
             <Caption fontVariant={['tabular-nums']}>
-              {playing || status === 'paused'
-                ? `${formats.timer(positionSec)} / ${length}`
-                : length}
+              {`${formats.decibels(clip.peakDb)} · ${formats.timer(leftSec)}`}
             </Caption>
           </XStack>
+          <Meter share={positionSec / clip.durationSec} />
         </YStack>
-        <IconButton
-          plain
-          icon="person-remove-outline"
-          color="textMuted"
-          label={t('disown', { time })}
-          onPress={onDisown}
-          style={{ marginHorizontal: -8 }}
-        />
+        <XStack marginHorizontal={-10}>
+          <IconButton
+            plain
+            role="checkbox"
+            aria-checked={clip.starred}
+            icon={clip.starred ? 'star' : 'star-outline'}
+            color={clip.starred ? 'peach' : 'textMuted'}
+            label={t('clips.star', { time })}
+            haptic="select"
+            onPress={() => void save(nights.setStarred(clip, !clip.starred))}
+          />
+          <IconButton
+            plain
+            icon="person-remove-outline"
+            color="textMuted"
+            label={t('clips.disown', { time })}
+            onPress={onDisown}
+          />
+        </XStack>
       </XStack>
-      {status === 'failed' && <ErrorText>{t('failed')}</ErrorText>}
+      {clip.starred && (
+        <Button
+          compact
+          variant="text"
+          icon="download-outline"
+          label={t('transfer:clip.action')}
+          onPress={onSave}
+          style={{ alignSelf: 'flex-start', marginLeft: 38, marginRight: -12, marginBottom: -8 }}
+        />
+      )}
+      {status === 'failed' && <ErrorText>{t('clips.failed')}</ErrorText>}
     </YStack>
   );
 }

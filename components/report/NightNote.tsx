@@ -2,18 +2,25 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextStyle } from 'react-native';
+import { isWeb } from 'tamagui';
 
 import { Button, ConfirmDialog, Section, TextField } from '@/components/ui';
-import { MAX_NOTE_LENGTH, type Night } from '@/types/records';
+import type { Night } from '@/types/records';
+import { noteLimitAt } from '@/utils/noteLimit';
 
 import { useNote } from './useNote';
+
+/** A phone's field grows with its text by itself, and a browser's has to be told. */
+const GROWING = { fieldSizing: 'content' } as TextStyle;
 
 export function NightNote({ night }: { night: Night }) {
   const { t } = useTranslation(['report', 'common']);
   const { text, status, edit, flush } = useNote(night);
   const failed = status === 'failed';
   const length = [...text].length;
-  const count = `${length} / ${MAX_NOTE_LENGTH}`;
+  const limit = noteLimitAt(length);
+  const count = `${length} / ${limit}`;
 
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -26,12 +33,13 @@ export function NightNote({ night }: { night: Night }) {
         multiline
         // The field grows, and the page scrolls to keep its caret above the keyboard.
         scrollEnabled={false}
+        style={isWeb && GROWING}
         label={t('note.label')}
         placeholder={t('note.placeholder')}
         hint={status === 'saved' ? `${t('note.saved')} · ${count}` : count}
         error={failed ? t('note.failed') : null}
         // The system counts an emoji as two characters.
-        maxLength={text.length + 2 * (MAX_NOTE_LENGTH - length)}
+        maxLength={text.length + 2 * (limit - length)}
         value={text}
         onChangeText={edit}
         onBlur={() => void flush()}

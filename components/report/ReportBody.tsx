@@ -1,36 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Disclaimer, Notice, TitledCard } from '@/components/ui';
-import { useFormats } from '@/hooks/useFormats';
-import type { NightReport } from '@/types/records';
+import { TitledCard } from '@/components/ui';
+import { VoicesCard } from '@/components/voices';
+import type { ReportPage } from '@/hooks/queries/useReportQuery';
 
+import { Adjustments } from './adjust/Adjustments';
+import { LateEndNotice } from './adjust/LateEndNotice';
 import { ClipList } from './ClipList';
 import { Figures } from './Figures';
 import { IntensitySplit } from './IntensitySplit';
 import { NightChart } from './NightChart';
 import { NightFactors } from './NightFactors';
+import { NightLabels } from './NightLabels';
 import { NightNote } from './NightNote';
-import { ScoreCard } from './ScoreCard';
+import { ScoreCard } from './score/ScoreCard';
 import { TimelineCard } from './timeline/TimelineCard';
 
-export function ReportBody({ report, onDelete }: { report: NightReport; onDelete(): void }) {
-  const { t } = useTranslation(['report', 'common']);
-  const formats = useFormats();
+export function ReportBody({ report, earlier, canRejoin }: ReportPage) {
+  const { t } = useTranslation('report');
   const { night, minutes, episodes, elapsedSec } = report;
 
   return (
     <>
-      {night.state === 'interrupted' && (
-        <Notice
-          tone="warm"
-          icon="cloudy-night-outline"
-          title={t('common:partialNight')}
-          message={t('partial', { time: formats.nightTime(night, elapsedSec) })}
-        />
-      )}
-      <ScoreCard report={report} />
+      <NightLabels report={report} />
+      <ScoreCard report={report} earlier={earlier} />
+      <NightFactors night={night} />
+      <LateEndNotice report={report} earlier={earlier} />
+      <VoicesCard report={report} />
+      {/* A split or a join changes what the zoom's seconds mean. */}
+      {minutes.length > 0 && <TimelineCard key={elapsedSec} report={report} />}
       <Figures report={report} />
-      {minutes.length > 0 && <TimelineCard report={report} />}
       <ClipList report={report} />
       {episodes.length > 0 && (
         <>
@@ -40,16 +39,8 @@ export function ReportBody({ report, onDelete }: { report: NightReport; onDelete
           <IntensitySplit episodes={episodes} />
         </>
       )}
-      <NightFactors night={night} />
       <NightNote night={night} />
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t('delete.action')}
-        onPress={onDelete}
-        style={{ marginTop: 20 }}
-      />
-      <Disclaimer />
+      <Adjustments report={report} canRejoin={canRejoin} />
     </>
   );
 }

@@ -5,54 +5,51 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmDialog,
+  Disclaimer,
   EmptyState,
   ErrorState,
   goBack,
   LoadingState,
   Screen,
 } from '@/components/ui';
-import { useAppStore } from '@/hooks/useAppStore';
-import { useFormats } from '@/hooks/useFormats';
+import { useDropDisownedClips } from '@/components/voices';
 import { useReportQuery } from '@/hooks/queries/useReportQuery';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useInFront } from '@/hooks/useInFront';
 import { useServices } from '@/hooks/useServices';
-import type { NightReport } from '@/types/records';
 
+import { DamagedNight } from './DamagedNight';
+import { NightPager } from './NightPager';
 import { ReportBody } from './ReportBody';
+import { useHeading } from './useHeading';
 
-function useHeading(report: NightReport | null | undefined) {
-  const { t } = useTranslation('report');
-  const formats = useFormats();
-  const { clock } = useServices();
-  if (!report) return { title: t('title') };
-  const { night, elapsedSec } = report;
-  const thisYear = night.nightDate.startsWith(String(new Date(clock.now()).getFullYear()));
-  const [from, to] = [formats.nightTime(night), formats.nightTime(night, elapsedSec)];
-  return {
-    title: formats.date(night.nightDate, thisYear ? 'medium' : 'withYear'),
-    subtitle: from === to ? from : `${from} – ${to}`,
-  };
+/** A Report that opens behind the Lock Screen has not been seen. */
+function useMarkRead(id: string): void {
+  const { nights } = useServices();
+  const unread = useAppStore('session', (session) => session.unreadNightId === id);
+  const inFront = useInFront();
+  useFocusEffect(
+    useCallback(() => {
+      if (unread && inFront) void nights.markRead(id);
+    }, [unread, inFront, nights, id]),
+  );
 }
 
 export function ReportScreen({ id }: { id: string }) {
   const { t } = useTranslation('report');
   const { nights, playback } = useServices();
-  const { data: report, isError, refetch } = useReportQuery(id);
-  const unread = useAppStore('session', (session) => session.unreadNightId === id);
+  const { data: page, isError, refetch } = useReportQuery(id);
   const [confirming, setConfirming] = useState(false);
   const [deleted, setDeleted] = useState(false);
 
   useFocusEffect(useCallback(() => playback.stop, [playback]));
-  useFocusEffect(
-    useCallback(() => {
-      if (unread) void nights.markRead(id);
-    }, [unread, nights, id]),
-  );
+  useMarkRead(id);
+  useDropDisownedClips(id);
 
-  function content() {
-    if (report) return <ReportBody report={report} onDelete={() => setConfirming(true)} />;
+  function withoutNight() {
     if (confirming || deleted) return null;
     if (isError) return <ErrorState onRetry={() => void refetch()} />;
-    if (report === undefined) return <LoadingState />;
+    if (page === undefined) return <LoadingState />;
     return (
       <EmptyState title={t('missing.title')} message={t('missing.message')}>
         <Button variant="secondary" label={t('missing.action')} onPress={goBack} />
@@ -61,8 +58,26 @@ export function ReportScreen({ id }: { id: string }) {
   }
 
   return (
-    <Screen back {...useHeading(report)}>
-      {content()}
+    <Screen back {...useHeading(page?.report)} action={page && <NightPager {...page.neighbours} />}>
+      {page ? (
+        <>
+          {page.report.night.isDamaged ? (
+            <DamagedNight night={page.report.night} />
+          ) : (
+            <ReportBody {...page} />
+          )}
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t('delete.action')}
+            onPress={() => setConfirming(true)}
+            style={{ marginTop: 20 }}
+          />
+          <Disclaimer />
+        </>
+      ) : (
+        withoutNight()
+      )}
       <ConfirmDialog
         danger
         visible={confirming}

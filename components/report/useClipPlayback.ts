@@ -9,5 +9,6 @@ export function useClipPlayback(clip: Clip) {
   const { status, positionSec } = useAppStore('playback', (state) =>
     state.clipId === clip.id ? state : NOTHING_PLAYING,
   );
-  return { status, positionSec, toggle: () => void playback.toggle(clip) };
+  const leftSec = Math.max(0, Math.round(clip.durationSec - positionSec));
+  return { status, positionSec, leftSec, toggle: () => void playback.toggle(clip) };
 }

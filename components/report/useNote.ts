@@ -3,13 +3,16 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSave } from '@/components/ui';
 import { onFrontChange } from '@/hooks/useInFront';
 import { useServices } from '@/hooks/useServices';
-import { MAX_NOTE_LENGTH, type Night } from '@/types/records';
+import type { Night } from '@/types/records';
+import { noteLimitAt } from '@/utils/noteLimit';
+
+import { useDraft } from './useDraft';
 
 const PAUSE_MS = 800;
 
 /** Cuts what is too much from the end of the insertion, never from the text that follows it. */
 function withinLimit(before: string[], typed: string[]): string {
-  const excess = Math.max(0, typed.length - MAX_NOTE_LENGTH);
+  const excess = Math.max(0, typed.length - noteLimitAt(before.length));
   const insertedUntil =
     1 + typed.findLastIndex((character, index) => character !== before.at(index - typed.length));
   return [...typed.slice(0, insertedUntil - excess), ...typed.slice(insertedUntil)].join('');
@@ -19,7 +22,7 @@ function withinLimit(before: string[], typed: string[]): string {
 export function useNote(night: Night) {
   const { nights } = useServices();
   const save = useSave();
-  const [text, setText] = useState(night.note);
+  const { value: text, set: setText, release } = useDraft(night.note);
   const [status, setStatus] = useState<'idle' | 'saved' | 'failed'>('idle');
   const unsaved = useRef<string | null>(null);
 
@@ -31,6 +34,7 @@ export function useNote(night: Night) {
     if (unsaved.current !== note) return;
     unsaved.current = null;
     setStatus('saved');
+    await release(note);
   }
   const flushNow = useEffectEvent(() => void flush());
 

@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
+import { useInFront } from '@/hooks/useInFront';
 import { useServices } from '@/hooks/useServices';
 
 /**
@@ -11,6 +12,7 @@ import { useServices } from '@/hooks/useServices';
 export function SessionNavigator() {
   const { stores } = useServices();
   const pathname = usePathname();
+  const inFront = useInFront();
   const startsAnswered = useAppStore('session', (session) => session.startsAnswered);
   const unreadNightId = useAppStore('session', (session) => session.unreadNightId);
 
@@ -32,8 +34,8 @@ export function SessionNavigator() {
   }, [startsAnswered, stores]);
 
   useEffect(() => {
-    if (unreadNightId) showOverTabs(`/night/${unreadNightId}`);
-  }, [unreadNightId]);
+    if (unreadNightId && inFront) showOverTabs(`/night/${unreadNightId}`);
+  }, [unreadNightId, inFront]);
 
   return null;
 }

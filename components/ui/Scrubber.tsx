@@ -12,6 +12,10 @@ const KEY_ACTIONS: Partial<Record<string, Action>> = {
   Enter: 'activate',
 };
 
+/** Fingers that spread or close by this factor make one step of a zoom. */
+const PINCH_STEP = 1.4;
+const pinchSteps = (scale: number) => Math.trunc(Math.log(scale) / Math.log(PINCH_STEP));
+
 /** Positions run from 0 at the left to 1 at the right. */
 interface ScrubberProps {
   width: number;
@@ -24,6 +28,8 @@ interface ScrubberProps {
   onTouch?(position: number): void;
   onDrag(position: number): void;
   onDragEnd?(): void;
+  /** A step of a pinch: 1 as the fingers spread. */
+  onPinch?(direction: 1 | -1, position: number): void;
   /** A screen reader's swipe, or an arrow key. */
   onStep(direction: 1 | -1): void;
   onActivate?(): void;
@@ -37,6 +43,7 @@ export function Scrubber({ width, label, position, spoken, children, ...on }: Sc
     .runOnJS(true)
     .activeOffsetX([-8, 8])
     .failOffsetY([-10, 10])
+    .maxPointers(1)
     .onBegin((event) => on.onTouch?.(positionOf(event)))
     .onUpdate((event) => on.onDrag(positionOf(event)))
     .onEnd(() => on.onDragEnd?.());
@@ -44,6 +51,13 @@ export function Scrubber({ width, label, position, spoken, children, ...on }: Sc
     .runOnJS(true)
     .maxDistance(8)
     .onEnd((event, success) => success && on.onTap(positionOf(event)));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .enabled(Boolean(on.onPinch))
+    .onChange(({ scale, scaleChange, focalX }) => {
+      const steps = pinchSteps(scale) - pinchSteps(scale / scaleChange);
+      if (steps) on.onPinch?.(steps > 0 ? 1 : -1, positionOf({ x: focalX }));
+    });
 
   function act(action: string | undefined): void {
     if (action === 'increment') on.onStep(1);
@@ -57,7 +71,7 @@ export function Scrubber({ width, label, position, spoken, children, ...on }: Sc
   };
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(pinch, drag, tap)} touchAction="pan-y">
       <View
         accessible
         collapsable={false}

@@ -1,4 +1,7 @@
-import type { NightReport } from '@/types/records';
+import type { Span } from '@/types/detection';
+import type { BedroomClock } from '@/types/recordings';
+import { clockFaceAt } from '@/utils/bedroomClock';
+import { endOf } from '@/utils/spans';
 
 const ROUND_STEPS_SEC = [
   1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 14_400,
@@ -10,13 +13,22 @@ export function roundStepSec(lengthSec: number, parts: number): number {
   return ROUND_STEPS_SEC.find((step) => lengthSec / step <= parts) ?? LONGEST_STEP_SEC;
 }
 
+/** Whole seconds since 1970, as the night's own clock counted them. */
+export function clockSecAt(clock: BedroomClock, sec: number): number {
+  return Math.floor(+clockFaceAt(clock, sec) / 1000);
+}
+
 /**
- * The moments at which the night's own clock showed a multiple of the step, in seconds from Start.
- * The first is at or before Start, and the last is before the end.
+ * The moments of a stretch at which the night's own clock stood `pastSec` past a multiple of the
+ * step. A clock that is put back shows some times twice, and one that is put forward skips some.
  */
-export function clockMarks({ night, elapsedSec }: NightReport, stepSec: number): number[] {
-  const clockSec = Math.floor(Date.parse(night.startedAt) / 1000) + night.utcOffsetMin * 60;
-  const lateSec = clockSec % stepSec;
-  const length = Math.max(1, Math.ceil((lateSec + elapsedSec) / stepSec));
-  return Array.from({ length }, (_, index) => index * stepSec - lateSec);
+export function clockMarks(clock: BedroomClock, stretch: Span, stepSec: number, pastSec = 0) {
+  const shifts = clock.clockShifts
+    .map(({ atSec }) => atSec)
+    .filter((sec) => stretch.startSec < sec && sec < endOf(stretch));
+  return [stretch.startSec, ...shifts].map(Math.ceil).flatMap((fromSec, index) => {
+    const waitSec = (((pastSec - clockSecAt(clock, fromSec)) % stepSec) + stepSec) % stepSec;
+    const length = Math.ceil(((shifts[index] ?? endOf(stretch)) - fromSec - waitSec) / stepSec);
+    return Array.from({ length }, (_, step) => fromSec + waitSec + step * stepSec);
+  });
 }

@@ -1,25 +1,22 @@
-import { snoringIn, type SnoringSlot } from '@/data/night/slots';
+import { partsOf, snoringIn, type SnoringSlot } from '@/data/night/slots';
 import { intensityOf, type Intensity } from '@/detection/score';
-import type { Episode, Span } from '@/types/detection';
+import type { Episode } from '@/types/detection';
 import type { NightReport } from '@/types/records';
-import { sumOf } from '@/utils/numbers';
-import { sharedSec } from '@/utils/spans';
+import { spanBetween } from '@/utils/spans';
 
 import { clockMarks } from './clockMarks';
 
-export function snoreSecWithin(episodes: Episode[], stretch: Span): number {
-  return sumOf(episodes, (episode) => sharedSec(episode, stretch));
+/** One slot for each hour of the clock that the night touches. */
+export function snoringByHour({ night, episodes, elapsedSec }: NightReport): SnoringSlot[] {
+  const starts = [...new Set([0, ...clockMarks(night, spanBetween(0, elapsedSec), 3600)])];
+  const hours = starts.map((sec, index) => spanBetween(sec, starts[index + 1] ?? elapsedSec));
+  return snoringIn(episodes, hours);
 }
 
-/** One slot for each hour of the clock that the night touches, so the first starts before it. */
-export function snoringByHour(report: NightReport): SnoringSlot[] {
-  const hours = clockMarks(report, 3600).map((startSec) => ({ startSec, durationSec: 3600 }));
-  return snoringIn(report.episodes, hours);
-}
-
-/** Seconds of snoring, by each episode's mean level. */
+/** Seconds of snoring, by the mean level of each episode or of each of its parts. */
 export function snoreSecByIntensity(episodes: Episode[]): Record<Intensity, number> {
   const seconds = { light: 0, moderate: 0, heavy: 0 };
-  for (const { meanDb, durationSec } of episodes) seconds[intensityOf(meanDb)] += durationSec;
+  for (const part of episodes.flatMap(partsOf))
+    seconds[intensityOf(part.meanDb)] += part.durationSec;
   return seconds;
 }

@@ -5,11 +5,14 @@ import { YStack } from 'tamagui';
 
 import { Icon, Touch } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
-import { spacedClips } from '@/services/statistics/timeline';
+import { spacedClips } from '@/services/statistics/loudestClips';
+import { viewOf } from '@/services/statistics/timeline';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import type { Clip, Night, NightReport } from '@/types/records';
+import { spansIn } from '@/utils/spansIn';
 
 import { useClipPlayback } from '../useClipPlayback';
+import { xOf, type Drawn } from './scale';
 
 interface MarkerProps {
   night: Night;
@@ -55,26 +58,23 @@ function Marker({ night, clip, x, onPick }: MarkerProps) {
   );
 }
 
-interface ClipMarkersProps {
+interface ClipMarkersProps extends Drawn {
   report: NightReport;
-  pixelsPerSec: number;
   onPick(sec: number): void;
 }
 
-/** A pin for as many clips as leave each a thumb's width. The clip list has them all. */
-export const ClipMarkers = memo(function ClipMarkers({
-  report,
-  pixelsPerSec,
-  onPick,
-}: ClipMarkersProps) {
+/** A pin for as many clips as leave each a thumb's width. A zoom makes room for more. */
+export const ClipMarkers = memo(function ClipMarkers(props: ClipMarkersProps) {
+  const { report, timeline, width, onPick } = props;
+  const inView = spansIn(report.clips, viewOf(timeline));
   return (
     <View style={{ height: TOUCH_TARGET }}>
-      {spacedClips(report.clips, TOUCH_TARGET / pixelsPerSec).map((clip) => (
+      {spacedClips(inView, (TOUCH_TARGET * timeline.lengthSec) / width).map((clip) => (
         <Marker
           key={clip.id}
           night={report.night}
           clip={clip}
-          x={clip.startSec * pixelsPerSec}
+          x={xOf(props, clip.startSec)}
           onPick={onPick}
         />
       ))}

@@ -3,30 +3,24 @@ import { LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
 
 import { BARE_PLOT, Plot } from '@/components/ui/Plot';
-import type { NightTimeline } from '@/services/statistics/timeline';
-import { palette } from '@/theme/palette';
 
-import { CURVE_HEIGHT, decibelScale } from './scale';
+import { PAINTS, type Paint } from './marks';
+import { CURVE_HEIGHT, decibelScale, type Drawn } from './scale';
 
-const paint = (stopColor: string, stopOpacity: number) => ({ stopColor, stopOpacity });
-
-const PAINTS = {
-  quiet: paint(palette.blue, 0.4),
-  light: paint(palette.light, 0.6),
-  moderate: paint(palette.moderate, 0.7),
-  heavy: paint(palette.heavy, 0.75),
-  line: paint(palette.textSoft, 1),
-  none: paint(palette.textSoft, 0),
-};
-
-/** A sideways gradient with hard edges, which gives each slot of the night its own paint. */
-function slotGradient(id: string, width: number, slots: (keyof typeof PAINTS)[]) {
+/** A sideways gradient with hard edges, which gives each slot its own paint. */
+function slotGradient(id: string, width: number, slots: Paint[]) {
   const stops = slots.flatMap((name, slot) => {
+    const { fill, opacity } = PAINTS[name];
     const edges = [];
     if (name !== slots[slot - 1]) edges.push(slot);
     if (name !== slots[slot + 1]) edges.push(slot + 1);
     return edges.map((edge) => (
-      <Stop key={`${slot}:${edge}`} offset={edge / slots.length} {...PAINTS[name]} />
+      <Stop
+        key={`${slot}:${edge}`}
+        offset={edge / slots.length}
+        stopColor={fill}
+        stopOpacity={opacity}
+      />
     ));
   });
   return (
@@ -36,35 +30,30 @@ function slotGradient(id: string, width: number, slots: (keyof typeof PAINTS)[])
   );
 }
 
-/** The area takes the colour of the snoring, and the line breaks where nothing was analysed. */
-export function LoudnessCurve({ timeline, width }: { timeline: NightTimeline; width: number }) {
-  const [areaId, lineId] = [useId(), useId()];
-  const { levelsDb, intensities } = timeline;
-  const { floorDb, spanDb } = decibelScale(levelsDb);
-  const area = levelsDb.map((db, slot) => (db === null ? 'none' : (intensities[slot] ?? 'quiet')));
-  const line = levelsDb.map((db) => (db === null ? 'none' : 'line'));
-  // Beside a pause the curve stays level, since a dive would read as silence.
-  const data = levelsDb.map((db, slot) => ({
-    value: (db ?? levelsDb[slot - 1] ?? levelsDb[slot + 1] ?? floorDb) - floorDb,
-  }));
+/** Each slot is one step, in the colour of what was heard in it. */
+export function LoudnessCurve({ timeline, width }: Drawn) {
+  const id = useId();
+  const { levelsDb, intensities, standings } = timeline;
+  const { floorDb, spanDb } = decibelScale(timeline);
+  const paints = intensities.map((own, slot) => own ?? (standings[slot] ? 'uncounted' : 'sound'));
+  // The last step needs a point to end on.
+  const data = [...levelsDb, null].map((db) => ({ value: (db ?? floorDb) - floorDb }));
 
   return (
     <Plot width={width} height={CURVE_HEIGHT}>
       <LineChart
         {...BARE_PLOT}
+        stepChart
         hideDataPoints
         data={data}
         width={width}
         height={CURVE_HEIGHT}
         maxValue={spanDb}
-        spacing={width / (data.length - 1)}
-        thickness={1.25}
+        spacing={width / levelsDb.length}
+        color="transparent"
         areaChart
-        areaGradientId={areaId}
-        areaGradientComponent={() => slotGradient(areaId, width, area)}
-        lineGradient
-        lineGradientId={lineId}
-        lineGradientComponent={() => slotGradient(lineId, width, line)}
+        areaGradientId={id}
+        areaGradientComponent={() => slotGradient(id, width, paints)}
       />
     </Plot>
   );

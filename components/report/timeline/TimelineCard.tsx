@@ -1,74 +1,48 @@
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { XStack } from 'tamagui';
 
-import { Button, TitledCard } from '@/components/ui';
-import { snoreSecWithin } from '@/services/statistics/snoring';
-import { stretchAround } from '@/services/statistics/stretch';
-import { timelineOf } from '@/services/statistics/timeline';
-import type { Span } from '@/types/detection';
+import { Card, Notice, Overline } from '@/components/ui';
+import { NotMySnore } from '@/components/voices';
+import { countStoppingNudges } from '@/services/statistics/nudgeOutcomes';
 import type { NightReport } from '@/types/records';
 
-import { NotMySnoreDialog } from '../NotMySnoreDialog';
-import { StretchPicker } from './StretchPicker';
 import { TimelineLegend } from './TimelineLegend';
 import { TimelineReader } from './TimelineReader';
+import { useTimelineView } from './useTimelineView';
+import { ZoomButtons, ZoomOverview } from './ZoomControls';
+
+function NudgeOutcome({ report }: { report: NightReport }) {
+  const { t } = useTranslation('report', { keyPrefix: 'nudges' });
+  const counts = { count: report.nudges.length, stopped: countStoppingNudges(report) };
+  return (
+    <Notice icon="hand-left-outline" message={t(counts.stopped > 0 ? 'some' : 'none', counts)} />
+  );
+}
 
 export function TimelineCard({ report }: { report: NightReport }) {
-  const { t } = useTranslation(['report', 'common']);
-  const timeline = useMemo(() => timelineOf(report), [report]);
-  const [cursorSec, setCursorSec] = useState<number | null>(null);
-  const [stretch, setStretch] = useState<Span | null>(null);
-  const [disowned, setDisowned] = useState<Span | null>(null);
-  const togglePicker = () =>
-    setStretch(stretch ? null : stretchAround(timeline.stops, report.episodes, cursorSec ?? 0));
+  const { t } = useTranslation('report');
+  const view = useTimelineView(report);
 
   return (
-    <TitledCard title={t(stretch ? 'notMySnore.action' : 'timeline.title')}>
-      {stretch ? (
-        <>
-          <StretchPicker
-            report={report}
-            timeline={timeline}
-            stretch={stretch}
-            onChange={setStretch}
-          />
-          <Button
-            compact
-            variant="danger"
-            label={t('stretch.remove')}
-            disabled={snoreSecWithin(report.episodes, stretch) === 0}
-            onPress={() => setDisowned(stretch)}
-          />
-        </>
-      ) : (
-        <>
-          <TimelineReader
-            report={report}
-            timeline={timeline}
-            cursorSec={cursorSec}
-            onCursor={setCursorSec}
-          />
-          <TimelineLegend timeline={timeline} />
-        </>
-      )}
-      {/* One button both opens and closes the picker, so a screen reader keeps its place. */}
-      {report.episodes.length > 0 && (
-        <Button
-          compact
-          variant="text"
-          icon={stretch ? undefined : 'person-remove-outline'}
-          label={t(stretch ? 'common:cancel' : 'notMySnore.action')}
-          accessibilityHint={stretch ? undefined : t('stretch.opens')}
-          onPress={togglePicker}
-          style={{ marginVertical: -8 }}
-        />
-      )}
-      <NotMySnoreDialog
-        report={report}
-        stretch={disowned}
-        onRemoved={() => setStretch(null)}
-        onClose={() => setDisowned(null)}
-      />
-    </TitledCard>
+    <Card>
+      <NotMySnore report={report} atSec={view.focusSec}>
+        <XStack
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          marginVertical={-6}
+          marginRight={-6}
+        >
+          <Overline role="heading" aria-level={2} paddingVertical={6}>
+            {t('timeline.title')}
+          </Overline>
+          <ZoomButtons view={view} />
+        </XStack>
+        <TimelineReader report={report} view={view} />
+        {view.canZoom(-1) && <ZoomOverview night={report.night} view={view} />}
+        <TimelineLegend report={report} />
+        {report.nudges.length > 0 && <NudgeOutcome report={report} />}
+      </NotMySnore>
+    </Card>
   );
 }

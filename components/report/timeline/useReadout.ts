@@ -1,30 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@/hooks/useFormats';
-import { readingAt } from '@/services/statistics/timeline';
+import { readingAt } from '@/services/statistics/timelineReading';
 import type { NightReport } from '@/types/records';
 
-/** The timeline in words: the moment under the cursor or, without one, the night's peak. */
-export function useReadout(report: NightReport, cursorSec: number | null) {
-  const { t } = useTranslation('report');
+import type { TimelineView } from './useTimelineView';
+
+/** The timeline in words: the moment under the cursor or, without one, the loudest in view. */
+export function useReadout(report: NightReport, view: TimelineView) {
+  const { t } = useTranslation('report', { keyPrefix: 'timeline' });
   const formats = useFormats();
-  const { night, episodes, clips } = report;
+  const { timeline, cursorSec, loudestSec } = view;
+  const timeAt = (sec: number) => formats.nightTime(report.night, sec);
 
   if (cursorSec === null) {
-    const loudest = episodes.find(({ peakDb }) => peakDb === night.peakDb);
-    return {
-      headline: loudest
-        ? t('timeline.loudest', { time: formats.nightTime(night, loudest.startSec) })
-        : t('noSnoring'),
-      detail: t(clips.length > 0 ? 'timeline.hintWithClips' : 'timeline.hint'),
-    };
+    const detail = t(view.canZoom(1) ? 'hintWithZoom' : 'hint');
+    if (loudestSec !== null)
+      return { headline: t('loudest', { time: timeAt(loudestSec) }), detail };
+    return { headline: t(timeline.uncounted.length > 0 ? 'noneCounted' : 'noneHeard'), detail };
   }
 
-  const time = formats.nightTime(night, cursorSec);
-  const reading = readingAt(report, cursorSec);
-  if (reading.pause) return { headline: time, detail: t(`timeline.pause.${reading.pause}`) };
-  return {
-    headline: `${time} · ${formats.decibels(reading.maxDb)}`,
-    detail: reading.intensity ? t(`timeline.snoring.${reading.intensity}`) : t('noSnoring'),
-  };
+  const reading = readingAt(report, timeline, cursorSec);
+  const time = timeAt(reading.atSec);
+  if (reading.heard === 'pause') return { headline: time, detail: t(`pause.${reading.reason}`) };
+  const headline = `${time} · ${formats.decibels(reading.db)}`;
+  if (reading.heard !== 'snoring') return { headline, detail: t(`heard.${reading.heard}`) };
+
+  const snoring = t(`snoring.${reading.intensity}`);
+  const detail =
+    reading.louderDb === null
+      ? t('lasting', { snoring, time: formats.duration(reading.episodeSec) })
+      : t('underSound', { snoring, level: formats.decibels(reading.louderDb) });
+  return { headline, detail };
 }

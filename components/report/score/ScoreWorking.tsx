@@ -46,7 +46,7 @@ export function ScoreWorking({ night, visible, onClose }: ScoreWorkingProps) {
   return (
     <Dialog visible={visible} title={t('working.title')} onClose={onClose}>
       <Term label={t('working.time')} points={time} most={SCORE_SCALE.timePoints}>
-        {t('working.timeRule', { ...SCORE_SCALE, share: `${formats.number(night.snorePct, 1)}%` })}
+        {t('working.timeRule', { ...SCORE_SCALE, share: formats.percent(night.snorePct) })}
       </Term>
       <Term label={t('working.loudness')} points={loudness} most={SCORE_SCALE.loudnessPoints}>
         {night.meanDb === null
