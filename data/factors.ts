@@ -1,9 +1,13 @@
-import { asc } from 'drizzle-orm';
+import { asc, inArray } from 'drizzle-orm';
 
 import { en } from '@/locales/en';
 import type { Factor } from '@/types/records';
+import { batchesOf } from '@/utils/batchesOf';
 
 import { factors, type Sql } from './schema';
+
+/** SQLite limits the values in one statement. */
+const ROWS_AT_ONCE = 500;
 
 const BUILT_IN_ICONS = [
   ['alcohol', 'wine'],
@@ -16,7 +20,7 @@ const BUILT_IN_ICONS = [
 
 export const BUILT_IN_FACTORS: Factor[] = BUILT_IN_ICONS.map(([id, icon], order) => ({
   id,
-  name: en.factors[id],
+  name: en.factors.names[id],
   icon,
   order,
   hidden: false,
@@ -30,8 +34,19 @@ export async function loadFactors(db: Sql): Promise<Factor[]> {
   return stored.length > 0 ? stored : BUILT_IN_FACTORS;
 }
 
-/** Replaces the whole list, in the order given. */
+const isSame = (stored: Factor, wanted?: Factor) =>
+  Object.entries(stored).every(([key, value]) => wanted?.[key as keyof Factor] === value);
+
+/** Replaces the whole list, in the order given. Only the rows that differ are written. */
 export async function saveFactors(db: Sql, list: Factor[]): Promise<void> {
-  await db.delete(factors);
-  await db.insert(factors).values(list.map((factor, order) => ({ ...factor, order })));
+  const unsaved = new Map(list.map((factor, order) => [factor.id, { ...factor, order }]));
+  const staleIds: string[] = [];
+  for (const stored of await db.select().from(factors)) {
+    if (isSame(stored, unsaved.get(stored.id))) unsaved.delete(stored.id);
+    else staleIds.push(stored.id);
+  }
+  for (const ids of batchesOf(staleIds, ROWS_AT_ONCE))
+    await db.delete(factors).where(inArray(factors.id, ids));
+  for (const rows of batchesOf([...unsaved.values()], ROWS_AT_ONCE))
+    await db.insert(factors).values(rows);
 }

@@ -1,5 +1,6 @@
 import { factorAliases } from '@/i18n/factorNames';
 import { MAX_FACTOR_NAME_LENGTH, type Factor } from '@/types/records';
+import { comparable } from '@/utils/text';
 
 export type FactorNameProblem = 'empty' | 'tooLong' | 'duplicate' | 'duplicateOfHidden';
 
@@ -10,15 +11,13 @@ export function tidyFactorName(typed: string): string {
     .trim();
 }
 
-/** Equal for names that read the same, whatever their case, width or invisible marks. */
-function comparable(name: string): string {
-  const visible = name.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}/gu, '');
-  return tidyFactorName(visible).toUpperCase().toLowerCase();
-}
+/** Every name that a factor goes by, as `comparable` gives it. */
+export const nameKeysOf = (factor: Pick<Factor, 'id' | 'name'>) =>
+  [...new Set(factorAliases(factor))].map(comparable);
 
 export function findFactorNamed(name: string, factors: Factor[]): Factor | undefined {
   const wanted = comparable(name);
-  return factors.find((factor) => factorAliases(factor).map(comparable).includes(wanted));
+  return factors.find((factor) => nameKeysOf(factor).includes(wanted));
 }
 
 export function checkFactorName(name: string, others: Factor[]): FactorNameProblem | null {

@@ -14,17 +14,18 @@ import type { ServiceContext } from './context';
 import { deleteAllData } from './deleteAllData';
 import { createFactors } from './factors';
 import { createHistory } from './history';
+import { createInsights } from './insights';
 import { createNights } from './nights';
 import { createPlayback } from './playback';
 import { createReadiness } from './readiness';
 import { createSession } from './session/session';
 import { createSettings } from './settings';
 import { createSoundCheck } from './soundCheck';
-import { createStatistics } from './statistics';
 import { obeySurfaces } from './surfaceCommands';
 import { feedSurfaces } from './surfaceFeed';
 import { createTonightTags } from './tonightTags';
 import { createTransfer } from './transfer';
+import { createTrials } from './trials';
 import { createVoices } from './voices';
 import { waitBriefly } from './waitBriefly';
 
@@ -94,7 +95,8 @@ export async function openServices(adapters: Adapters, stores: Stores) {
     readiness: createReadiness(context),
     voices: createVoices(context, nights),
     history: createHistory(context),
-    statistics: createStatistics(context),
+    insights: createInsights(context),
+    trials: createTrials(context),
     transfer: createTransfer(context, nights),
     deleteAllData: () => deleteAllData(context, session, playback),
   };

@@ -12,6 +12,7 @@ import type { Factor } from '@/types/records';
 import type { PlannedTags } from '@/types/settings';
 
 import type { ServiceContext } from './context';
+import { findRunningTrial } from './trials/status';
 
 const DAWN_HOUR = 6;
 const NOON_HOUR = 12;
@@ -24,7 +25,19 @@ function endOfEvening(plannedAt: Date): Date {
   return at(1, plannedAt.getHours() < NOON_HOUR ? DAWN_HOUR : NOON_HOUR);
 }
 
+/** While a trial runs, its plan says whether its remedy is tagged, in place of "every night". */
+async function loadFactorsForTonight(db: Sql): Promise<Factor[]> {
+  const running = await findRunningTrial(db);
+  return (await loadFactors(db)).map((factor) =>
+    factor.id === running?.factor.id ? { ...factor, everyNight: running.next } : factor,
+  );
+}
+
 /** What a night that starts now is tagged with. */
+export async function loadTagsAtStart(db: Sql, now: Date): Promise<string[]> {
+  return tagsAtStart((await loadSettings(db)).plannedTags, await loadFactorsForTonight(db), now);
+}
+
 export function tagsAtStart(planned: PlannedTags | null, factors: Factor[], now: Date): string[] {
   const plan = planned && now < endOfEvening(new Date(planned.plannedAt)) ? planned : null;
   return factors
@@ -48,30 +61,38 @@ export async function spendPlannedTags(db: Sql, recordingId: string): Promise<Pl
 /** The tags of the night that is running, or else of the one to come. */
 export function createTonightTags({ database, stores, clock }: ServiceContext) {
   const isRunning = () => stores.session.getState().night !== null;
-  return {
-    async get(): Promise<string[]> {
-      const running = isRunning() && (await database.read(findUnendedRecording));
-      if (running) return running.facts.factorIds;
-      const { plannedTags } = stores.settings.getState();
-      return tagsAtStart(plannedTags, stores.factors.getState().factors, new Date(clock.now()));
-    },
 
-    /** Rejects, changing nothing, if it cannot be saved. */
-    async set(ids: string[]): Promise<void> {
-      const change = await database.write(async (db) => {
-        const nightly = (await loadFactors(db))
-          .filter((each) => each.everyNight)
-          .map(({ id }) => id);
-        const plannedTags = {
-          plannedAt: new Date(clock.now()).toISOString(),
-          on: ids.filter((id) => !nightly.includes(id)),
-          off: nightly.filter((id) => !ids.includes(id)),
-        };
-        await saveSettings(db, { plannedTags });
-        if (isRunning()) await tagUnendedRecording(db, ids);
-        return { plannedTags };
-      });
-      stores.settings.setState(change);
+  /** Rejects, changing nothing, if it cannot be saved. */
+  async function set(ids: string[]): Promise<void> {
+    const change = await database.write(async (db) => {
+      const nightly = (await loadFactorsForTonight(db))
+        .filter((each) => each.everyNight)
+        .map(({ id }) => id);
+      const plannedTags = {
+        plannedAt: new Date(clock.now()).toISOString(),
+        on: ids.filter((id) => !nightly.includes(id)),
+        off: nightly.filter((id) => !ids.includes(id)),
+      };
+      await saveSettings(db, { plannedTags });
+      if (isRunning()) await tagUnendedRecording(db, ids);
+      return { plannedTags };
+    });
+    stores.settings.setState(change);
+  }
+
+  const get = () =>
+    database.read(async (db) => {
+      const running = isRunning() && (await findUnendedRecording(db));
+      return running ? running.facts.factorIds : loadTagsAtStart(db, new Date(clock.now()));
+    });
+
+  return {
+    get,
+    set,
+    /** Adds another night's tags to tonight's, leaving a trial's remedy to its plan. */
+    async repeat(ids: string[]): Promise<void> {
+      const remedyId = (await database.read(findRunningTrial))?.factor.id;
+      await set([...new Set([...(await get()), ...ids.filter((id) => id !== remedyId)])]);
     },
   };
 }

@@ -12,6 +12,8 @@ export interface Trial {
   id: string;
   factorId: string;
   startedAt: string;
+  /** When it began or was last taken up again. Earlier nights had no plan. */
+  runningSince: string;
   /** Null while it runs. */
   endedAt: string | null;
   /** It ended before its plan did. */

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Dialog, DialogActions, TextField } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { factorLabel } from '@/i18n/factorNames';
-import { tidyFactorName, type FactorNameProblem } from '@/services/factorNames';
-import type { FactorDraft } from '@/services/factors';
+import { tidyFactorName } from '@/services/factorNames';
+import { MAX_FACTORS, type FactorDraft, type FactorProblem } from '@/services/factors';
 import { MAX_FACTOR_NAME_LENGTH, type Factor } from '@/types/records';
 import { attempt } from '@/utils/attempt';
 
+import { EveryNightSwitch } from './EveryNightSwitch';
 import { FACTOR_ICONS } from './factorIcons';
 import { IconPicker } from './IconPicker';
 
@@ -19,18 +20,25 @@ interface FactorDialogProps {
   onClose(): void;
 }
 
-function draftOf(factor: Factor | null): FactorDraft {
-  return { name: factor ? factorLabel(factor) : '', icon: factor?.icon ?? FACTOR_ICONS[0] };
+function draftOf(factor: Factor | null): Required<FactorDraft> {
+  return {
+    name: factor ? factorLabel(factor) : '',
+    icon: factor?.icon ?? FACTOR_ICONS[0],
+    everyNight: factor?.everyNight ?? false,
+  };
 }
 
 export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['factors', 'common']);
   const { factors } = useServices();
   const original = draftOf(factor);
   const [draft, setDraft] = useState(original);
-  const [problem, setProblem] = useState<FactorNameProblem | 'saveFailed' | null>(null);
+  const [problem, setProblem] = useState<FactorProblem | 'saveFailed' | null>(null);
   const [status, setStatus] = useState<'editing' | 'saving' | 'leaving'>('editing');
-  const changed = draft.name !== original.name || draft.icon !== original.icon;
+  const changed =
+    draft.name !== original.name ||
+    draft.icon !== original.icon ||
+    draft.everyNight !== original.everyNight;
 
   async function save(): Promise<void> {
     if (status === 'saving') return;
@@ -47,10 +55,10 @@ export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
   if (status === 'leaving') {
     const keepEditing = () => setStatus('editing');
     return (
-      <Dialog visible={visible} title={t('factors.discard.title')} onClose={keepEditing}>
+      <Dialog visible={visible} title={t('discard.title')} onClose={keepEditing}>
         <DialogActions>
-          <Button label={t('factors.discard.action')} variant="danger" onPress={onClose} />
-          <Button label={t('factors.discard.keep')} variant="text" onPress={keepEditing} />
+          <Button label={t('discard.action')} variant="danger" onPress={onClose} />
+          <Button label={t('discard.keep')} variant="text" onPress={keepEditing} />
         </DialogActions>
       </Dialog>
     );
@@ -59,13 +67,13 @@ export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
   return (
     <Dialog
       visible={visible}
-      title={t(factor ? 'factors.edit' : 'factors.new')}
+      title={t(factor ? 'edit' : 'new')}
       onClose={() => (changed ? setStatus('leaving') : onClose())}
     >
       <TextField
-        label={t('factors.name')}
+        label={t('name')}
         hint={`${[...tidyFactorName(draft.name)].length} / ${MAX_FACTOR_NAME_LENGTH}`}
-        placeholder={t('factors.example')}
+        placeholder={t('example')}
         value={draft.name}
         onChangeText={(name) => {
           setDraft({ ...draft, name });
@@ -74,12 +82,19 @@ export function FactorDialog({ visible, factor, onClose }: FactorDialogProps) {
         error={
           problem === 'saveFailed'
             ? t('common:saveFailed')
-            : problem && t(`factors.problems.${problem}`, { max: MAX_FACTOR_NAME_LENGTH })
+            : problem &&
+              t(`problems.${problem}`, { max: MAX_FACTOR_NAME_LENGTH, limit: MAX_FACTORS })
         }
         autoFocus={!factor}
         enterKeyHint="done"
         onSubmitEditing={() => void save()}
       />
+      {!factor?.hidden && (
+        <EveryNightSwitch
+          value={draft.everyNight}
+          onChange={(everyNight) => setDraft({ ...draft, everyNight })}
+        />
+      )}
       <IconPicker value={draft.icon} onChange={(icon) => setDraft({ ...draft, icon })} />
       <DialogActions>
         <Button label={t('common:save')} busy={status === 'saving'} onPress={() => void save()} />

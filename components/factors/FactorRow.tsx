@@ -14,12 +14,12 @@ interface FactorRowProps {
 }
 
 export function FactorRow({ factor, reordering, isLast, onEdit }: FactorRowProps) {
-  const { t } = useTranslation('settings', { keyPrefix: 'factors' });
+  const { t } = useTranslation('factors');
   const { factors } = useServices();
   const save = useSave();
   const { id, hidden } = factor;
   const name = factorLabel(factor);
-  const control = { plain: true, haptic: 'select', color: 'periwinkle' } as const;
+  const control = { plain: true, repeats: true, haptic: 'select', color: 'periwinkle' } as const;
 
   return (
     <XStack alignItems="center" paddingRight="2">
@@ -29,6 +29,7 @@ export function FactorRow({ factor, reordering, isLast, onEdit }: FactorRowProps
           <YStack flex={1}>
             <Body color={hidden ? 'textMuted' : 'text'}>{name}</Body>
             {hidden && <Caption>{t('hidden')}</Caption>}
+            {factor.everyNight && <Caption>{t('everyNight')}</Caption>}
           </YStack>
         </XStack>
       </Touch>

@@ -1,16 +1,28 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 
-import { Body, Button, Group, IconButton, Screen } from '@/components/ui';
+import {
+  Body,
+  Button,
+  Caption,
+  Group,
+  IconButton,
+  Screen,
+  screenContentStyle,
+} from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { Factor } from '@/types/records';
+import { batchesOf } from '@/utils/batchesOf';
 
 import { FactorDialog } from './FactorDialog';
 import { FactorRow } from './FactorRow';
 
+/** A long list is drawn a card at a time. */
+const ROWS_IN_A_CARD = 25;
+
 export function FactorsScreen() {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['factors', 'common']);
   const factors = useAppStore('factors', (state) => state.factors);
   const [reordering, setReordering] = useState(false);
   const [dialog, setDialog] = useState<{ key: number; factor: Factor | null; visible: boolean }>();
@@ -18,39 +30,54 @@ export function FactorsScreen() {
     setDialog({ key: (dialog?.key ?? 0) + 1, factor, visible: true });
 
   // A new factor joins the end of the list, which may be out of sight.
-  const list = useRef<ScrollView>(null);
-  const [countAtFirst] = useState(factors.length);
-  useEffect(() => {
-    if (factors.length > countAtFirst) list.current?.scrollToEnd({ animated: false });
-  }, [factors.length, countAtFirst]);
+  const list = useRef<FlatList<Factor[]>>(null);
+  const countShown = useRef(factors.length);
+  function showAdded(_width: number, height: number): void {
+    if (factors.length > countShown.current) {
+      list.current?.scrollToOffset({ offset: height, animated: false });
+    }
+    countShown.current = factors.length;
+  }
 
   return (
     <Screen
       back
-      scrollRef={list}
-      title={t('factors.title')}
+      scroll={false}
+      title={t('title')}
       action={
         <IconButton
           icon={reordering ? 'checkmark' : 'swap-vertical'}
           color={reordering ? 'peach' : 'text'}
-          label={t(reordering ? 'common:done' : 'factors.reorder')}
+          label={t(reordering ? 'common:done' : 'reorder')}
           onPress={() => setReordering(!reordering)}
         />
       }
-      footer={<Button icon="add" label={t('factors.add')} onPress={() => edit(null)} />}
+      footer={<Button icon="add" label={t('add')} onPress={() => edit(null)} />}
     >
-      <Body paddingHorizontal="2">{t('factors.intro')}</Body>
-      <Group footnote={t('factors.footnote')}>
-        {factors.map((factor) => (
-          <FactorRow
-            key={factor.id}
-            factor={factor}
-            reordering={reordering}
-            isLast={factor === factors.at(-1)}
-            onEdit={() => edit(factor)}
-          />
-        ))}
-      </Group>
+      <FlatList
+        ref={list}
+        data={batchesOf(factors, ROWS_IN_A_CARD)}
+        keyExtractor={(_, index) => String(index)}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        contentContainerStyle={screenContentStyle}
+        ListHeaderComponent={<Body paddingHorizontal="2">{t('intro')}</Body>}
+        ListFooterComponent={<Caption padding="2">{t('footnote')}</Caption>}
+        onContentSizeChange={showAdded}
+        renderItem={({ item }) => (
+          <Group>
+            {item.map((factor) => (
+              <FactorRow
+                key={factor.id}
+                factor={factor}
+                reordering={reordering}
+                isLast={factor === factors.at(-1)}
+                onEdit={() => edit(factor)}
+              />
+            ))}
+          </Group>
+        )}
+      />
       {dialog && (
         <FactorDialog
           key={dialog.key}

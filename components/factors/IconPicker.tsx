@@ -11,7 +11,7 @@ interface IconPickerProps {
 }
 
 export function IconPicker({ value, onChange }: IconPickerProps) {
-  const { t } = useTranslation('settings', { keyPrefix: 'factors' });
+  const { t } = useTranslation('factors');
   return (
     <YStack gap="2" marginTop="1">
       <Overline paddingHorizontal="2">{t('icon')}</Overline>

@@ -7,9 +7,9 @@ import { AXIS_HEIGHT, ChartAxis } from '@/components/ui/ChartAxis';
 import { BarPlot, type PlottedBar } from '@/components/ui/Plot';
 import { useFormats } from '@/hooks/useFormats';
 import { factorLabel } from '@/i18n/factorNames';
-import { MARKED_FROM_POINTS, type FactorInsight } from '@/services/statistics/insights';
+import { MARKED_FROM_POINTS, type FactorInsight } from '@/services/insights';
 
-import { differenceText, MARKS } from './difference';
+import { differenceText, lookOf } from './difference';
 
 const ROW_HEIGHT = 42;
 
@@ -18,9 +18,9 @@ function SidewaysBars({ rows, width }: { rows: FactorInsight[]; width: number })
   const formats = useFormats();
   const height = rows.length * ROW_HEIGHT;
   const max = Math.max(2 * MARKED_FROM_POINTS, ...rows.map((row) => Math.abs(row.difference)));
-  const bars = rows.map(({ difference, mark }): PlottedBar => ({
-    value: difference,
-    tone: mark ? MARKS[mark].tone : 'neutral',
+  const bars = rows.map((row): PlottedBar => ({
+    value: row.difference,
+    tone: lookOf(row).tone,
   }));
   const shift = (width - height) / 2;
 

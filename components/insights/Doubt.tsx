@@ -2,32 +2,46 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption, Notice, Strong } from '@/components/ui';
 import { factorLabel } from '@/i18n/factorNames';
-import type { FactorInsight } from '@/services/statistics/insights';
-import { clamp } from '@/utils/numbers';
-
-// Two scores are never more than 100 apart, however wide the interval of a few nights is.
-const points = (end: number) => clamp(Math.round(Math.abs(end)), 1, 100);
+import { describeRange, isClear, NUDGE } from '@/services/insights';
+import type { TriedInsight } from '@/services/trials';
 
 /** How sure a difference is, and what else could explain it. */
-export function Doubt({ row: { interval, companions, tagged } }: { row: FactorInsight }) {
-  const { t, i18n } = useTranslation('insights', { keyPrefix: 'doubt' });
-  const sure = interval.low > 0 || interval.high < 0;
-  const direction = interval.low > 0 ? 'higher' : 'lower';
-  const ends = { low: points(interval.low), high: points(interval.high) };
-  const names = companions.map(({ factor, nights }) =>
-    t('companion', { name: factorLabel(factor, i18n.language), nights, total: tagged.nights }),
+export function Doubt({ row }: { row: TriedInsight }) {
+  const { factor, tagged, effect, sure, tangledWith, companions, tried } = row;
+  const { t, i18n } = useTranslation(['insights', 'trials']);
+  if (tried === 'running') return <Notice icon="flask" message={t('doubt.underTrial')} />;
+
+  function reason(): string {
+    if (tangledWith) return t(`doubt.${tangledWith}`);
+    if (!effect) return t('doubt.unknown');
+    const range = describeRange(effect, i18n.language);
+    return t(isClear(effect) && !sure ? 'doubt.reversed' : 'doubt.range', { range });
+  }
+
+  const names = companions.map((each) =>
+    t('doubt.companion', {
+      name: factorLabel(each.factor, i18n.language),
+      nights: each.nights,
+      total: tagged.nights,
+    }),
   );
 
   return (
     <>
       <Caption>
-        <Strong fontSize={13} color="textSoft">
-          {t(sure ? 'sure' : 'unsure')}
-        </Strong>{' '}
-        {t(sure ? direction : 'either', ends)}
+        <Strong fontSize={13}>{t(sure ? 'doubt.sure' : 'doubt.unsure')}</Strong> {reason()}
       </Caption>
       {names.length > 0 && (
-        <Notice icon="link" message={t('together', { names: names.join(', ') })} />
+        <Notice icon="link" message={t('doubt.together', { names: names.join(', ') })} />
+      )}
+      {tangledWith && factor.id === NUDGE.id && (
+        <Notice icon="shuffle" message={t('doubt.tryNudge')} />
+      )}
+      {tried && (
+        <Notice
+          icon="flask"
+          message={t('doubt.tried', { verdict: t(`trials:verdict.${tried}`) })}
+        />
       )}
     </>
   );

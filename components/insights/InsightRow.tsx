@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { XStack } from 'tamagui';
 
+import { TrialOffer } from '@/components/trials/TrialOffer';
 import { Caption, Card, factorIcon, Heading, Icon, Subheading, Tag, TONES } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import { factorLabel } from '@/i18n/factorNames';
-import type { FactorInsight } from '@/services/statistics/insights';
+import type { TriedInsight } from '@/services/trials';
 import type { ColorName } from '@/theme/palette';
 
-import { differenceText, MARKS } from './difference';
+import { differenceText, lookOf } from './difference';
 import { Doubt } from './Doubt';
+import { useUncountedText } from './useUncountedText';
 
 interface FigureProps {
   label: string;
@@ -28,10 +30,12 @@ function Figure({ label, value, detail, color = 'text' }: FigureProps) {
   );
 }
 
-export function InsightRow({ row }: { row: FactorInsight }) {
+export function InsightRow({ row }: { row: TriedInsight }) {
   const { t, i18n } = useTranslation('insights');
   const formats = useFormats();
   const { factor, mark } = row;
+  const look = lookOf(row);
+  const uncounted = useUncountedText()(row.uncounted);
 
   return (
     <Card testID={`insight-${factor.id}`}>
@@ -42,7 +46,7 @@ export function InsightRow({ row }: { row: FactorInsight }) {
             {factorLabel(factor, i18n.language)}
           </Subheading>
         </XStack>
-        {mark && <Tag {...MARKS[mark]} label={t(mark)} />}
+        {mark && <Tag {...look} label={t(mark)} />}
       </XStack>
       <XStack flexWrap="wrap" gap="2">
         {(['tagged', 'untagged'] as const).map((side) => (
@@ -57,10 +61,12 @@ export function InsightRow({ row }: { row: FactorInsight }) {
           label={t('difference')}
           value={differenceText(row, formats)}
           detail={t('points')}
-          color={mark ? TONES[MARKS[mark].tone].ink : 'text'}
+          color={TONES[look.tone].ink}
         />
       </XStack>
+      {uncounted ? <Caption>{uncounted}</Caption> : null}
       <Doubt row={row} />
+      {row.offersTrial && <TrialOffer factor={factor} />}
     </Card>
   );
 }

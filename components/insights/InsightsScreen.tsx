@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { TrialsLink } from '@/components/trials/TrialsLink';
 import { Caption, EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useInsightsQuery } from '@/hooks/queries/useInsightsQuery';
-import { MARKED_FROM_POINTS } from '@/services/statistics/insights';
+import { MARKED_FROM_POINTS } from '@/services/insights';
 
 import { DifferenceChart } from './DifferenceChart';
+import { FirstFew } from './FirstFew';
+import { HeadlineCard } from './HeadlineCard';
 import { InsightRow } from './InsightRow';
 import { WaitingFactors } from './WaitingFactors';
 
@@ -14,11 +17,11 @@ function Findings() {
   if (isError) return <ErrorState onRetry={() => void refetch()} />;
   if (!data) return <LoadingState />;
 
-  const { rows, waiting } = data;
+  const { rows, waiting, headline, latestTrial } = data;
   return (
     <>
       {rows.length > 0 ? (
-        <DifferenceChart rows={rows} />
+        <HeadlineCard headline={headline} />
       ) : (
         <EmptyState
           icon="pricetags-outline"
@@ -26,10 +29,18 @@ function Findings() {
           message={t('empty.message')}
         />
       )}
-      {rows.map((row) => (
-        <InsightRow key={row.factor.id} row={row} />
-      ))}
-      {waiting.length > 0 && <WaitingFactors waiting={waiting} />}
+      <TrialsLink latest={latestTrial} />
+      <FirstFew of={rows}>
+        {(shown) => (
+          <>
+            <DifferenceChart rows={shown} />
+            {shown.map((row) => (
+              <InsightRow key={row.factor.id} row={row} />
+            ))}
+          </>
+        )}
+      </FirstFew>
+      <FirstFew of={waiting}>{(shown) => <WaitingFactors waiting={shown} />}</FirstFew>
       <Caption paddingHorizontal="2">{t('method', { points: MARKED_FROM_POINTS })}</Caption>
     </>
   );

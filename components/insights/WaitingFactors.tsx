@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { factorIcon, Group, Row } from '@/components/ui';
 import { factorLabel } from '@/i18n/factorNames';
-import type { WaitingFactor } from '@/services/statistics/insights';
+import type { WaitingFactor } from '@/services/insights';
+
+import { useUncountedText } from './useUncountedText';
 
 export function WaitingFactors({ waiting }: { waiting: WaitingFactor[] }) {
   const { t, i18n } = useTranslation('insights', { keyPrefix: 'waiting' });
+  const uncountedText = useUncountedText();
 
   function needs({ moreTagged, moreUntagged }: WaitingFactor): string {
     if (moreUntagged === 0) return t('tagged', { count: moreTagged });
@@ -20,7 +23,7 @@ export function WaitingFactors({ waiting }: { waiting: WaitingFactor[] }) {
           key={entry.factor.id}
           icon={factorIcon(entry.factor.icon)}
           label={factorLabel(entry.factor, i18n.language)}
-          hint={needs(entry)}
+          hint={[needs(entry), uncountedText(entry.uncounted)].filter(Boolean).join('\n')}
         />
       ))}
     </Group>

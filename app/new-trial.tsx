@@ -1,0 +1,1 @@
+export { NewTrialScreen as default } from '@/components/trials/NewTrialScreen';
