@@ -21,6 +21,7 @@ import type { Settings } from '@/types/settings';
 import { sampleHistory } from './samples/history';
 import { sampleNight, type SampleNight } from './samples/night';
 import { storeNights } from './samples/storeNights';
+import { storeSampleTrial, type SampleTrial } from './samples/trial';
 import { BUFFER_SEC } from './standIns/liveSound';
 import { feedMicrophone, isMicrophoneOpen } from './standIns/microphone';
 import { changePhone, phone, type PhoneState } from './standIns/phone';
@@ -48,7 +49,7 @@ const SOUNDS = {
 };
 
 /** What the panel, the browser tests and the console can do to the running app. */
-function createControls({ session, settings, nights }: Services, context: ServiceContext) {
+function createControls({ session, settings, nights, trials }: Services, context: ServiceContext) {
   const { stores, clock, clipStore, database } = context;
 
   async function feed(scene: Scene): Promise<void> {
@@ -79,6 +80,9 @@ function createControls({ session, settings, nights }: Services, context: Servic
       const records = sampleHistory(count).map((night) => sampleNight(night, clock.now()));
       return addNights(records.filter(({ facts }) => !taken.has(facts.nightDate)));
     },
+    /** Ends any trial that runs. Resolves with the id of the night that waits for its answer. */
+    loadSampleTrial: (sample: SampleTrial = {}) =>
+      trials.stop().then(() => storeSampleTrial(context, sample)),
     setSettings: (change: Partial<Settings>) => settings.update(change),
     setPhone: (change: Partial<PhoneState>) => changePhone(change),
     goTo: (path: string) => router.navigate(path as Href),
