@@ -1,11 +1,13 @@
 import { filesIn, read } from './sources';
 
 const { dependencies } = JSON.parse(read('package.json'));
+const { packages } = JSON.parse(read('package-lock.json'));
 
 describe.each(filesIn('patches', '.patch'))('%s', (path) => {
   test('is for the exact version that is pinned and installed', () => {
     const [, name, version] = /patches\/(.+)\+(.+)\.patch/.exec(path)!;
-    expect(dependencies[name!]).toBe(version);
+    // Expo's own parts must not be listed as dependencies, so only the lock file pins them.
+    expect(dependencies[name!] ?? packages[`node_modules/${name}`].version).toBe(version);
     expect(JSON.parse(read(`node_modules/${name}/package.json`)).version).toBe(version);
   });
 
