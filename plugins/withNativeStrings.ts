@@ -2,15 +2,18 @@ import { join } from 'node:path';
 
 import {
   AndroidConfig,
-  IOSConfig,
   withPlugins,
   withStringsXml,
   withXcodeProject,
   type ConfigPlugin,
+  type XcodeProject,
 } from 'expo/config-plugins';
 
 import * as locales from '../locales';
 import { writeFile } from './files';
+
+const PHRASES = 'AppShortcuts.strings';
+const UTF_8 = 4;
 
 /** What the system shows while no JavaScript runs. The app words everything else. */
 export const NATIVE_STRINGS = mapValues({ ...locales }, ({ system }) => system.native);
@@ -57,24 +60,47 @@ const withExtensionCatalog: ConfigPlugin = (config) =>
     return mod;
   });
 
+/** Xcode takes files for translations of one another only in a variant group. Expo makes none. */
+function addLocalisedResource(project: XcodeProject, name: string, paths: Record<string, string>) {
+  const group = project.pbxCreateVariantGroup(name);
+  for (const [language, path] of Object.entries(paths)) {
+    const fileRef = project.generateUuid();
+    project.addToPbxFileReferenceSection({
+      fileRef,
+      basename: language,
+      path,
+      sourceTree: 'SOURCE_ROOT',
+      lastKnownFileType: 'text.plist.strings',
+      fileEncoding: UTF_8,
+      explicitFileType: 'text.plist.strings',
+      includeInIndex: 0,
+    });
+    project.addToPbxVariantGroup({ fileRef, basename: language }, group);
+  }
+  const resource = {
+    uuid: project.generateUuid(),
+    fileRef: group,
+    basename: name,
+    group: 'Resources',
+  };
+  project.addToPbxGroup(resource, project.getFirstProject().firstProject.mainGroup);
+  project.addToPbxBuildFileSection(resource);
+  project.addToPbxResourcesBuildPhase({ ...resource, target: project.getFirstTarget().uuid });
+}
+
 // A string catalog for phrases would need iOS 17, and the app runs on 16.
 const withVoicePhrases: ConfigPlugin = (config) =>
   withXcodeProject(config, (mod) => {
     const { platformProjectRoot, projectName } = mod.modRequest;
-    for (const [language, { voice_phrase }] of Object.entries(NATIVE_STRINGS)) {
-      const groupName = `${projectName}/Supporting/${language}.lproj`;
+    const paths = mapValues(NATIVE_STRINGS, ({ voice_phrase }, language) => {
+      const path = `${projectName}/Supporting/${language}.lproj/${PHRASES}`;
       writeFile(
-        join(platformProjectRoot, groupName, 'AppShortcuts.strings'),
+        join(platformProjectRoot, path),
         `"${NATIVE_STRINGS.en.voice_phrase}" = "${voice_phrase}";\n`,
       );
-      IOSConfig.XcodeUtils.ensureGroupRecursively(mod.modResults, groupName);
-      IOSConfig.XcodeUtils.addResourceFileToGroup({
-        filepath: `${language}.lproj/AppShortcuts.strings`,
-        groupName,
-        project: mod.modResults,
-        isBuildFile: true,
-      });
-    }
+      return path;
+    });
+    addLocalisedResource(mod.modResults, PHRASES, paths);
     return mod;
   });
 

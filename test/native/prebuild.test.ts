@@ -155,6 +155,7 @@ describe('Android', () => {
     expect(JSON.stringify(expoModules.modules)).toContain(`${MODULE}.NightWatchModule`);
     expect(libraries).toHaveProperty('react-native-fast-tflite');
     const patched = expoModules.modules
+      .filter(({ projects }: any) => projects.some(({ publication }: any) => publication))
       .map(({ packageName }: any) => packageName)
       .filter((name: string) =>
         patchedFiles().some((path) => path.includes(`node_modules/${name}/`)),
@@ -241,12 +242,24 @@ describe('iOS', () => {
   test('the chimes are bundled, and the system speaks both languages', () => {
     const resources = filesOf('Hushmoon', 'PBXResourcesBuildPhase');
     expect(resources).toEqual(expect.arrayContaining(['bedtime.wav', 'wake.wav']));
-    for (const table of ['InfoPlist.strings', 'Localizable.strings', 'AppShortcuts.strings']) {
+    for (const table of ['InfoPlist.strings', 'Localizable.strings']) {
       expect(resources.filter((name: string) => name === table)).toHaveLength(2);
       expect(made(`ios/Hushmoon/Supporting/ko.lproj/${table}`)).toMatch(/[가-힣]/);
     }
     const catalog = JSON.parse(made('targets/surfaces/Localizable.xcstrings'));
     expect(catalog.strings.widget_title.localizations.ko.stringUnit.value).toBe('코골이 점수');
+  });
+
+  test('the voice phrases are one variant group among the resources of the app', () => {
+    const [group, ...others] = all('PBXVariantGroup');
+    expect([group.name, others]).toEqual(['AppShortcuts.strings', []]);
+    const files = group.children.map(({ value }: any) => objects.PBXFileReference[value]);
+    expect(files.map(({ name, path }: any) => [name, made(`ios/${path}`)])).toEqual([
+      ['en', '"Good night ${applicationName}" = "Good night ${applicationName}";\n'],
+      ['ko', '"Good night ${applicationName}" = "잘 자 ${applicationName}";\n'],
+    ]);
+    const resources = filesOf('Hushmoon', 'PBXResourcesBuildPhase');
+    expect(resources.filter((name: string) => name === group.name)).toHaveLength(1);
   });
 
   test('our module is linked, and the patched expo-audio builds from source', () => {
