@@ -1,41 +1,39 @@
-import { AudioModule, type AudioStreamBuffer } from 'expo-audio';
+import { AudioModule } from 'expo-audio';
 
 import { NightWatch } from '@/modules/night-watch';
 import type { MicrophoneListener } from '@/types/adapters';
 import { SAMPLE_RATE } from '@/types/detection';
 
 import { linger } from './appState';
-import { Resampler } from './Resampler';
+import { ZeroFilter } from './ZeroFilter';
 
-// A real room is never this quiet for this long: Android has given the microphone to another app.
-const MUTED_AFTER_SAMPLES = SAMPLE_RATE;
-const LATE_AFTER_MS = 1000;
+const LATE_AFTER_MS = 1500;
 const DEAD_AFTER_MS = 5000;
 
-/** One open expo-audio stream, heard as 16 kHz audio and pauses. */
+/** One open expo-audio stream, heard as audio and pauses. The system converts it to 16 kHz. */
 export class Capture {
-  // Built outside React, whose hook would release it when a screen unmounts.
-  private readonly stream = new AudioModule.AudioStream({
-    sampleRate: SAMPLE_RATE,
-    channels: 1,
-    encoding: 'float32',
-  });
-  private readonly subscriptions = [
-    this.stream.addListener('audioStreamBuffer', (buffer) => this.receive(buffer)),
-    this.stream.addListener('audioStreamStatus', ({ isStreaming }) => {
-      if (isStreaming) return;
-      this.lingerOnce();
-      this.reportBusy();
-    }),
-  ];
-  private resampler: Resampler | null = null;
-  private zerosInARow = 0;
-  private busy = false;
+  private readonly stream;
+  private readonly subscriptions;
+  private readonly filter: ZeroFilter;
   private lingering = false;
   private lastSignOfLifeMs = 0;
   private restarting: Promise<void> | null = null;
 
-  constructor(private readonly listener: MicrophoneListener) {}
+  constructor(listener: MicrophoneListener, bufferDurationMs: number) {
+    // The duration is an option of our patch.
+    const options = { sampleRate: SAMPLE_RATE, channels: 1, encoding: 'float32', bufferDurationMs };
+    // Built outside React, whose hook would release it when a screen unmounts.
+    this.stream = new AudioModule.AudioStream(options);
+    this.filter = new ZeroFilter(listener);
+    this.subscriptions = [
+      this.stream.addListener('audioStreamBuffer', ({ data }) => this.receive(data)),
+      this.stream.addListener('audioStreamStatus', ({ isStreaming }) => {
+        if (isStreaming) return void (this.lastSignOfLifeMs = NightWatch.steadyMs());
+        this.lingerOnce();
+        this.filter.pause();
+      }),
+    ];
+  }
 
   start(): Promise<void> {
     this.lastSignOfLifeMs = NightWatch.steadyMs();
@@ -51,7 +49,7 @@ export class Capture {
 
   /** In front, the system grants what it may have refused to a locked phone. */
   restartUnlessHearing(): void {
-    if (this.busy) this.restart();
+    if (this.filter.isPaused) this.restart();
     else this.restartIfDead();
   }
 
@@ -73,35 +71,10 @@ export class Capture {
     this.restarting ??= this.start().then(done, done);
   }
 
-  private receive({ data, sampleRate }: AudioStreamBuffer): void {
+  private receive(data: ArrayBuffer): void {
     this.lastSignOfLifeMs = NightWatch.steadyMs();
     this.lingering = false;
-    const raw = new Float32Array(data);
-    if (raw.every((sample) => sample === 0)) {
-      this.zerosInARow += Math.round((raw.length * SAMPLE_RATE) / sampleRate);
-      if (this.zerosInARow >= MUTED_AFTER_SAMPLES) this.reportBusy();
-      return;
-    }
-    // Samples are the night's clock, so zeros too few for a pause are passed on.
-    if (this.zerosInARow > 0 && !this.busy) {
-      void this.listener.onAudio(new Float32Array(this.zerosInARow));
-    }
-    this.zerosInARow = 0;
-    this.busy = false;
-    void this.listener.onAudio(this.toAppRate(raw, sampleRate));
-  }
-
-  private toAppRate(raw: Float32Array, sampleRate: number): Float32Array {
-    // Hermes cannot see a native buffer's size. The copy makes it collect them at their true pace.
-    if (sampleRate === SAMPLE_RATE) return raw.slice();
-    if (this.resampler?.inputRate !== sampleRate) this.resampler = new Resampler(sampleRate);
-    return this.resampler.push(raw);
-  }
-
-  private reportBusy(): void {
-    if (this.busy) return;
-    this.busy = true;
-    this.listener.onBusy();
+    void this.filter.hear(data);
   }
 
   // Without it a locked iPhone would suspend the app before it could save or restart the stream.

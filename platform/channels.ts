@@ -12,6 +12,7 @@ export async function prepareChannel(id: Chime | 'quiet' | 'reminder', sound?: s
       name: i18n.t(`system:channels.${id}`),
       importance: sound === null ? LOW : DEFAULT,
       ...(sound !== undefined && { sound }),
+      ...(id === 'wake' && { audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM } }),
       enableVibrate: false,
       showBadge: false,
     });

@@ -3,7 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { NightWatch } from '@/modules/night-watch';
 import type { ClipStore } from '@/types/adapters';
 import { SAMPLE_RATE } from '@/types/detection';
-import { toPcm16 } from '@/utils/pcm';
 
 // Twenty clips of 30 s come to 1.8 MB.
 const CLIP_BIT_RATE = 24_000;
@@ -33,7 +32,8 @@ async function writeAnew(path: string, write: (file: File) => void | Promise<voi
 
 export const clipStore: ClipStore = {
   encode(path, samples) {
-    const pcm = new Uint8Array(toPcm16(samples).buffer);
+    // A copy, because native code reads it later and on another thread.
+    const pcm = new Uint8Array(samples.slice().buffer);
     return writeAnew(path, ({ uri }) =>
       NightWatch.encodeClip(pcm, SAMPLE_RATE, CLIP_BIT_RATE, uri),
     );

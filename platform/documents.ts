@@ -6,6 +6,8 @@ import type { Documents, FileSink, FileSource } from '@/types/adapters';
 import { attempt } from '@/utils/attempt';
 
 const CANCELLED_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+// iOS ignores the margins of a page's own @page rule.
+const IOS_MARGINS_PT = { top: 27, bottom: 27, left: 0, right: 0 };
 
 async function pickFolder(): Promise<Directory | null> {
   try {
@@ -75,7 +77,7 @@ function isPickerCopy({ uri }: File): boolean {
 }
 
 async function renderPdf(html: string): Promise<Uint8Array> {
-  const cached = new File((await printToFileAsync({ html })).uri);
+  const cached = new File((await printToFileAsync({ html, margins: IOS_MARGINS_PT })).uri);
   try {
     return await cached.bytes();
   } finally {

@@ -15,6 +15,8 @@ const ANDROID_DB_OFFSET = 112.4;
 // An estimate for measurement mode, good to about 10 dB. The device checklist calibrates it.
 const IPHONE_DB_OFFSET = 120;
 const SIRI_LETS_GO_SEC = 3;
+// Each buffer wakes JavaScript, and only a sound check has a meter to keep moving.
+const BUFFER_MS = { night: 1000, soundCheck: 100 };
 
 function nextHeartbeat(): Promise<void> {
   return new Promise((resolve) => {
@@ -61,7 +63,7 @@ export function createMicrophone(session: AudioSession): Microphone {
           const card = statusCard({ startedAtMs: clock.now(), snoreCount: 0, paused: false });
           await NightWatch.beginNight(JSON.stringify(card));
         }
-        capture = new Capture(listener);
+        capture = new Capture(listener, BUFFER_MS[purpose]);
         const maybeByVoice = purpose === 'night' && Platform.OS === 'ios';
         await (maybeByVoice ? startAfterSiri(capture) : capture.start());
       } catch (error) {

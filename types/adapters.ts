@@ -87,9 +87,9 @@ export interface Nudge {
 export const NUDGE_SEC = 2;
 
 export interface ChimePlayer {
-  /** Resolves once the sound has begun. It leaves the microphone open. */
+  /** Resolves once the sound has begun, and rejects if it cannot be heard. The microphone stays open. */
   play(chime: Chime): Promise<void>;
-  /** Likewise, on a locked phone in a night or as a preview outside one. */
+  /** Resolves once it has begun, on a locked phone in a night or as a preview outside one. */
   nudge(nudge: Nudge): Promise<void>;
 }
 
