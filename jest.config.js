@@ -24,19 +24,14 @@ module.exports = {
       sandboxInjectedGlobals: ['Math'],
       moduleNameMapper,
     },
-    {
-      displayName: 'phone',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/test/platform/**/*.test.{ts,tsx}'],
-      moduleNameMapper,
-    },
-    {
-      // Renders with React Native's own components, which finds faults that the web build hides.
-      displayName: 'screens',
-      preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/test/screens/*.test.tsx'],
+    // React Native's own components and each library's phone build show faults that the web hides.
+    ...['ios', 'android'].map((os) => ({
+      displayName: os,
+      preset: `jest-expo/${os}`,
+      testMatch: ['<rootDir>/test/platform/*.test.ts', '<rootDir>/test/screens/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
       transform: {
+        '\\.(wav|tflite)$': '<rootDir>/test/platform/libraries/assetTransformer.js',
         '/node_modules/@?tamagui/.+\\.m?js$': [
           'babel-jest',
           {
@@ -49,9 +44,9 @@ module.exports = {
         ],
       },
       transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@?expo|@?tamagui|standard-navigation|gifted-charts-core))',
+        '/node_modules/(?!(@?react-native|@?expo|@?tamagui|standard-navigation|gifted-charts-core|nitro-core))',
       ],
       moduleNameMapper,
-    },
+    })),
   ],
 };

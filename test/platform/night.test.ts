@@ -1,19 +1,11 @@
-import { lastReport, sessionOf, stopAndReport, tone } from '../support/app';
-import { BOTH, settle, type Os } from './libraries';
-import { launchedPhone } from './support';
+import { Platform } from 'react-native';
 
-async function lockedNight(os: Os, settings = {}) {
-  const { system, app } = await launchedPhone(os, settings);
-  expect(await app.session.start()).toBeNull();
-  await settle();
-  await system.moveApp('background');
-  const at = (db: number) => tone(db + 100 - app.context.microphone.dbOffset);
-  return { system, app, room: at(30), snore: at(55) };
-}
+import { lastReport, sessionOf, stopAndReport } from '../support/app';
+import { lockedNight, settle } from './support';
 
-describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) => {
+describe('on a locked phone, with JavaScript timers frozen', () => {
   test('acceptance check 7: a whole night is stopped from the Lock Screen, and the widget shows its score', async () => {
-    const { system, app, room, snore } = await lockedNight(os, {
+    const { system, app, room, snore } = await lockedNight({
       delayMin: 15,
       wakeChime: '04:15',
     });
@@ -40,14 +32,12 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
     expect(elapsedSec).toBe(6 * 3600);
     expect([episodes.length, clips.length, system.files.contents.size]).toEqual([6, 6, 6]);
     expect(gaps.map(({ reason, durationSec }) => [reason, durationSec])).toEqual([
-      ['microphoneBusy', os === 'ios' ? 60 : 65],
+      ['microphoneBusy', Platform.OS === 'ios' ? 60 : 65],
       ['noAudio', 5],
       ['microphoneBusy', 60],
     ]);
-    expect(nightWatch.sounds.map(({ uri }) => uri)).toEqual([
-      'file:///bedtime.wav',
-      'file:///wake.wav',
-    ]);
+    expect(audio.players).toMatchObject([{ source: { uri: 'asset:///bedtime.wav' }, heard: true }]);
+    expect(nightWatch.alarms).toEqual([{ uri: 'file:///wake.wav', volume: 1 }]);
     expect(notifications.everShown).toEqual(['bedtime', 'wake']);
     expect(notifications.shown.size + notifications.waiting.size).toBe(0);
     expect(nightWatch).toMatchObject({ beating: false, status: null, score: { score: 21 } });
@@ -56,7 +46,7 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
   });
 
   test('a microphone that never comes back says so, and opening the app resumes', async () => {
-    const { system, app, room } = await lockedNight(os, { chimesOn: false });
+    const { system, app, room } = await lockedNight({ chimesOn: false });
     await system.pass(10, room);
     system.beginCall();
     await system.pass(400, room);
@@ -71,11 +61,11 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
   });
 
   test('Stop during a long call ends the night, with the call as a gap', async () => {
-    const { system, app, room } = await lockedNight(os, { chimesOn: false });
+    const { system, app, room } = await lockedNight({ chimesOn: false });
     await system.pass(10, room);
     system.beginCall();
     await system.pass(600, room);
-    expect(system.suspended).toBe(os === 'ios');
+    expect(system.suspended).toBe(Platform.OS === 'ios');
     system.nightWatch.issue('stop');
     await settle();
     expect(await lastReport(app)).toMatchObject({
@@ -85,7 +75,7 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
   });
 
   test('a revoked permission interrupts the night', async () => {
-    const { system, app, room } = await lockedNight(os);
+    const { system, app, room } = await lockedNight();
     await system.pass(10, room);
     system.audio.permission = { status: 'denied', canAskAgain: false };
     system.audio.dieSilently();
@@ -95,18 +85,18 @@ describe.each(BOTH)('on a locked %s phone, with JavaScript timers frozen', (os) 
   });
 });
 
-test('a clip still plays after an iOS update has moved the app’s folder', async () => {
-  const { system, app, room, snore } = await lockedNight('ios', { chimesOn: false });
+test('a clip still plays after an update has moved the app’s folder', async () => {
+  const { system, app, room, snore } = await lockedNight({ chimesOn: false });
   await system.pass(5, room);
   await system.pass(3, snore);
   await app.session.stop();
 
-  const { Paths, Directory, contents, plant } = system.files;
-  const [[oldUri, bytes]] = contents;
+  const { files } = system;
+  const [[oldUri, bytes]] = files.contents;
   const newUri = oldUri.replace('/app/', '/updated-app/');
-  contents.clear();
-  plant(newUri, bytes);
-  Paths.document = new Directory('file:///updated-app/Documents');
+  files.contents.clear();
+  files.plant(newUri, bytes);
+  files.documentDirectory = 'file:///updated-app/Documents/';
 
   await app.playback.toggle((await lastReport(app)).clips[0]);
   expect(system.audio.players).toMatchObject([{ source: { uri: newUri }, heard: true }]);

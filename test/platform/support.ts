@@ -1,4 +1,6 @@
-import { FakeSystem, settle, type Os } from './libraries';
+import './libraries/install';
+
+import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 import { createPhoneAdapters } from '@/platform';
@@ -6,19 +8,38 @@ import { openServices } from '@/services';
 import { createStores } from '@/stores';
 import type { Settings } from '@/types/settings';
 
-export function newPhone(os: Os) {
-  const system = new FakeSystem(os);
+import { scriptedClassifier } from '../fakes/scriptedClassifier';
+import { tone } from '../support/app';
+import { FakeSystem, settle } from './libraries/FakeSystem';
+
+export { settle };
+
+/** Each file runs under both of jest-expo's presets. This leaves a test out of the other's run. */
+export const testOn = (os: 'ios' | 'android') => (os === Platform.OS ? test : () => {});
+
+export function newPhone() {
+  const system = new FakeSystem();
   void i18n.changeLanguage('en');
   return { system, ...createPhoneAdapters() };
 }
 
-/** The real services over the real adapters, past onboarding. */
-export async function launchedPhone(os: Os, settings: Partial<Settings> = {}) {
-  const { system, ...adapters } = newPhone(os);
-  const app = await openServices(adapters, createStores());
+/** The real services over the real adapters, past onboarding. Any sound is a snore. */
+export async function launchedPhone(settings: Partial<Settings> = {}) {
+  const { system, ...adapters } = newPhone();
+  const createClassifier = async () => scriptedClassifier(() => 'snore');
+  const app = await openServices({ ...adapters, createClassifier }, createStores());
   await app.settings.update({ onboardingDone: true, ...settings });
   await settle();
   return { system, app };
+}
+
+export async function lockedNight(settings: Partial<Settings> = {}) {
+  const { system, app } = await launchedPhone(settings);
+  expect(await app.session.start()).toBeNull();
+  await settle();
+  await system.moveApp('background');
+  const at = (db: number) => tone(db + 100 - app.context.microphone.dbOffset);
+  return { system, app, room: at(30), snore: at(55) };
 }
 
 export function sine(hertz: number, sampleRate: number, seconds = 1): Float32Array {

@@ -1,5 +1,8 @@
 import { Emitter } from './Emitter';
 
+// The library takes hold of the classes once, and each test has a new module.
+let audio: FakeAudio;
+
 /** expo-audio's stream, as patched. */
 class FakeStream extends Emitter {
   isStreaming = false;
@@ -8,15 +11,16 @@ class FakeStream extends Emitter {
   starts = 0;
   released = false;
 
-  constructor(private readonly audio: FakeAudio) {
+  constructor(readonly options: object) {
     super();
+    audio.stream = this;
   }
 
   async start() {
     this.starts++;
     await Promise.resolve();
-    if (this.audio.permission.status !== 'granted') throw new Error('No recording permission');
-    if (this.audio.refusing) {
+    if (audio.permission.status !== 'granted') throw new Error('No recording permission');
+    if (audio.refusing) {
       this.interrupt();
       throw new Error('The microphone is held by a call or by another app.');
     }
@@ -51,10 +55,12 @@ class FakePlayer extends Emitter {
 
   constructor(
     readonly source: any,
-    private readonly onSilence: () => void,
-    error: string | null,
+    _updateInterval: number,
+    private readonly keepsSessionActive: boolean,
   ) {
     super();
+    audio.players.push(this);
+    const error = audio.playbackError;
     void Promise.resolve().then(() => this.report(error ? { error } : { isLoaded: true }));
   }
 
@@ -84,14 +90,23 @@ class FakePlayer extends Emitter {
     this.released = true;
   }
 
+  private onSilence() {
+    if (!this.keepsSessionActive) audio.dieSilently();
+  }
+
   report(change: object) {
     Object.assign(this.currentStatus, change);
     this.emit('playbackStatusUpdate', { ...this.currentStatus });
   }
 }
 
-/** expo-audio, with the ways in which iOS's shared session can end a stream. */
+/** expo-audio's native module, with the ways in which iOS's shared session can end a stream. */
 export class FakeAudio {
+  static readonly classes = {
+    AudioStream: FakeStream,
+    AudioPlayer: FakePlayer,
+    AudioRecorder: class {},
+  };
   stream?: FakeStream;
   readonly players: FakePlayer[] = [];
   mode: object | null = null;
@@ -99,24 +114,18 @@ export class FakeAudio {
   playbackError: string | null = null;
   permission = { status: 'granted', canAskAgain: true };
 
-  createStream() {
-    return (this.stream = new FakeStream(this));
+  constructor() {
+    audio = this;
   }
 
-  deliver(samples: Float32Array, sampleRate = 16_000) {
+  deliver(samples: Float32Array) {
     if (!this.stream?.delivering) return;
-    this.stream.emit('audioStreamBuffer', { data: samples.buffer, sampleRate, channels: 1 });
+    this.stream.emit('audioStreamBuffer', { data: samples.buffer });
   }
 
   dieSilently() {
     if (this.stream) this.stream.delivering = false;
   }
-
-  createAudioPlayer = (source: unknown, { keepAudioSessionActive = false } = {}) => {
-    const onSilence = () => keepAudioSessionActive || this.dieSilently();
-    this.players.push(new FakePlayer(source, onSilence, this.playbackError));
-    return this.players.at(-1);
-  };
 
   setAudioModeAsync = async (mode: object) => {
     this.mode = mode;

@@ -1,10 +1,11 @@
+import { Platform } from 'react-native';
+
 import { Emitter } from './Emitter';
 
 const ACTIVITY_LIFETIME_MS = 8 * 3_600_000;
-const LINGER_MS = 20_000;
+const LINGER_MS = 30_000;
 
 interface Host {
-  os: string;
   inFront: boolean;
   steadyMs: number;
   files: { save(uri: string, bytes: Uint8Array): void };
@@ -14,10 +15,12 @@ interface Host {
 export class FakeNightWatch extends Emitter {
   beating = false;
   lingersUntilMs = 0;
+  volume = 0.5;
   liveActivitiesOn = true;
   score: any = null;
   lastPcm?: Uint8Array;
-  readonly sounds: { uri: string; volume: number }[] = [];
+  readonly alarms: { uri: string; volume: number }[] = [];
+  readonly vibrations: { pulses: number; everyMs: number }[] = [];
   readonly outsideBackups: string[] = [];
   private shown: { card: any; sinceMs: number } | null = null;
   private commands: object[] = [];
@@ -29,13 +32,13 @@ export class FakeNightWatch extends Emitter {
   /** What the Live Activity or the service's notification shows. */
   get status() {
     const ageMs = this.host.steadyMs - (this.shown?.sinceMs ?? 0);
-    const expired = this.host.os === 'ios' && ageMs >= ACTIVITY_LIFETIME_MS;
+    const expired = Platform.OS === 'ios' && ageMs >= ACTIVITY_LIFETIME_MS;
     return this.shown && !expired ? this.shown.card : null;
   }
 
   issue(name: string) {
     this.commands.push({ name, issuedAtMs: Date.now() });
-    if (this.host.os === 'ios') this.linger();
+    if (Platform.OS === 'ios') this.linger();
     this.emit('command');
   }
 
@@ -44,7 +47,7 @@ export class FakeNightWatch extends Emitter {
   }
 
   async beginNight(card: string) {
-    if (this.host.os === 'android') {
+    if (Platform.OS === 'android') {
       if (!this.host.inFront) throw new Error('Not allowed to start service');
       this.begin(card);
     }
@@ -52,7 +55,7 @@ export class FakeNightWatch extends Emitter {
   }
 
   async endNight() {
-    if (this.host.os === 'android') this.shown = null;
+    if (Platform.OS === 'android') this.shown = null;
     this.beating = false;
   }
 
@@ -61,7 +64,7 @@ export class FakeNightWatch extends Emitter {
       this.shown!.card = JSON.parse(card);
       return 'updated';
     }
-    return this.host.os === 'ios' && (await this.renewStatus(card)) ? 'started' : 'unavailable';
+    return Platform.OS === 'ios' && (await this.renewStatus(card)) ? 'started' : 'unavailable';
   }
 
   async renewStatus(card: string) {
@@ -77,8 +80,16 @@ export class FakeNightWatch extends Emitter {
     this.host.files.save(uri, new Uint8Array(Math.ceil((seconds * bitRate) / 8)));
   }
 
-  async playSound(uri: string, volume: number) {
-    this.sounds.push({ uri, volume });
+  async playAlarm(uri: string, volume: number) {
+    this.alarms.push({ uri, volume });
+  }
+
+  async vibrate(pulses: number, everyMs: number) {
+    this.vibrations.push({ pulses, everyMs });
+  }
+
+  alarmVolume() {
+    return this.volume;
   }
 
   async saveScore(card: string) {
@@ -114,6 +125,6 @@ export class FakeNightWatch extends Emitter {
   }
 
   private onlyOn(os: string) {
-    if (this.host.os !== os) throw new TypeError('undefined is not a function');
+    if (Platform.OS !== os) throw new TypeError('undefined is not a function');
   }
 }

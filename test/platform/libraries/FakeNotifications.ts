@@ -1,48 +1,60 @@
+import { Platform } from 'react-native';
+
+import { nextOccurrence } from '@/utils/timeOfDay';
+
 import { Emitter } from './Emitter';
 
-/** expo-notifications. */
-export class FakeNotifications {
-  readonly AndroidImportance = { LOW: 4, DEFAULT: 5 };
-  readonly SchedulableTriggerInputTypes = { DATE: 'date' };
+const dueAt = ({ type, timestamp, hour, minute }: any) =>
+  type === 'daily' ? nextOccurrence(`${hour}:${minute}`, Date.now()) : timestamp;
+
+/** The native modules of expo-notifications, as one. */
+export class FakeNotifications extends Emitter {
   readonly waiting = new Map<string, any>();
   readonly shown = new Map<string, any>();
   readonly everShown: string[] = [];
   readonly channels = new Map<string, any>();
   private readonly categories = new Map<string, any[]>();
-  private readonly responses = new Emitter();
   status = 'granted';
+  askedFor: unknown;
 
   showDue() {
     for (const request of this.waiting.values()) {
-      if (request.trigger.date > Date.now()) continue;
-      this.waiting.delete(request.identifier);
+      if (request.dueAtMs > Date.now()) continue;
+      if (request.trigger.type === 'daily') request.dueAtMs = dueAt(request.trigger);
+      else this.waiting.delete(request.identifier);
       this.show(request);
     }
   }
 
   tapAction(identifier: string) {
-    const [action] = this.categories.get(this.shown.get(identifier).content.categoryIdentifier)!;
-    this.responses.emit('response', { actionIdentifier: action.identifier });
+    const request = this.shown.get(identifier);
+    const [action] = this.categories.get(request.content.categoryIdentifier)!;
+    const response = { actionIdentifier: action.identifier, notification: { request } };
+    this.emit('onDidReceiveNotificationResponse', response);
   }
 
-  scheduleNotificationAsync = async (request: any) => {
-    const date = request.trigger?.date;
-    if (!date) return this.show(request);
-    if (Math.floor(date / 1000) * 1000 <= Date.now()) {
+  async scheduleNotificationAsync(identifier: string, content: object, trigger: any) {
+    const request = { identifier, content, trigger, dueAtMs: trigger && dueAt(trigger) };
+    if (!request.dueAtMs) return this.show(request);
+    if (Platform.OS === 'ios' && Math.floor(request.dueAtMs / 1000) * 1000 <= Date.now()) {
       throw new Error('time interval must be greater than 0');
     }
-    this.waiting.set(request.identifier, request);
-  };
+    this.waiting.set(identifier, request);
+  }
 
+  async requestPermissionsAsync(askedFor: unknown) {
+    Object.assign(this, { askedFor, status: 'granted' });
+    return this.getPermissionsAsync();
+  }
+
+  getPermissionsAsync = async () => ({ status: this.status });
+  getAllScheduledNotificationsAsync = async () => [...this.waiting.values()];
+  getPresentedNotificationsAsync = async () =>
+    [...this.shown.values()].map((request) => ({ request }));
   cancelScheduledNotificationAsync = async (id: string) => this.waiting.delete(id);
   dismissNotificationAsync = async (id: string) => this.shown.delete(id);
   setNotificationChannelAsync = async (id: string, channel: any) => this.channels.set(id, channel);
   setNotificationCategoryAsync = async (id: string, list: any[]) => this.categories.set(id, list);
-  getPermissionsAsync = async () => ({ status: this.status });
-  requestPermissionsAsync = this.getPermissionsAsync;
-  setNotificationHandler = () => {};
-  addNotificationResponseReceivedListener = (listener: any) =>
-    this.responses.addListener('response', listener);
 
   private show(request: any) {
     this.shown.set(request.identifier, request);
