@@ -9,6 +9,7 @@ import { NATIVE_STRINGS } from './plugins/withNativeStrings';
 import { palette } from './theme/palette';
 
 const APP_ID = 'app.hushmoon';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const MANROPE = './node_modules/@expo-google-fonts/manrope';
 
 const androidWidgets: WithAndroidWidgetsParams = {
@@ -55,6 +56,7 @@ const config: ExpoConfig = {
 
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
@@ -72,6 +74,7 @@ const config: ExpoConfig = {
 
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
