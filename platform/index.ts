@@ -23,6 +23,7 @@ export function createPhoneAdapters(): Adapters {
   return {
     connect,
     createClassifier: () => createClassifier(loadNetwork),
+    loadMeter: () => loadNetwork('meter'),
     newId: randomUUID,
     sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes.slice()),
     microphone: createMicrophone(audioSession),

@@ -1,4 +1,4 @@
-import type { Classifier } from './classifier';
+import type { Classifier, Network } from './classifier';
 import type { WidgetSnapshot } from './records';
 
 export type Unsubscribe = () => void;
@@ -185,6 +185,8 @@ export interface Adapters {
   connect(): Promise<SqlConnection>;
   /** A classifier that has heard nothing yet. */
   createClassifier(): Promise<Classifier>;
+  /** The level meter's graph. */
+  loadMeter(): Promise<Network>;
   newId(): string;
   sha256(bytes: Uint8Array): Promise<ArrayBuffer>;
   microphone: Microphone;

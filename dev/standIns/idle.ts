@@ -1,4 +1,4 @@
-import { EVERY_SOUND_A_SNORE } from '@/tools/simulation/listen';
+import { EVERY_SOUND_A_SNORE, ONE_BAND_METER } from '@/tools/simulation/listen';
 import type { Adapters } from '@/types/adapters';
 
 const nothing = async () => {};
@@ -8,6 +8,7 @@ const granted = async () => 'granted' as const;
 /** A phone that allows everything and does nothing. A benchmark replaces the parts that it times. */
 export const idleAdapters: Omit<Adapters, 'connect' | 'sha256' | 'newId'> = {
   createClassifier: async () => EVERY_SOUND_A_SNORE,
+  loadMeter: async () => ONE_BAND_METER,
   microphone: { dbOffset: 100, open: nothing, close: nothing },
   clock: { now: Date.now, steadyMs: Date.now, onHeartbeat: never },
   clipStore: {

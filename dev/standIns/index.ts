@@ -16,6 +16,7 @@ import { surfaces } from './surfaces';
 export const browserAdapters: Adapters = {
   connect: connectToExpoSqlite,
   createClassifier: () => createClassifier(loadNetwork),
+  loadMeter: () => loadNetwork('meter'),
   newId: () => crypto.randomUUID(),
   sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes.slice()),
   microphone,

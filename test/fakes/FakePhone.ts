@@ -3,6 +3,7 @@ import { setImmediate as idle } from 'node:timers/promises';
 
 import { openServices } from '@/services';
 import { createStores } from '@/stores';
+import { ONE_BAND_METER } from '@/tools/simulation/listen';
 import type {
   Adapters,
   Chime,
@@ -133,6 +134,7 @@ export class FakePhone {
       documents: this.documents,
       connect: async () => connection,
       createClassifier: () => this.createClassifier(),
+      loadMeter: async () => ONE_BAND_METER,
       newId: randomUUID,
       sha256: async (bytes) => Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
       clock: {

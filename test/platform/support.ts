@@ -6,6 +6,7 @@ import { i18n } from '@/i18n';
 import { createPhoneAdapters } from '@/platform';
 import { openServices } from '@/services';
 import { createStores } from '@/stores';
+import { ONE_BAND_METER } from '@/tools/simulation/listen';
 import type { Settings } from '@/types/settings';
 
 import { scriptedClassifier } from '../fakes/scriptedClassifier';
@@ -27,7 +28,8 @@ export function newPhone() {
 export async function launchedPhone(settings: Partial<Settings> = {}) {
   const { system, ...adapters } = newPhone();
   const createClassifier = async () => scriptedClassifier(() => 'snore');
-  const app = await openServices({ ...adapters, createClassifier }, createStores());
+  const loadMeter = async () => ONE_BAND_METER;
+  const app = await openServices({ ...adapters, createClassifier, loadMeter }, createStores());
   await app.settings.update({ onboardingDone: true, ...settings });
   await settle();
   return { system, app };
