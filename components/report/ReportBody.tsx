@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { TrialCheck } from '@/components/trials/TrialCheck';
 import { TitledCard } from '@/components/ui';
 import { VoicesCard } from '@/components/voices';
 import type { ReportPage } from '@/hooks/queries/useReportQuery';
@@ -24,6 +25,7 @@ export function ReportBody({ report, earlier, canRejoin }: ReportPage) {
     <>
       <NightLabels report={report} />
       <ScoreCard report={report} earlier={earlier} />
+      <TrialCheck night={night} />
       <NightFactors night={night} />
       <LateEndNotice report={report} earlier={earlier} />
       <VoicesCard report={report} />

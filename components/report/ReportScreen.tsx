@@ -39,6 +39,7 @@ export function ReportScreen({ id }: { id: string }) {
   const { t } = useTranslation('report');
   const { nights, playback } = useServices();
   const { data: page, isError, refetch } = useReportQuery(id);
+  const { title, subtitle } = useHeading(page?.report);
   const [confirming, setConfirming] = useState(false);
   const [deleted, setDeleted] = useState(false);
 
@@ -58,7 +59,12 @@ export function ReportScreen({ id }: { id: string }) {
   }
 
   return (
-    <Screen back {...useHeading(page?.report)} action={page && <NightPager {...page.neighbours} />}>
+    <Screen
+      back
+      title={title}
+      subtitle={subtitle}
+      action={page && <NightPager {...page.neighbours} />}
+    >
       {page ? (
         <>
           {page.report.night.isDamaged ? (

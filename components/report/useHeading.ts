@@ -31,5 +31,5 @@ export function useHeading(report: NightReport | undefined) {
     return { title: nameOf(night.nightDate), subtitle: t('heading.onWeekday', { weekday, times }) };
   }
   const listed = t('heading.listedUnder', { date: formats.date(night.nightDate, 'short') });
-  return { title: nameOf(date), subtitle: `${times}\n${listed}` };
+  return { title: nameOf(date), subtitle: `${times}\n${listed}`, isDaySleep: true };
 }

@@ -18,7 +18,7 @@ const SIDE = 12;
 const SQUARE = `M0 0h${SIDE}v${SIDE}H0z`;
 
 const swatch = (mark: ReactNode) => (
-  <Svg width={SIDE} height={SIDE}>
+  <Svg width={SIDE} height={SIDE} aria-hidden>
     {mark}
   </Svg>
 );
