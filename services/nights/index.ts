@@ -10,7 +10,6 @@ import {
 import { refreshNight } from '@/data/nightRows';
 import { listRecordingsOfNight } from '@/data/recordingQueries';
 import { deleteNight, markEndedRecordingsRead } from '@/data/recordingWrites';
-import type { Span } from '@/types/detection';
 import type { Night, NightReport } from '@/types/records';
 import { attempt } from '@/utils/attempt';
 
@@ -53,12 +52,9 @@ export function createNights(context: ServiceContext, playback: Playback) {
     return { ...whole, night: { ...night, isDamaged: true } };
   }
 
-  const edits = createNightEdits(context);
-  const clipKeeping = createClipKeeping(context, playback);
-
   return {
-    ...edits,
-    ...clipKeeping,
+    ...createNightEdits(context),
+    ...createClipKeeping(context, playback),
     /** Newest first, naps and all. */
     list: (limit: number, offset = 0) => database.read((db) => listNights(db, limit, offset)),
     last: () => database.read((db) => findLastNight(db, new Date(clock.now()))),
@@ -76,12 +72,6 @@ export function createNights(context: ServiceContext, playback: Playback) {
     noteDamage,
     report,
     markRead,
-
-    async removeSnoring(id: string, stretch: Span): Promise<void> {
-      await edits.correct(id, { kind: 'claim', stretch, isOwn: false });
-      const clips = (await report(id))?.uncountedClips ?? [];
-      await clipKeeping.dropClips(clips.filter(({ standing }) => standing === 'disowned'));
-    },
 
     async remove(id: string): Promise<void> {
       playback.stop();

@@ -12,6 +12,7 @@ import {
   stopAndReport,
   tone,
 } from '../support/app';
+import { disown } from '../support/disown';
 import { expectConsistentStorage, killAtEveryOperation } from '../support/faults';
 import { addNights, nightRecord } from '@/tools/simulation/records';
 
@@ -88,7 +89,7 @@ describe('a kill at every storage and file operation', () => {
   test('of "Not my snore"', () =>
     killAtEveryOperation({
       arrange: withTwoNights,
-      act: ({ app, id }) => app.nights.removeSnoring(id, { startSec: 0, durationSec: 300 }),
+      act: ({ app, id }) => disown(app, id, { startSec: 0, durationSec: 300 }),
       check: allOrNothing([3, 1]),
     }));
 

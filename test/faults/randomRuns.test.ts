@@ -4,6 +4,7 @@ import { sumOf } from '@/utils/numbers';
 
 import { idle } from '../fakes/FakePhone';
 import { allReports, freshApp, QUIET, sessionOf, snoreOnce, tone } from '../support/app';
+import { disown } from '../support/disown';
 import { expectConsistentStorage, silenceWarnings } from '../support/faults';
 
 silenceWarnings();
@@ -30,7 +31,7 @@ const editLastNight =
   ({ phone, app }) =>
     void app.nights
       .list(1)
-      .then(([night]) => night && edit(app.nights, night.id))
+      .then(([night]) => night && edit(app, night.id))
       .catch(refusedWhenFull(phone));
 
 // Those that do not return their promise overlap with whatever comes next.
@@ -58,10 +59,8 @@ const ACTIONS = {
     phone.foreground.call();
   },
   deleteAll: ({ phone, app }) => void app.deleteAllData().catch(refusedWhenFull(phone)),
-  deleteNight: editLastNight((nights, id) => nights.remove(id)),
-  notMySnore: editLastNight((nights, id) =>
-    nights.removeSnoring(id, { startSec: 3, durationSec: 9 }),
-  ),
+  deleteNight: editLastNight((app, id) => app.nights.remove(id)),
+  notMySnore: editLastNight((app, id) => disown(app, id, { startSec: 3, durationSec: 9 })),
   async relaunch(run) {
     await comeToRest(run);
     run.app = await run.phone.launch();

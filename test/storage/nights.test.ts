@@ -1,6 +1,7 @@
 import { totalsOf } from '@/detection/score';
 
 import { allReports, freshApp, QUIET, sessionOf, snoreOnce } from '../support/app';
+import { disown } from '../support/disown';
 import { expectConsistentStorage, silenceWarnings } from '../support/faults';
 import { addNights, nightRecord } from '@/tools/simulation/records';
 
@@ -82,7 +83,7 @@ describe('"Not my snore"', () => {
       clips: 2,
     });
     const before = await report();
-    await app.nights.removeSnoring(id, before.episodes[0]);
+    await disown(app, id, before.episodes[0]);
     expect(await report()).toMatchObject({
       night: { score: 40 },
       episodes: [before.episodes[1]],
@@ -99,7 +100,7 @@ describe('"Not my snore"', () => {
       episodeSec: 600,
       clips: 1,
     });
-    await app.nights.removeSnoring(id, { startSec: 60, durationSec: 120 });
+    await disown(app, id, { startSec: 60, durationSec: 120 });
     expect(await report()).toMatchObject({
       night: { snoreMin: 8, listenedMin: 60 },
       episodes: [
