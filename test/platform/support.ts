@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 import { createPhoneAdapters } from '@/platform';
 import { openServices } from '@/services';
 import { createStores } from '@/stores';
-import { ONE_BAND_METER } from '@/tools/simulation/listen';
+import { ONE_BAND_METER } from '@/detection/oneBandMeter';
 import type { Settings } from '@/types/settings';
 
 import { scriptedClassifier } from '../fakes/scriptedClassifier';

@@ -31,6 +31,8 @@ afterAll(() => timers.mock.results.forEach(({ value }) => clearTimeout(value)));
 
 const isHost = (node) => typeof node.type === 'string';
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
+const isButton = ({ props }) => (props.role ?? props.accessibilityRole) === 'button';
+const labelOf = (node) => node.props.accessibilityLabel ?? (isButton(node) && textOf(node).trim());
 
 /** Does something to the app, and waits for the screens to catch up. */
 export async function perform(action: () => unknown) {
@@ -45,9 +47,7 @@ export async function mount(launch: LaunchState) {
   await perform(() => (tree = create(<Hushmoon />)));
 
   function control(label: string) {
-    const found = tree.root.findAll(
-      (node) => isHost(node) && node.props.accessibilityLabel === label,
-    );
+    const found = tree.root.findAll((node) => isHost(node) && labelOf(node) === label);
     if (found.length === 0) throw new Error(`No "${label}" among: ${textOf(tree.root)}`);
     return found.at(-1).props;
   }
