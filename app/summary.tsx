@@ -1,15 +1,24 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SavePdf } from '@/components/transfer/SavePdf';
-import { SummaryView } from '@/components/transfer/SummaryView';
+import { SavePdf } from '@/components/transfer/summary/SavePdf';
+import { SummaryChoices } from '@/components/transfer/summary/SummaryChoices';
+import { SummaryView } from '@/components/transfer/summary/SummaryView';
 import { EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useSummaryQuery } from '@/hooks/queries/useSummaryQuery';
+import { USUAL_PERIOD } from '@/services/transfer/summary/load';
 
 export default function DoctorSummary() {
   const { t } = useTranslation('transfer', { keyPrefix: 'summary' });
-  const { data: summary, isError, refetch } = useSummaryQuery();
+  const [period, setPeriod] = useState(USUAL_PERIOD);
+  const [withNotes, setWithNotes] = useState(false);
+  const { data: summary, isError, refetch } = useSummaryQuery(period);
   return (
-    <Screen back title={t('title')} footer={summary && <SavePdf summary={summary} />}>
+    <Screen
+      back
+      title={t('title')}
+      footer={summary && <SavePdf summary={summary} withNotes={withNotes} />}
+    >
       {summary === undefined &&
         (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
       {summary === null && (
@@ -19,7 +28,18 @@ export default function DoctorSummary() {
           message={t('empty.message')}
         />
       )}
-      {summary && <SummaryView summary={summary} />}
+      {summary && (
+        <>
+          <SummaryChoices
+            summary={summary}
+            period={period}
+            onPeriod={setPeriod}
+            withNotes={withNotes}
+            onWithNotes={setWithNotes}
+          />
+          <SummaryView summary={summary} withNotes={withNotes} />
+        </>
+      )}
     </Screen>
   );
 }

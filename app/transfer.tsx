@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { BackupGroup } from '@/components/transfer/BackupGroup';
+import { ExportGroup } from '@/components/transfer/ExportGroup';
+import { RestoreGroup } from '@/components/transfer/RestoreGroup';
 import { TaskStatus } from '@/components/transfer/TaskStatus';
-import { TransferGroups } from '@/components/transfer/TransferGroups';
 import { useFileTask } from '@/components/transfer/useFileTask';
 import { Notice, Screen } from '@/components/ui';
 
@@ -15,7 +17,9 @@ export default function Transfer() {
       footer={task.state.status !== 'idle' && <TaskStatus task={task} />}
     >
       <Notice icon="folder-open-outline" message={t('cloudFolder')} />
-      <TransferGroups task={task} />
+      <BackupGroup task={task} />
+      <RestoreGroup task={task} />
+      <ExportGroup task={task} />
     </Screen>
   );
 }

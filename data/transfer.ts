@@ -1,23 +1,59 @@
-import { asc, count, isNotNull } from 'drizzle-orm';
+import { and, asc, count, gt, isNotNull, lt, not, sql } from 'drizzle-orm';
 
-import { nights, recordings, type Sql } from './schema';
+import type { Night } from '@/types/records';
+
+import { countsAt, nightsWhere } from './nightQueries';
+import { nights, recordingDetails, recordings, type Sql } from './schema';
 
 export async function countNights(db: Sql): Promise<number> {
   const [row] = await db.select({ nights: count() }).from(nights);
   return row?.nights ?? 0;
 }
 
+/** Newest first. */
+export function pageOfCountedNights(db: Sql, now: Date, limit: number, offset: number) {
+  return nightsWhere(db, countsAt(now)).limit(limit).offset(offset);
+}
+
+/** The rows of History that count in no average, and that began between these two times. */
+export function listUncounted(
+  db: Sql,
+  now: Date,
+  after?: string,
+  before?: string,
+): Promise<Night[]> {
+  return nightsWhere(
+    db,
+    and(
+      not(countsAt(now)!),
+      after ? gt(nights.startedAt, after) : undefined,
+      before ? lt(nights.startedAt, before) : undefined,
+    ),
+  );
+}
+
 /** Oldest first. */
-export async function listEndedIds(db: Sql): Promise<string[]> {
-  const rows = await db
-    .select({ id: recordings.id })
+export function listEndedRecordings(db: Sql) {
+  return db
+    .select({ id: recordings.id, nightId: recordings.nightId })
     .from(recordings)
     .where(isNotNull(recordings.endedAt))
     .orderBy(asc(recordings.startedAt));
-  return rows.map(({ id }) => id);
 }
 
-export async function listTaggedFactorIds(db: Sql): Promise<Set<string>> {
+export async function listTaggedFactorIds(db: Sql): Promise<string[]> {
   const rows = await db.selectDistinct({ factorIds: recordings.factorIds }).from(recordings);
-  return new Set(rows.flatMap((row) => row.factorIds));
+  return rows.flatMap((row) => row.factorIds);
+}
+
+/** Damage may have taken the whole row, which leaves `updateRecording` nothing to write over. */
+export async function ensureDetailRow(db: Sql, recordingId: string): Promise<void> {
+  await db
+    .insert(recordingDetails)
+    .values({ recordingId, packed: new Uint8Array(1) })
+    .onConflictDoNothing();
+}
+
+export async function makeRoundTrip(db: Sql): Promise<void> {
+  await db.run(sql`select 1`);
 }

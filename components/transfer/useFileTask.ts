@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { haptics, useToast } from '@/components/ui';
 import type { JobOptions } from '@/services/transfer/job';
-import { TransferError } from '@/services/transfer/problems';
+import { problemOf } from '@/services/transfer/problems';
 
 type TaskName = 'backup' | 'restore' | 'csv' | 'summary';
 
@@ -41,7 +41,7 @@ export function useFileTask() {
       finish(name, 'done', await work({ onProgress, signal: controller.signal }));
       haptics.success();
     } catch (error) {
-      const problem = error instanceof TransferError ? error.problem : 'unknown';
+      const problem = problemOf(error);
       if (problem === 'cancelled') return dismiss();
       console.warn(error);
       finish(name, 'failed', t(`problems.${problem}`));

@@ -1,7 +1,18 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import type { SummaryPeriod } from '@/services/transfer/summary/load';
+
+import { useAppStore } from '../useAppStore';
 import { useServices } from '../useServices';
 import { useQueryInView } from './useQueryInView';
 
-export function useSummaryQuery() {
+export function useSummaryQuery(period: SummaryPeriod) {
   const { transfer } = useServices();
-  return useQueryInView({ queryKey: ['summary'], queryFn: () => transfer.summary() });
+  const factors = useAppStore('factors', (state) => state.factors);
+  return useQueryInView({
+    queryKey: ['summary', period, factors],
+    queryFn: () => transfer.summary(period),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
 }

@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import Papa from 'papaparse';
 
 import { listNights } from '@/data/nightQueries';
@@ -7,14 +6,17 @@ import { i18n } from '@/i18n';
 import { factorLabel } from '@/i18n/factorNames';
 import type { FileSink } from '@/types/adapters';
 import type { Factor, Night } from '@/types/records';
+import { clockFaceAt } from '@/utils/bedroomClock';
 
 import type { ServiceContext } from '../context';
 import { beginJob, type JobOptions } from './job';
+import { elapsedSecOf, exclusionOf } from './nightFacts';
 
 const PAGE_NIGHTS = 500;
 // Papa Parse's own pattern misses text of several lines, leading spaces and full-width signs.
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
+/** People's spreadsheets refer to these by place, so only append. */
 const COLUMNS = [
   'date',
   'start',
@@ -31,25 +33,32 @@ const COLUMNS = [
   'sensitivity',
   'factors',
   'note',
+  'uncounted',
+  'recordings',
+  'asleep',
+  'woke',
+  'roomDb',
+  'nudges',
+  'detectorVersion',
 ] as const;
 
 type Cell = string | number | null;
 
-/** The clock where the night was recorded, in a form that spreadsheets read as a time. */
-function localTime(instant: string, { utcOffsetMin }: Night): string {
-  const shifted = new Date(Date.parse(instant) + utcOffsetMin * millisecondsInMinute);
-  return shifted.toISOString().slice(0, 16).replace('T', ' ');
+/** What the phone's clock showed, in a form that spreadsheets read as a time. */
+function clockTime(night: Night, sec: number | null): Cell {
+  return sec === null ? null : clockFaceAt(night, sec).toISOString().slice(0, 16).replace('T', ' ');
 }
 
 function oneDecimal(value: number | null): Cell {
   return value === null ? null : Number(value.toFixed(1));
 }
 
-function rowOf(night: Night, factors: Factor[]): Cell[] {
+function rowOf(night: Night, factors: Factor[], now: Date): Cell[] {
+  const uncounted = exclusionOf(night, now);
   const cells: Record<(typeof COLUMNS)[number], Cell> = {
     date: night.nightDate,
-    start: localTime(night.startedAt, night),
-    end: night.endedAt && localTime(night.endedAt, night),
+    start: clockTime(night, 0),
+    end: clockTime(night, elapsedSecOf(night)),
     utcOffset: night.utcOffsetMin / 60,
     state: i18n.t(night.state === 'interrupted' ? 'partialNight' : 'transfer:csv.finished'),
     score: night.score,
@@ -65,6 +74,13 @@ function rowOf(night: Night, factors: Factor[]): Cell[] {
       .map((factor) => factorLabel(factor))
       .join(' | '),
     note: night.note,
+    uncounted: uncounted && i18n.t(`transfer:csv.uncounted.${uncounted}`),
+    recordings: night.recordingCount,
+    asleep: clockTime(night, night.asleepSec),
+    woke: clockTime(night, night.wokeSec),
+    roomDb: night.roomDb,
+    nudges: i18n.t(night.nudgesOn ? 'transfer:csv.on' : 'transfer:csv.off'),
+    detectorVersion: night.detectorVersion,
   };
   return COLUMNS.map((column) => cells[column]);
 }
@@ -75,7 +91,8 @@ export async function writeNightsCsv(
   sink: FileSink,
   options: JobOptions,
 ): Promise<number> {
-  const { database, stores } = context;
+  const { database, stores, clock } = context;
+  const now = new Date(clock.now());
   const checkpoint = beginJob(context, options);
   const write = (text: string) => sink.write(new TextEncoder().encode(text));
   const linesOf = (rows: Cell[][]) =>
@@ -89,7 +106,7 @@ export async function writeNightsCsv(
   for (let done = 0; done < total; done += PAGE_NIGHTS) {
     checkpoint(done / total);
     const nights = await database.read((db) => listNights(db, PAGE_NIGHTS, done));
-    await write(linesOf(nights.map((night) => rowOf(night, factors))));
+    await write(linesOf(nights.map((night) => rowOf(night, factors, now))));
   }
   checkpoint(1);
   return total;

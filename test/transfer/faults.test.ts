@@ -139,7 +139,7 @@ test('during a night a restore is refused, and a backup leaves that night out', 
   await addNights(own.app, [ownNight]);
   await own.phone.hear(QUIET, 20);
   await expect(restore(own, file)).rejects.toMatchObject({ problem: 'nightRunning' });
-  expect(await restore(await freshApp(), await backUp(own))).toEqual({ nights: 1, clips: 1 });
+  expect(await restore(await freshApp(), await backUp(own))).toMatchObject({ nights: 1, clips: 1 });
 });
 
 test('progress rises to the end, and cancelling at any step of it changes nothing', async () => {

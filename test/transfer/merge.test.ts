@@ -1,29 +1,58 @@
+import { addNights, nightRecord } from '@/tools/simulation/records';
+
 import { allReports, freshApp, lastReport } from '../support/app';
 import { expectConsistentStorage } from '../support/faults';
-import { addNights, nightRecord } from '@/tools/simulation/records';
 import {
-  addFactor,
   backUp,
+  briefNight,
   everythingOn,
-  factorsOf,
   january,
+  NOTHING_RESTORED,
+  phoneWith,
   restore,
   settingsOf,
+  storeTrial,
+  trialsOf,
+  twoHalves,
   usedPhone,
 } from './phones';
 
+/** A new phone that has restored an old one's nights, and a way to restore from it again. */
+async function oldAndNew(records = [nightRecord({ id: 'night', clips: 2 })]) {
+  const [old, own] = [await phoneWith(records), await freshApp()];
+  async function restoreAgain() {
+    const file = await backUp(old);
+    const restored = await restore(own, file);
+    const once = await everythingOn(own);
+    expect(await restore(own, file)).toEqual(NOTHING_RESTORED);
+    expect(await everythingOn(own)).toEqual(once);
+    return restored;
+  }
+  await restoreAgain();
+  return { old, own, restoreAgain };
+}
+
 test('a backup restored into an empty app equals the original, clips included', async () => {
   const [old, fresh] = [await usedPhone(), await freshApp({ chimesOn: true })];
-  expect(await restore(fresh, await backUp(old))).toEqual({ nights: 3, clips: 3 });
+  expect(await restore(fresh, await backUp(old))).toEqual({
+    ...NOTHING_RESTORED,
+    nights: 3,
+    clips: 3,
+    trials: 1,
+    changedFactors: true,
+    changedSettings: true,
+  });
 
   const original = await everythingOn(old);
   expect(await everythingOn(fresh)).toEqual(original);
   expect(await everythingOn({ ...fresh, app: await fresh.phone.launch() })).toEqual(original);
 });
 
-test('a backup brings everything back after Delete all data', async () => {
+test('a backup brings everything back after Delete all data, but for planned tags', async () => {
   const own = await usedPhone();
-  const [original, file] = [await everythingOn(own), await backUp(own)];
+  const original = await everythingOn(own);
+  await own.app.tonightTags.set(['lateMeal']);
+  const file = await backUp(own);
   await own.app.deleteAllData();
   await restore(own, file);
   expect(await everythingOn(own)).toEqual(original);
@@ -33,80 +62,170 @@ test('restoring again adds nothing and undoes no edit', async () => {
   const [file, fresh] = [await backUp(await usedPhone()), await freshApp()];
   await restore(fresh, file);
   const { nights, factors, settings } = fresh.app;
-  const { night, episodes } = (await allReports(fresh.app)).at(-1)!;
+  const { night, clips } = (await allReports(fresh.app)).at(-1)!;
   await nights.setNote(night.id, '');
   await nights.setFactors(night.id, ['congestion']);
-  await nights.removeSnoring(night.id, episodes[0]!);
+  await nights.correct(night.id, { kind: 'trim', asleepSec: null, wokeSec: null });
+  await nights.correct(night.id, {
+    kind: 'claim',
+    stretch: { startSec: 0, durationSec: 20 },
+    isOwn: false,
+  });
+  await nights.dropClips([clips[0]!]);
+  await nights.setStarred(clips[1]!, false);
   await factors.edit('alcohol', { name: 'Alcohol', icon: 'wine' });
   await factors.setHidden('mouthTape', false);
-  await settings.update({ delayMin: 0, clipRetentionDays: null });
+  await settings.update({ delayMin: 0, rememberedVoices: { own: [], others: [] } });
   const edited = await everythingOn(fresh);
 
-  expect(await restore(fresh, file)).toEqual({ nights: 0, clips: 0 });
+  expect(await restore(fresh, file)).toEqual(NOTHING_RESTORED);
   expect(await everythingOn(fresh)).toEqual(edited);
 });
 
-test('a backup with clips brings them to nights restored without', async () => {
-  const [old, fresh] = [await usedPhone(), await freshApp()];
-  expect(await restore(fresh, await backUp(old, false))).toEqual({ nights: 3, clips: 0 });
-  expect(fresh.phone.storage.files.size).toBe(0);
+describe('a night that is on both phones', () => {
+  test('gains the note, tag and star that the old phone added since', async () => {
+    const { old, own, restoreAgain } = await oldAndNew();
+    await old.app.nights.setNote('night', 'A cold\n\nand a late train');
+    await old.app.nights.setFactors('night', ['congestion']);
+    await old.app.nights.setStarred((await lastReport(old.app)).clips[0]!, true);
 
-  expect(await restore(fresh, await backUp(old))).toEqual({ nights: 0, clips: 3 });
-  expect(await everythingOn(fresh)).toEqual(await everythingOn(old));
-});
-
-test('the clip of snoring that was partly removed stays away', async () => {
-  const [old, fresh] = [await usedPhone(), await freshApp()];
-  await restore(fresh, await backUp(old, false));
-  const { night } = (await allReports(fresh.app)).at(-1)!;
-  await fresh.app.nights.removeSnoring(night.id, { startSec: 5, durationSec: 5 });
-
-  expect(await restore(fresh, await backUp(old))).toEqual({ nights: 0, clips: 2 });
-  await expectConsistentStorage(fresh.phone, fresh.app);
-});
-
-test("a restored time limit never deletes this phone's own clips", async () => {
-  const own = await freshApp({ sensitivity: 'low' });
-  await addNights(own.app, [nightRecord({ start: january(-100), clips: 2 })]);
-  await restore(own, await backUp(await usedPhone()));
-
-  expect(settingsOf(await own.phone.launch())).toMatchObject({
-    clipRetentionDays: null,
-    sensitivity: 'low',
-    delayMin: 30,
+    expect(await restoreAgain()).toEqual({ ...NOTHING_RESTORED, updatedNights: 1 });
+    expect(await lastReport(own.app)).toEqual(await lastReport(old.app));
   });
-  expect(own.phone.storage.files.size).toBe(5);
+
+  test.each([
+    ['New pillow', 'ill', 'New pillow\nill'],
+    ['A cold', 'A cold, and wine', 'A cold, and wine'],
+    ['A cold, and wine', 'A cold', 'A cold, and wine'],
+    ['Hotel\nNoisy', 'Hotel\nWarm', 'Hotel\nNoisy\nWarm'],
+    ['a'.repeat(500), '😴'.repeat(500), `${'a'.repeat(500)}\n${'😴'.repeat(500)}`],
+  ])(
+    'keeps both notes (%#), which a further backup carries whole',
+    async (ours, theirs, merged) => {
+      const { old, own, restoreAgain } = await oldAndNew();
+      await own.app.nights.setNote('night', ours);
+      await old.app.nights.setNote('night', theirs);
+      await restoreAgain();
+
+      const third = await freshApp();
+      await restore(third, await backUp(own));
+      expect((await lastReport(third.app)).night.note).toBe(merged);
+    },
+  );
+
+  test('takes newer corrections on top of its own, and leaves older ones', async () => {
+    const { old, own, restoreAgain } = await oldAndNew();
+    await own.app.nights.correct('night', { kind: 'trim', asleepSec: 600, wokeSec: 20_000 });
+    old.phone.advance(60);
+    await old.app.nights.correct('night', { kind: 'trim', asleepSec: null, wokeSec: 25_000 });
+    await old.app.nights.correct('night', { kind: 'leaveOut', leftOut: true });
+    await restoreAgain();
+    const { night } = await lastReport(own.app);
+    expect(night).toMatchObject({ asleepSec: 600, wokeSec: 25_000, leftOut: true });
+
+    own.phone.advance(120);
+    await own.app.nights.correct('night', { kind: 'leaveOut', leftOut: false });
+    expect(await restoreAgain()).toEqual(NOTHING_RESTORED);
+  });
 });
 
-test('a factor made on both phones becomes one', async () => {
-  const [old, own] = [await freshApp(), await freshApp()];
-  await addNights(old.app, [nightRecord({ factorIds: [await addFactor(old.app, 'COFFEE')] })]);
-  const coffee = await addFactor(own.app, 'Coffee');
-  await restore(own, await backUp(old));
+describe('a joined night', () => {
+  test('counts once in what a backup and a restore say', async () => {
+    const [old, own] = [await phoneWith(twoHalves()), await freshApp()];
+    expect(await old.app.transfer.saveBackup({ withClips: true })).toMatchObject({ nights: 1 });
+    expect(await restore(own, await backUp(old))).toMatchObject({ nights: 1, updatedNights: 0 });
+  });
 
-  expect(factorsOf(own.app).slice(6)).toMatchObject([{ id: coffee, name: 'Coffee' }]);
-  expect((await lastReport(own.app)).night.factorIds).toEqual([coffee]);
+  test('is no new night when its second half arrives', async () => {
+    const [first, second] = twoHalves();
+    const { old, own, restoreAgain } = await oldAndNew([first!]);
+    await addNights(old.app, [second!]);
+    expect(await restoreAgain()).toMatchObject({ nights: 0, updatedNights: 1 });
+    expect(await own.app.nights.list(9)).toMatchObject([{ snoreMin: 60, recordingCount: 2 }]);
+  });
+
+  test('repeats no line of a note that was edited as one', async () => {
+    const { old, own, restoreAgain } = await oldAndNew(
+      twoHalves({ id: 'night', note: 'Up at 2' }, { note: 'Cold' }),
+    );
+    await old.app.nights.setNote('night', 'Up at 2\nCold\nTired');
+    await restoreAgain();
+    expect((await lastReport(own.app)).night.note).toBe('Up at 2\nTired\nCold');
+  });
 });
 
-test("a rename in the backup does not change what this phone's nights say", async () => {
-  const [old, own] = [await freshApp(), await freshApp()];
-  await old.app.factors.edit('alcohol', { name: 'Tea', icon: 'cafe' });
-  const theirAlcohol = await addFactor(old.app, 'Alcohol');
-  await addNights(old.app, [
-    nightRecord({ start: january(2), factorIds: ['alcohol'] }),
-    nightRecord({ start: january(3), factorIds: [theirAlcohol] }),
-  ]);
-  await addNights(own.app, [nightRecord({ start: january(1), factorIds: ['alcohol'] })]);
-  await restore(own, await backUp(old));
+describe('clips', () => {
+  test('come to nights that were restored without', async () => {
+    const [old, fresh] = [await usedPhone(), await freshApp()];
+    expect(await restore(fresh, await backUp(old, false))).toMatchObject({ nights: 3, clips: 0 });
+    expect(fresh.phone.storage.files.size).toBe(0);
 
-  const nameOf = (id: string) => factorsOf(own.app).find((factor) => factor.id === id)?.name;
-  const tags = (await own.app.nights.list(3)).flatMap((night) => night.factorIds.map(nameOf));
-  expect(tags).toEqual(['Alcohol', 'Tea', 'Alcohol']);
+    expect(await restore(fresh, await backUp(old))).toEqual({ ...NOTHING_RESTORED, clips: 3 });
+    expect(await everythingOn(fresh)).toEqual(await everythingOn(old));
+  });
+
+  test('stay away where part of their snoring was disowned here', async () => {
+    const [old, fresh] = [await usedPhone(), await freshApp()];
+    await restore(fresh, await backUp(old, false));
+    const { night } = (await allReports(fresh.app)).at(-1)!;
+    const stretch = { startSec: 5, durationSec: 5 };
+    await fresh.app.nights.correct(night.id, { kind: 'claim', stretch, isOwn: false });
+
+    expect(await restore(fresh, await backUp(old))).toMatchObject({ clips: 2 });
+    await expectConsistentStorage(fresh.phone, fresh.app);
+  });
+
+  test("are not deleted by the backup's Keep clips, which is only offered", async () => {
+    const old = await phoneWith([briefNight({ clips: 2 })], {
+      clipRetentionDays: 7,
+      delayMin: 30,
+      sensitivity: 'high',
+    });
+    const own = await freshApp({ sensitivity: 'low' });
+    own.phone.advance(30 * 86_400);
+    expect(await restore(own, await backUp(old))).toMatchObject({ offeredRetentionDays: 7 });
+
+    expect(settingsOf(await own.phone.launch())).toMatchObject({
+      clipRetentionDays: null,
+      sensitivity: 'low',
+      delayMin: 30,
+    });
+    expect(own.phone.storage.files.size).toBe(2);
+  });
+
+  test("of another sleeper are not given up for the backup's sake", async () => {
+    const own = await phoneWith([briefNight({ clips: 1 })]);
+    await restore(own, await backUp(await freshApp({ keepsOthersClips: false })));
+    expect(settingsOf(own.app).keepsOthersClips).toBe(true);
+  });
 });
 
-test('a missing clip file does not block a backup', async () => {
-  const [old, fresh] = [await usedPhone(), await freshApp()];
-  old.phone.storage.files.delete([...old.phone.storage.files.keys()][0]!);
-  expect(await restore(fresh, await backUp(old))).toEqual({ nights: 3, clips: 2 });
-  await expectConsistentStorage(fresh.phone, fresh.app);
+describe('a trial', () => {
+  const answer = {
+    recordingId: 'night',
+    withFactor: true,
+    answeredAt: january(6, 7).toISOString(),
+  };
+
+  test('that went on at the old phone goes on here, unless it was stopped here', async () => {
+    const { old, own, restoreAgain } = await oldAndNew();
+    await storeTrial(old.app);
+    await restoreAgain();
+    await storeTrial(old.app, { nights: [answer] });
+    expect(await restoreAgain()).toMatchObject({ trials: 1 });
+    expect(await trialsOf(own.app)).toEqual(await trialsOf(old.app));
+
+    await storeTrial(own.app, { endedAt: answer.answeredAt, stoppedEarly: true });
+    expect(await restoreAgain()).toEqual(NOTHING_RESTORED);
+  });
+
+  test('arrives stopped where another is running', async () => {
+    const { old, own, restoreAgain } = await oldAndNew();
+    await storeTrial(own.app, { id: 'own', factorId: 'mouthTape' });
+    await storeTrial(old.app, { nights: [answer] });
+    await restoreAgain();
+    const trials = await trialsOf(own.app);
+    expect(trials.filter(({ endedAt }) => !endedAt)).toMatchObject([{ id: 'own' }]);
+    expect(trials.filter(({ stoppedEarly }) => stoppedEarly)).toMatchObject([{ nights: [answer] }]);
+  });
 });

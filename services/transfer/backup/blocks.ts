@@ -1,10 +1,10 @@
 import type { Adapters, FileSink, FileSource } from '@/types/adapters';
 
-import { TransferError } from './problems';
+import { TransferError } from '../problems';
 
 // The framing of a backup file, as docs/backup-format.md describes it.
 
-const BACKUP_VERSION = 2;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTES = 64e9;
 export const MAX_BLOCK_BYTES = 2e6;
 
@@ -16,7 +16,6 @@ const BLOCK_HEAD_BYTES = NUMBER_BYTES + DIGEST_BYTES;
 export const FIRST_BLOCK_OFFSET = START_MARK.length + NUMBER_BYTES;
 
 type Hasher = Pick<Adapters, 'sha256'>;
-export type BlockReader = Awaited<ReturnType<typeof openBlocks>>;
 
 /** The room that a payload takes in the file. */
 export function blockBytes(payloadBytes: number): number {

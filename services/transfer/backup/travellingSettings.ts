@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+
+import type { Settings } from '@/types/settings';
+
+import { VERSION_2 } from './formats/version2';
+
+/** The settings that are about one phone or one evening. A backup carries all the others. */
+type STAYING = 'onboardingDone' | 'batteryTipDismissed' | 'shortcutsTipDismissed' | 'plannedTags';
+
+export type TravellingSettings = Omit<Settings, STAYING>;
+
+// This stops compiling when a setting is neither carried nor named above, or outgrows its check.
+const CHECKS: { [Key in keyof TravellingSettings]: z.ZodType } = VERSION_2.settings.shape;
+
+/** A value that was damaged in storage stays behind too, or it would spoil the whole file. */
+export function travellingSettings(settings: z.input<typeof VERSION_2.settings>) {
+  return Object.fromEntries(
+    Object.entries(CHECKS).map(([key, check]) => [
+      key,
+      check.safeParse(settings[key as keyof typeof settings]).data,
+    ]),
+  );
+}

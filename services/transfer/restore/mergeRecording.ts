@@ -1,0 +1,138 @@
+import { sortedSet } from '@/data/night/assemble';
+import { linesOf } from '@/data/night/erasures';
+import { reportOf } from '@/data/night/report';
+import type { Corrections, Recording } from '@/types/recordings';
+import { fingerprintOf } from '@/utils/fingerprint';
+import { overlaps, without } from '@/utils/spans';
+
+import type { BackupClip, BackupRecording } from '../backup/reader';
+import type { LocalIdOf } from './mergeFactors';
+
+// Two copies of one recording become one. What either has stays, unless it was taken off here.
+
+export interface Surroundings {
+  localIdOf: LocalIdOf;
+  /** Of the whole night, since an edit gathers the notes of joined recordings in the first. */
+  nightNote: string;
+  keepsOthersClips: boolean;
+}
+
+export interface Merged {
+  recording: Recording;
+  /** Their files have yet to be copied. */
+  newClips: BackupClip[];
+  /** Something besides clips differs from the phone's copy. */
+  isUpdated: boolean;
+}
+
+function mergedNote(own: Recording, theirNote: string, nightNote: string): string {
+  const known = ['', ...linesOf(nightNote)].join(' ');
+  const theirLines = linesOf(theirNote);
+  const arriving = theirLines.filter(
+    (line) =>
+      !known.includes(` ${line}`) &&
+      !own.corrections.erased.noteLines.includes(fingerprintOf(line)),
+  );
+  if (arriving.length === 0) return own.facts.note;
+  // A line that the other phone wrote on from gives way to its longer self.
+  const isOutgrown = (line: string) =>
+    line !== '' && !theirLines.includes(line) && arriving.some((each) => each.startsWith(line));
+  const kept = own.facts.note.split('\n').filter((line) => !isOutgrown(line.trim()));
+  const added = arriving.length === theirLines.length ? [theirNote] : arriving;
+  return [...kept, ...added].join('\n').trim();
+}
+
+function arrivingTags(own: Recording, theirIds: string[], localIdOf: LocalIdOf): string[] {
+  const seen = [...own.facts.factorIds, ...own.corrections.erased.factorIds];
+  const localIds = theirIds.map(localIdOf);
+  return theirIds.flatMap((theirId, index) => {
+    const id = localIds[index];
+    const isHereRenamed = seen.includes(theirId) && !localIds.includes(theirId);
+    return !id || seen.includes(id) || isHereRenamed ? [] : id;
+  });
+}
+
+/** The newer copy's corrections go on top of the older's. */
+function mergedCorrections(own: Corrections, theirs: Corrections): Corrections {
+  if ((theirs.changedAt ?? '') <= (own.changedAt ?? '')) return own;
+  const asleepSec = theirs.asleepSec ?? own.asleepSec;
+  const wokeSec = theirs.wokeSec ?? own.wokeSec;
+  const ownClaims = theirs.claims.reduce(
+    (rest, claim) => rest.flatMap((each) => without(each, claim)),
+    own.claims,
+  );
+  const choices = [theirs.voiceChoice, own.voiceChoice];
+  return {
+    ...theirs,
+    ...((asleepSec ?? 0) < (wokeSec ?? Infinity) && { asleepSec, wokeSec }),
+    claims: [...ownClaims, ...theirs.claims].sort((a, b) => a.startSec - b.startSec),
+    voiceChoice: choices.find((choice) => choice?.byUser) ?? choices.find(Boolean) ?? null,
+    standsApart: theirs.standsApart || own.standsApart,
+    isNap: theirs.isNap ?? own.isNap,
+    leftOut: theirs.leftOut || own.leftOut,
+    erased: own.erased,
+  };
+}
+
+/** A clip comes only if its snoring is still here and wanted, so no deletion of one is undone. */
+function arrivingClips(own: Recording, theirs: BackupClip[], keepsOthersClips: boolean) {
+  const missing = theirs.filter((clip) => !own.clips.some((kept) => overlaps(kept, clip)));
+  if (missing.length === 0) return [];
+  const { clips, uncountedClips } = reportOf([{ ...own, clips: missing }]);
+  const wantedStarts = [...clips, ...uncountedClips]
+    .filter(({ standing }) =>
+      standing === 'otherVoice' ? keepsOthersClips : standing !== 'disowned',
+    )
+    .map(({ startSec }) => startSec);
+  // Version 1 cut disowned snoring out of what was measured.
+  const isUncut = (clip: BackupClip) =>
+    own.facts.detectorVersion > 1 ||
+    own.measurements.episodes.some((episode) => without(clip, episode).length === 0);
+  return missing.filter((clip) => wantedStarts.includes(clip.startSec) && isUncut(clip));
+}
+
+export function withLocalTags(theirs: Recording, localIdOf: LocalIdOf): Recording {
+  const { facts, corrections } = theirs;
+  const local = (ids: string[]) => sortedSet(ids.flatMap((id) => localIdOf(id) ?? []));
+  const erased = { ...corrections.erased, factorIds: local(corrections.erased.factorIds) };
+  return {
+    ...theirs,
+    facts: { ...facts, factorIds: local(facts.factorIds) },
+    corrections: { ...corrections, erased },
+  };
+}
+
+export function mergeRecording(
+  own: Recording,
+  theirs: BackupRecording,
+  { localIdOf, nightNote, keepsOthersClips }: Surroundings,
+): Merged {
+  const note = mergedNote(own, theirs.facts.note, nightNote);
+  const tags = arrivingTags(own, theirs.facts.factorIds, localIdOf);
+  const withOwnClips: Recording = {
+    facts: { ...own.facts, note, factorIds: [...own.facts.factorIds, ...tags] },
+    corrections: mergedCorrections(own.corrections, theirs.corrections),
+    measurements: own.isDamaged ? theirs.measurements : own.measurements,
+    clips: own.clips,
+  };
+  const newClips = arrivingClips(withOwnClips, theirs.clips, keepsOthersClips);
+  const newlyStarred = own.clips.filter(
+    ({ startSec, starred }) =>
+      !starred &&
+      !own.corrections.erased.stars.includes(startSec) &&
+      theirs.clips.some((clip) => clip.starred && clip.startSec === startSec),
+  );
+  const clips = own.clips
+    .map((clip) => (newlyStarred.includes(clip) ? { ...clip, starred: true } : clip))
+    .concat(newClips)
+    .sort((a, b) => a.startSec - b.startSec);
+  return {
+    recording: { ...withOwnClips, clips },
+    newClips,
+    isUpdated:
+      own.isDamaged ||
+      note !== own.facts.note ||
+      withOwnClips.corrections !== own.corrections ||
+      tags.length + newlyStarred.length > 0,
+  };
+}
