@@ -1,58 +1,50 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { SoundCheckReading, StartProblem } from '@/types/state';
 
-import { isInFront, onFrontChange } from './useInFront';
+import { useOnLeave } from './useOnLeave';
 import { useServices } from './useServices';
 
-/** The threshold means little until the baseline has heard some of the room. */
-const LEARNING_MS = 3000;
+const LONGEST_SEC = 60;
 
-export interface LiveReading extends SoundCheckReading {
-  learning: boolean;
-}
-
-/** Listens from `start` until `stop`, or until the screen or the app is left. */
+/**
+ * Listens from `start` until `stop`, for a minute at most, or until the screen or the app is left.
+ * The last reading stays, since the phone may lock while the user is lying down.
+ */
 export function useSoundCheck() {
-  const { soundCheck, access, clock } = useServices();
+  const { soundCheck, access } = useServices();
   const [listening, setListening] = useState(false);
-  const [reading, setReading] = useState<LiveReading | null>(null);
+  const [reading, setReading] = useState<SoundCheckReading | null>(null);
   const [problem, setProblem] = useState<StartProblem | null>(null);
-  const stop = useCallback(() => setListening(false), []);
 
-  useFocusEffect(useCallback(() => stop, [stop]));
+  useOnLeave(() => {
+    // Closed here, since React may not render again until the app is back.
+    void soundCheck.stop();
+    setListening(false);
+    setProblem(null);
+  });
 
   useEffect(() => {
     if (!listening) return;
     let wanted = true;
-    let firstHeardMs: number | undefined;
 
     function show(latest: SoundCheckReading): void {
-      const nowMs = clock.steadyMs();
-      firstHeardMs ??= nowMs;
-      if (wanted) setReading({ ...latest, learning: nowMs - firstHeardMs < LEARNING_MS });
+      if (!wanted) return;
+      setReading(latest);
+      if (latest.triedSec >= LONGEST_SEC) setListening(false);
     }
 
     void soundCheck.start(show).then((refusal) => {
       if (!wanted || !refusal) return;
       setProblem(refusal);
-      stop();
-    });
-
-    const unsubscribe = onFrontChange(() => {
-      if (isInFront()) return;
-      // Closed here, since React may not render again until the app is back.
-      void soundCheck.stop();
-      stop();
+      setListening(false);
     });
 
     return () => {
       wanted = false;
-      unsubscribe();
       void soundCheck.stop();
     };
-  }, [listening, soundCheck, clock, stop]);
+  }, [listening, soundCheck]);
 
   async function start(): Promise<void> {
     setProblem(null);
@@ -61,5 +53,5 @@ export function useSoundCheck() {
     if (await access.requestMicrophone()) setListening(true);
   }
 
-  return { listening, reading: listening ? reading : null, problem, start, stop };
+  return { listening, reading, problem, start, stop: () => setListening(false) };
 }

@@ -21,7 +21,7 @@ export function createReadiness({ device }: ServiceContext) {
       });
       return found;
     },
-    isBatteryOptimised: () => device.isBatteryOptimised(),
+    isBatteryOptimised: () => device.isBatteryOptimised().catch(() => false),
     openBatterySettings: () => device.openBatterySettings(),
   };
 }

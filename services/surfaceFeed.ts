@@ -16,7 +16,7 @@ function isPaused({ status }: ActiveNight): boolean {
 function liveKey(night: ActiveNight | null): string | null {
   if (!night) return null;
   const period = Math.floor(night.elapsedSec / RENEW_EVERY_SEC);
-  return `${night.id} ${night.snoreCount} ${isPaused(night)} ${period}`;
+  return `${night.id} ${night.state} ${night.snoreCount} ${isPaused(night)} ${period}`;
 }
 
 /** Keeps the Lock Screen and the widgets in step with the stores. */
@@ -27,6 +27,7 @@ export function feedSurfaces(context: ServiceContext) {
     if (!night) return surfaces.endLiveStatus();
     return surfaces.showLiveStatus({
       startedAtMs: clock.now() - night.elapsedSec * 1000,
+      ...(night.state === 'delaying' && { listensAtMs: clock.now() + night.delayLeftSec * 1000 }),
       snoreCount: night.snoreCount,
       paused: isPaused(night),
     });

@@ -18,6 +18,9 @@ export interface ActiveNight {
   /** The status line. A pause gives its reason. */
   status: 'listening' | 'waiting' | PauseReason;
   snoreCount: number;
+  /** HH:mm: when it stops by itself, and the wake chime if that comes first. */
+  endsAt: string;
+  wakeChime: string | null;
 }
 
 export type StartProblem =
@@ -67,8 +70,14 @@ export interface Stores {
 export type ReadableStores = { [Name in keyof Stores]: Omit<Stores[Name], 'setState'> };
 
 export interface SoundCheckReading {
+  heard: SoundLabel | 'quiet' | 'learning' | 'noSignal' | 'failed';
   levelDb: number;
-  /** The level above which the detector wakes. */
-  thresholdDb: number;
-  heard: SoundLabel | 'quiet';
+  roomDb: number;
+  /** How far the latest sound stands over the room, as the gate measures it. */
+  overRoomDb: number;
+  /** The same for the latest try at snoring, and for the loudest sound of any kind. */
+  snoreOverRoomDb: number | null;
+  loudestOverRoomDb: number;
+  /** Since the room was learned. */
+  triedSec: number;
 }

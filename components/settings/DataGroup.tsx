@@ -6,13 +6,13 @@ import { Group, Row } from '@/components/ui';
 import { RetentionRow } from './RetentionRow';
 
 export function DataGroup() {
-  const { t } = useTranslation(['settings', 'transfer']);
+  const { t } = useTranslation(['settings', 'factors', 'transfer']);
   return (
     <Group title={t('groups.data')}>
       <RetentionRow />
       <Row
         icon="pricetags-outline"
-        label={t('factors.title')}
+        label={t('factors:title')}
         onPress={() => router.navigate('/factors')}
       />
       <Row

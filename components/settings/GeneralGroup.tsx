@@ -23,6 +23,11 @@ export function GeneralGroup() {
         onChange={setLanguage}
       />
       <Row
+        icon="flash-outline"
+        label={t('shortcuts.title')}
+        onPress={() => router.navigate('/shortcuts')}
+      />
+      <Row
         icon="information-circle-outline"
         label={t('about.title')}
         onPress={() => router.navigate('/about')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/ui';
+import { GATE_MARGIN_DB } from '@/detection/Gate';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
 import { SENSITIVITIES } from '@/types/detection';
@@ -36,7 +37,9 @@ export function ListeningGroup() {
       <ChoiceRow
         icon="ear-outline"
         label={t('sensitivity.label')}
-        explanation={t(`sensitivity.${sensitivity}`)}
+        explanation={t(`sensitivity.${sensitivity}`, {
+          margin: formats.decibels(GATE_MARGIN_DB[sensitivity]),
+        })}
         choices={SENSITIVITIES.map((value) => ({ value, label: t(`common:sensitivity.${value}`) }))}
         value={sensitivity}
         onChange={setSensitivity}

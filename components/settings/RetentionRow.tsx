@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, useSave } from '@/components/ui';
@@ -12,12 +12,13 @@ import { ChoiceRow } from './ChoiceRow';
 
 export function RetentionRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'retention' });
-  const { nights, settings } = useServices();
+  const { nights, settings, stores } = useServices();
   const formats = useFormats();
   const save = useSave();
   const keptDays = useAppStore('settings', (state) => state.clipRetentionDays);
   const clipBytes = useClipBytesQuery().data;
   const [question, setQuestion] = useState({ visible: false, days: 0, nightCount: 0 });
+  const taps = useRef(0);
 
   async function keepFor(days: number | null): Promise<void> {
     await settings.update({ clipRetentionDays: days });
@@ -25,9 +26,12 @@ export function RetentionRow() {
   }
 
   async function choose(days: number | null): Promise<void> {
-    if (days === keptDays) return;
+    const tap = ++taps.current;
     const nightCount = days === null ? 0 : await nights.countLosingClips(days);
-    if (days !== null && nightCount > 0) setQuestion({ visible: true, days, nightCount });
+    // Counting takes a moment, in which a later tap may have overtaken this one.
+    if (tap !== taps.current) return;
+    const isNew = days !== stores.settings.getState().clipRetentionDays;
+    if (days !== null && isNew && nightCount > 0) setQuestion({ visible: true, days, nightCount });
     else await keepFor(days);
   }
 

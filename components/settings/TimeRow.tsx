@@ -1,17 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Dialog,
-  DialogActions,
-  ErrorText,
-  Row,
-  TimePicker,
-  type IconName,
-} from '@/components/ui';
+import { Button, Dialog, DialogActions, Row, TimePicker, type IconName } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
+import { useOnLeave } from '@/hooks/useOnLeave';
 import { useServices } from '@/hooks/useServices';
 import { attempt } from '@/utils/attempt';
 
@@ -39,6 +32,7 @@ export function TimeRow({ setting, ...row }: TimeRowProps) {
   const initial = saved ?? suggested;
   const label = t(`${setting}.label`);
   const close = () => setStatus('closed');
+  useOnLeave(close);
 
   function open(): void {
     setTime(initial);
@@ -65,8 +59,7 @@ export function TimeRow({ setting, ...row }: TimeRowProps) {
         onClose={close}
       >
         <TimePicker initial={initial} submitted={status === 'invalid'} onChange={setTime} />
-        {status === 'failed' && <ErrorText>{t('common:saveFailed')}</ErrorText>}
-        <DialogActions>
+        <DialogActions error={status === 'failed' && t('common:saveFailed')}>
           <Button
             label={t('common:save')}
             onPress={() => (time ? void save(time) : setStatus('invalid'))}

@@ -24,7 +24,11 @@ export function RootStack() {
           <Stack.Screen name="sleep" options={{ animation: 'fade', gestureEnabled: false }} />
           <Stack.Screen name="sound-check" />
           <Stack.Screen name="night/[id]" />
+          <Stack.Screen name="nudge" />
+          <Stack.Screen name="shortcuts" />
           <Stack.Screen name="factors" />
+          <Stack.Screen name="trials" />
+          <Stack.Screen name="new-trial" />
           <Stack.Screen name="transfer" />
           <Stack.Screen name="summary" />
           <Stack.Screen name="privacy" />

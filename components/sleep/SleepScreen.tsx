@@ -6,15 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Caption, ConfirmDialog, MoonScene, Overline, screenContentStyle } from '@/components/ui';
 import { MIN_SCORED_MIN } from '@/detection/score';
+import { useReadinessQuery } from '@/hooks/queries/useReadinessQuery';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useMotion } from '@/hooks/useMotion';
-import { usePhoneCheck } from '@/hooks/usePhoneCheck';
 import { useServices } from '@/hooks/useServices';
 import { palette } from '@/theme/palette';
 
 import { Dimmed } from './Dimmed';
 import { HoldToStop } from './HoldToStop';
 import { ElapsedTime, StatusLine } from './NightStatus';
+import { SleepTags } from './SleepTags';
 import { SleepTopBar } from './SleepTopBar';
 import { useLight } from './useLight';
 
@@ -29,13 +30,13 @@ function useLeaveWithoutNight(): void {
 }
 
 export function SleepScreen() {
-  const { t } = useTranslation('sleep');
-  const { session, readiness } = useServices();
+  const { t } = useTranslation(['sleep', 'tonight']);
+  const { session } = useServices();
   const insets = useSafeAreaInsets();
   const motion = useMotion();
   const { lit, brighten } = useLight();
   const [confirming, setConfirming] = useState(false);
-  const warnings = usePhoneCheck(readiness.warnings, lit);
+  const { warnings } = useReadinessQuery();
   const running = useAppStore('session', ({ night }) => night !== null);
   const tooShort = useAppStore(
     'session',
@@ -61,7 +62,7 @@ export function SleepScreen() {
             <SleepTopBar />
           </Dimmed>
           <Dimmed lit={lit} holds="picture" style={styles.moon}>
-            <MoonScene minHeight={140} floating={motion && lit} />
+            <MoonScene minHeight={72} floating={motion && lit} />
           </Dimmed>
           <Dimmed lit={lit} holds="smallText">
             <Overline role="heading" aria-level={1} textAlign="center">
@@ -73,11 +74,12 @@ export function SleepScreen() {
           </Dimmed>
           <Dimmed lit={lit} holds="smallText" style={styles.status}>
             <StatusLine />
-            {warnings?.map((name) => (
+            {warnings.map((name) => (
               <Caption key={name} color="peach" textAlign="center">
-                {t(name)}
+                {t(`tonight:warning.${name}.line`)}
               </Caption>
             ))}
+            <SleepTags />
           </Dimmed>
         </ScrollView>
       )}

@@ -11,9 +11,13 @@ export function SleepTopBar() {
   const { t } = useTranslation('sleep');
   const formats = useFormats();
   const allowed = useAppStore('permissions', ({ notifications }) => notifications === 'granted');
-  const wakeChime = useAppStore('settings', (settings) =>
-    allowed && settings.chimesOn ? settings.wakeChime : null,
-  );
+  const wakeChime = useAppStore('session', ({ night }) => allowed && night?.wakeChime);
+  const endsAt = useAppStore('session', ({ night }) => night?.endsAt);
+  // The end is worth a line where the user set it, or where it is why their chime will not ring.
+  const showsEnd = useAppStore('settings', (settings) => {
+    const wantsChime = allowed && settings.chimesOn && settings.wakeChime !== null;
+    return settings.stopAt !== null || (wantsChime && !wakeChime);
+  });
 
   return (
     <XStack alignItems="center" justifyContent="space-between" gap="3">
@@ -30,7 +34,7 @@ export function SleepTopBar() {
         onPress={() => router.dismissTo('/settings')}
         style={{ flexShrink: 1 }}
       >
-        <XStack alignItems="center" gap={6}>
+        <XStack alignItems="center" justifyContent="flex-end" gap={6}>
           <Icon
             name={wakeChime ? 'notifications-outline' : 'notifications-off-outline'}
             size={16}
@@ -40,6 +44,9 @@ export function SleepTopBar() {
             {wakeChime ? t('wakeAt', { time: formats.timeOfDay(wakeChime) }) : t('noWakeChime')}
           </Caption>
         </XStack>
+        {showsEnd && endsAt ? (
+          <Caption textAlign="right">{t('endsAt', { time: formats.timeOfDay(endsAt) })}</Caption>
+        ) : null}
       </Touch>
     </XStack>
   );

@@ -12,51 +12,40 @@ import {
   type IconName,
   type Tone,
 } from '@/components/ui';
+import { GATE_MARGIN_DB } from '@/detection/Gate';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
-import type { LiveReading } from '@/hooks/useSoundCheck';
+import type { SoundCheckReading } from '@/types/state';
 
 import { LevelMeter } from './LevelMeter';
 
 const LOOKS = {
   off: { icon: 'mic-off-outline', tone: 'neutral' },
   noSignal: { icon: 'pause-circle-outline', tone: 'neutral' },
+  failed: { icon: 'alert-circle-outline', tone: 'warm' },
   learning: { icon: 'hourglass-outline', tone: 'info' },
+  prompt: { icon: 'bed-outline', tone: 'info' },
   quiet: { icon: 'moon-outline', tone: 'info' },
   breathing: { icon: 'leaf-outline', tone: 'info' },
   other: { icon: 'volume-medium-outline', tone: 'info' },
   snore: { icon: 'pulse', tone: 'warm' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-function findingOf(reading: LiveReading | null): keyof typeof LOOKS {
-  if (!reading) return 'off';
-  if (reading.learning) return 'learning';
-  return reading.levelDb === 0 ? 'noSignal' : reading.heard;
+interface ReadingCardProps {
+  reading: SoundCheckReading | null;
+  answered: boolean;
 }
 
-export function ReadingCard({ reading }: { reading: LiveReading | null }) {
+export function ReadingCard({ reading, answered }: ReadingCardProps) {
   const { t } = useTranslation('soundCheck');
   const formats = useFormats();
-  const finding = findingOf(reading);
+  const finding = reading?.heard === 'quiet' && !answered ? 'prompt' : (reading?.heard ?? 'off');
+  const live = finding === 'noSignal' ? null : reading;
+  const marginDb = useAppStore('settings', ({ sensitivity }) => GATE_MARGIN_DB[sensitivity]);
   const { icon, tone } = LOOKS[finding];
 
   return (
     <Card hero>
-      <YStack alignItems="center">
-        <Overline textAlign="center">{t('level')}</Overline>
-        <Display
-          testID="level"
-          color={reading ? 'text' : 'textMuted'}
-          fontVariant={['tabular-nums']}
-        >
-          {reading ? formats.decibels(reading.levelDb) : '—'}
-        </Display>
-      </YStack>
-      <LevelMeter reading={reading} />
-      <Caption textAlign="center">
-        {reading && !reading.learning
-          ? t('threshold', { level: formats.decibels(reading.thresholdDb) })
-          : t('nothingSaved')}
-      </Caption>
       <XStack
         alignItems="center"
         gap="3"
@@ -72,6 +61,16 @@ export function ReadingCard({ reading }: { reading: LiveReading | null }) {
           <Caption color="textSoft">{t(`finding.${finding}.message`)}</Caption>
         </YStack>
       </XStack>
+      <YStack alignItems="center">
+        <Overline textAlign="center">{t('level')}</Overline>
+        <Display testID="level" color={live ? 'text' : 'textMuted'} fontVariant={['tabular-nums']}>
+          {live ? formats.decibels(live.levelDb) : '—'}
+        </Display>
+      </YStack>
+      <LevelMeter overRoomDb={live && live.overRoomDb} marginDb={marginDb} />
+      <Caption textAlign="center">
+        {live ? t('threshold', { margin: formats.decibels(marginDb) }) : t('nothingSaved')}
+      </Caption>
     </Card>
   );
 }

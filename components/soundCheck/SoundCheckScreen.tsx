@@ -5,14 +5,17 @@ import { StartProblemNotice } from '@/components/shell/StartProblemNotice';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useSoundCheck } from '@/hooks/useSoundCheck';
+import { answerOf } from '@/services/soundCheck/answer';
 
+import { AnswerCard } from './AnswerCard';
 import { Placement } from './Placement';
 import { ReadingCard } from './ReadingCard';
 
-function Controls({ listening, problem, start, stop }: ReturnType<typeof useSoundCheck>) {
+function Controls({ listening, reading, problem, start, stop }: ReturnType<typeof useSoundCheck>) {
   const { t } = useTranslation('soundCheck');
   const denied = useAppStore('permissions', ({ microphone }) => microphone === 'denied');
   const nightRunning = useAppStore('session', ({ phase }) => phase !== 'idle');
+  const startLabel = reading ? 'again' : 'start';
 
   if (denied) return <MicrophoneDenied />;
   if (nightRunning) return <Notice icon="moon-outline" message={t('nightRunning')} />;
@@ -22,7 +25,7 @@ function Controls({ listening, problem, start, stop }: ReturnType<typeof useSoun
       <Button
         variant={listening ? 'secondary' : 'primary'}
         icon={listening ? 'stop' : 'mic'}
-        label={t(listening ? 'stop' : 'start')}
+        label={t(listening ? 'stop' : startLabel)}
         onPress={listening ? stop : () => void start()}
       />
     </>
@@ -32,9 +35,15 @@ function Controls({ listening, problem, start, stop }: ReturnType<typeof useSoun
 export function SoundCheckScreen() {
   const { t } = useTranslation('soundCheck');
   const check = useSoundCheck();
+  const { reading, listening } = check;
+  const sensitivity = useAppStore('settings', (settings) => settings.sensitivity);
+  const answer = reading && answerOf(reading, sensitivity, !listening);
   return (
     <Screen back title={t('title')} footer={<Controls {...check} />}>
-      <ReadingCard reading={check.reading} />
+      {answer && <AnswerCard answer={answer} />}
+      {(listening || !answer) && (
+        <ReadingCard reading={listening ? reading : null} answered={answer !== null} />
+      )}
       <Placement />
     </Screen>
   );

@@ -17,12 +17,14 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
-/** The delay and sensitivity that Start will use. A tap leads to where they are changed. */
+/** The settings that Start will use. A tap leads to where they are changed. */
 export function NightSetup() {
   const { t } = useTranslation(['tonight', 'common']);
   const formats = useFormats();
   const delayMin = useAppStore('settings', (settings) => settings.delayMin);
   const sensitivity = useAppStore('settings', (settings) => settings.sensitivity);
+  const stopAt = useAppStore('settings', (settings) => settings.stopAt);
+  const nudgesOn = useAppStore('settings', (settings) => settings.nudgesOn);
 
   return (
     <Touch
@@ -43,6 +45,13 @@ export function NightSetup() {
           icon="ear-outline"
           text={t('setup.sensitivity', { level: t(`common:sensitivity.${sensitivity}`) })}
         />
+        {stopAt !== null && (
+          <Fact
+            icon="stop-circle-outline"
+            text={t('setup.stopAt', { time: formats.timeOfDay(stopAt) })}
+          />
+        )}
+        {nudgesOn && <Fact icon="hand-left-outline" text={t('setup.nudges')} />}
       </XStack>
     </Touch>
   );

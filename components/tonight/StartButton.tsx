@@ -1,27 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, Notice, type IconName } from '@/components/ui';
+import { Button, ConfirmDialog, Notice } from '@/components/ui';
+import { useReadinessQuery } from '@/hooks/queries/useReadinessQuery';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import type { StartWarning } from '@/services/readiness';
 
-const WARNING_ICONS: Record<StartWarning, IconName> = {
-  batteryLow: 'battery-dead-outline',
-  storageLow: 'file-tray-full-outline',
-};
+import { WARNING_ICONS } from './Warnings';
 
 export function StartButton() {
   const { t } = useTranslation('tonight');
-  const { session, readiness } = useServices();
+  const { session } = useServices();
   const phase = useAppStore('session', (state) => state.phase);
-  const [warnings, setWarnings] = useState<StartWarning[]>([]);
+  const { warnings, refetch } = useReadinessQuery();
   const [asking, setAsking] = useState(false);
+  const mended = warnings.length === 0;
 
   async function startOrWarn(): Promise<void> {
-    const found = await readiness.warnings();
-    setWarnings(found);
-    if (found.length > 0) setAsking(true);
+    const { data } = await refetch();
+    if (data?.warnings.length) setAsking(true);
     else await session.start();
   }
 
@@ -37,7 +34,8 @@ export function StartButton() {
       <ConfirmDialog
         visible={asking}
         title={t('warning.title')}
-        confirmLabel={t('warning.confirm')}
+        message={mended ? t('warning.mended') : undefined}
+        confirmLabel={t(mended ? 'start' : 'warning.confirm')}
         cancelLabel={t('warning.cancel')}
         onConfirm={() => void session.start()}
         onClose={() => setAsking(false)}

@@ -1,15 +1,20 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
 
 import { MicrophoneDenied } from '@/components/shell/MicrophoneDenied';
 import { StartProblemNotice } from '@/components/shell/StartProblemNotice';
+import { TrialLine } from '@/components/trials/TrialLine';
 import { Card, Notice, Row } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
+import { useOnLeave } from '@/hooks/useOnLeave';
 import { useServices } from '@/hooks/useServices';
 
 import { NightSetup } from './NightSetup';
 import { StartButton } from './StartButton';
+import { TagBeforeBed } from './TagBeforeBed';
+import { Warnings } from './Warnings';
 
 /** The one thing most worth saying above Start. */
 function Lead() {
@@ -56,9 +61,15 @@ function Lead() {
 
 export function StartPanel() {
   const denied = useAppStore('permissions', ({ microphone }) => microphone === 'denied');
+  useOnLeave(useServices().session.dismissStartProblem);
   if (denied) return <MicrophoneDenied />;
   return (
     <>
+      <YStack gap="2">
+        <Warnings />
+        <TrialLine />
+        <TagBeforeBed />
+      </YStack>
       <Lead />
       <StartButton />
     </>

@@ -20,10 +20,9 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useMotion } from '@/hooks/useMotion';
 import { useLastNightQuery } from '@/hooks/queries/useLastNightQuery';
 
-import { BatteryTip } from './BatteryTip';
 import { LastNightCard } from './LastNightCard';
+import { ShortcutsTip } from './ShortcutsTip';
 import { StartPanel } from './StartPanel';
-import { TagBeforeBed } from './TagBeforeBed';
 
 function SoundCheckLink() {
   const { t } = useTranslation('soundCheck');
@@ -79,10 +78,9 @@ export function TonightScreen() {
         (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
       {report !== undefined && (
         <>
-          <MoonScene minHeight={112} floating={motion} />
+          {report && report.night.score !== null && <ShortcutsTip />}
+          <MoonScene minHeight={72} floating={motion} />
           {report ? <LastNightCard report={report} /> : <NoNightsYet />}
-          {!running && <TagBeforeBed lastFactorIds={report?.night.factorIds ?? []} />}
-          <BatteryTip />
         </>
       )}
     </Screen>

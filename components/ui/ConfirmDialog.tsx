@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOnLeave } from '@/hooks/useOnLeave';
 import { attempt } from '@/utils/attempt';
 
 import { Button } from './Button';
 import { Dialog, DialogActions, type DialogProps } from './Dialog';
-import { ErrorText } from './ErrorText';
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
   confirmLabel: string;
@@ -27,6 +27,9 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
     onClose();
   }
 
+  // A question that was walked away from may be untrue, or a trap, when the screen is next seen.
+  useOnLeave(() => dialog.visible && !working && close());
+
   async function confirm(): Promise<void> {
     setStatus('working');
     if (await attempt(onConfirm)) close();
@@ -36,8 +39,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   return (
     <Dialog {...dialog} onClose={() => working || close()}>
       {children}
-      {status === 'failed' && <ErrorText>{t('saveFailed')}</ErrorText>}
-      <DialogActions>
+      <DialogActions error={status === 'failed' && t('saveFailed')}>
         <Button
           label={confirmLabel}
           variant={danger ? 'danger' : 'primary'}

@@ -9,6 +9,7 @@ import { useMotion } from '@/hooks/useMotion';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { palette } from '@/theme/palette';
 
+import { ErrorText } from './ErrorText';
 import { ScrollArea } from './ScrollArea';
 import { TapShield } from './TapShield';
 import { Body, Heading } from './Text';
@@ -24,14 +25,25 @@ export interface DialogProps {
   children: ReactNode;
 }
 
+interface DialogActionsProps {
+  /** Why the last press failed. */
+  error?: string | false;
+  children: ReactNode;
+}
+
 /**
  * A dialog's buttons, the main one first. As its direct child they stay in view while the rest
  * scrolls. On a short screen they share a line where they fit.
  */
-export function DialogActions({ children }: { children: ReactNode }) {
+export function DialogActions({ error, children }: DialogActionsProps) {
   const short = useShortScreen();
   return (
     <XStack flexDirection="row-reverse" flexWrap="wrap" gap="2" style={styles.actions}>
+      {error ? (
+        <YStack width="100%">
+          <ErrorText>{error}</ErrorText>
+        </YStack>
+      ) : null}
       {Children.toArray(children)
         .filter(isValidElement)
         .map((button) => (
@@ -47,7 +59,7 @@ const isActions = (child: ReactNode) => isValidElement(child) && child.type === 
 
 export function Dialog({ visible, title, message, onClose, onHidden, children }: DialogProps) {
   const insets = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   // A system surface can start or stop a night, and so change the screen under a dialog.
   const focused = useIsFocused();
   // The library reads a duration of 0 as its default.
@@ -68,6 +80,7 @@ export function Dialog({ visible, title, message, onClose, onHidden, children }:
       backdropTransitionOutTiming={fadeMs}
       useNativeDriver={!isWeb}
       statusBarTranslucent
+      deviceWidth={width}
       deviceHeight={height}
       customBackdrop={
         <Pressable accessible={false} tabIndex={-1} onPress={tapOutside} style={styles.backdrop} />

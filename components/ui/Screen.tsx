@@ -120,7 +120,7 @@ export function Screen({ scroll = true, scrollRef, footer, children, ...header }
 
 const styles = StyleSheet.create({
   // It scrolls only when very large text would otherwise push it off the screen.
-  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '80%' },
   footerContent: {
     gap: CARD_GAP,
     paddingHorizontal: SCREEN_MARGIN,

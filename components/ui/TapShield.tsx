@@ -1,4 +1,4 @@
-import { View, type NativeTouchEvent } from 'react-native';
+import { StyleSheet, View, type NativeTouchEvent } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 const DOUBLE_TAP_MS = 500;
@@ -30,6 +30,10 @@ export function isShielded({ pageX, pageY }: Spot): boolean {
 export function TapShield() {
   const spot = useStore(lastTap);
   if (!spot) return null;
-  const frame = { left: spot.pageX - REACH, top: spot.pageY - REACH, padding: REACH };
-  return <View collapsable={false} style={{ position: 'absolute', ...frame }} />;
+  const corner = { left: spot.pageX - REACH, top: spot.pageY - REACH };
+  return <View collapsable={false} style={[styles.shield, corner]} />;
 }
+
+const styles = StyleSheet.create({
+  shield: { position: 'absolute', padding: REACH, userSelect: 'none' },
+});

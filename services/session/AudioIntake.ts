@@ -1,7 +1,7 @@
 import type { Detector } from '@/detection/Detector';
 import type { Clock } from '@/types/adapters';
 import { SAMPLE_RATE } from '@/types/detection';
-import { MAX_NIGHT_SEC } from '@/types/records';
+import { attempt } from '@/utils/attempt';
 import { clamp } from '@/utils/numbers';
 import { joinSamples } from '@/utils/pcm';
 
@@ -11,6 +11,10 @@ const LATE_MS = 3000;
 const CATCH_UP_MS = 1000;
 /** The microphone's own clock may run this much slower without any audio being lost. */
 const MAX_DRIFT = 0.001;
+const ECHO_SEC = 0.4;
+
+/** Reports show nudges. Every other sound of the app's own is stored as a chime. */
+type OwnSound = 'chime' | 'nudge';
 
 /**
  * Accounts for every second of a night as audio or a gap. Samples are the clock while they flow,
@@ -25,15 +29,17 @@ export class AudioIntake {
   /** Late audio waits here until it is known whether a gap lies before it. */
   private readonly held: Float32Array[] = [];
   private mutedUntilMs = -Infinity;
+  private mutedBy: OwnSound = 'chime';
 
   constructor(
     private readonly detector: Detector,
     private readonly clock: Clock,
+    private readonly schedule: { readonly endSec: number },
   ) {
     this.reachedMs = clock.steadyMs();
   }
 
-  /** The night has reached its limit, even if the app was suspended and has yet to see that. */
+  /** The night has reached its end, even if the app was suspended and has yet to see that. */
   get isOver(): boolean {
     return this.clock.steadyMs() - this.reachedMs >= this.leftSec * 1000;
   }
@@ -75,12 +81,24 @@ export class AudioIntake {
   }
 
   /** Keeps the app's own sounds away from the detector. */
-  muteFor(seconds: number): void {
-    this.mutedUntilMs = Math.max(this.mutedUntilMs, this.clock.steadyMs() + seconds * 1000);
+  muteFor(seconds: number, sound: OwnSound = 'chime'): void {
+    const untilMs = this.clock.steadyMs() + (seconds + ECHO_SEC) * 1000;
+    if (untilMs < this.mutedUntilMs) return;
+    this.mutedUntilMs = untilMs;
+    this.mutedBy = sound;
+  }
+
+  /** Plays a sound while muted, and says whether it began. */
+  async playUnheard(play: () => Promise<void>, seconds: number, sound?: OwnSound) {
+    this.muteFor(seconds);
+    const begun = await attempt(play);
+    // Again, since it may have begun late. A nudge that never began is not stored as one.
+    if (begun) this.muteFor(seconds, sound);
+    return begun;
   }
 
   private get leftSec(): number {
-    return MAX_NIGHT_SEC - this.detector.elapsedSec;
+    return this.schedule.endSec - this.detector.elapsedSec;
   }
 
   private mayCatchUp(): boolean {
@@ -93,7 +111,7 @@ export class AudioIntake {
   private analyse(samples: Float32Array, mutedSec: number): Promise<void> {
     const end = clamp(Math.round(this.leftSec * SAMPLE_RATE), 0, samples.length);
     const muted = clamp(Math.round(mutedSec * SAMPLE_RATE), 0, end);
-    this.detector.skip(muted / SAMPLE_RATE, 'chime');
+    this.detector.skip(muted / SAMPLE_RATE, this.mutedBy);
     return this.detector.push(samples.subarray(muted, end));
   }
 }

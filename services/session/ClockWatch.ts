@@ -14,11 +14,13 @@ export class ClockWatch {
     this.knownLeadMs = this.leadMs();
   }
 
-  look(elapsedSec: number): void {
+  /** Says whether it has moved since the last look. */
+  look(elapsedSec: number): boolean {
     const byMin = Math.round((this.leadMs() - this.knownLeadMs) / millisecondsInMinute);
-    if (byMin === 0 || elapsedSec >= MAX_NIGHT_SEC) return;
+    if (byMin === 0 || elapsedSec >= MAX_NIGHT_SEC) return false;
     this.knownLeadMs = this.leadMs();
     this.shifts.push({ atSec: Math.floor(elapsedSec), byMin });
+    return true;
   }
 
   private leadMs(): number {

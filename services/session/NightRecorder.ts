@@ -1,6 +1,5 @@
 import { beginRecording, saveProgress } from '@/data/recordingWrites';
 import { Detector } from '@/detection/Detector';
-import type { Classifier } from '@/types/classifier';
 import {
   NO_CORRECTIONS,
   type RecordingFacts,
@@ -12,11 +11,13 @@ import { coalesce } from '@/utils/coalesce';
 import { twice } from '@/utils/twice';
 
 import type { ServiceContext } from '../context';
-import { tagsAtStart } from '../tonightTags';
+import { loadTagsAtStart } from '../tonightTags';
 import { AudioIntake } from './AudioIntake';
 import { ClipWriter } from './ClipWriter';
 import { ClockWatch } from './ClockWatch';
 import type { EndedNight } from './endedNights';
+import type { Hearing } from './hearing';
+import { NightSchedule } from './NightSchedule';
 import { newRecordingFacts } from './recordingFacts';
 
 // With the wait for a verdict, and one failed write, this keeps a kill's loss under 30 s.
@@ -29,7 +30,10 @@ export type Ending = 'finished' | 'interrupted';
 /** One night's detector, clips and saved row. */
 export class NightRecorder {
   readonly intake: AudioIntake;
-  private readonly detector: Detector;
+  readonly detector: Detector;
+  readonly schedule = new NightSchedule();
+  nudgesOn: boolean;
+  private readonly startedAtMs: number;
   private readonly clips: ClipWriter;
   private readonly clockWatch: ClockWatch;
   private saveDueSec = SAVE_EVERY_SEC;
@@ -42,17 +46,20 @@ export class NightRecorder {
   });
 
   /** Begins a night now and saves its row. If that fails, nothing is left of it. */
-  static async open(context: ServiceContext, classifier: Classifier): Promise<NightRecorder> {
+  static async open(context: ServiceContext, hearing: Hearing): Promise<NightRecorder> {
     const { database, stores, clock, clipFolders } = context;
     const id = context.newId();
+    const factorIds = await twice(() =>
+      database.read((db) => loadTagsAtStart(db, new Date(clock.now()))),
+    );
     const closeFolder = await twice(() => clipFolders.openForWriting([id]));
     const [now, settings] = [new Date(clock.now()), stores.settings.getState()];
     const facts = {
       ...newRecordingFacts(id, now, settings),
-      levelOffsetDb: context.microphone.dbOffset,
-      factorIds: tagsAtStart(settings.plannedTags, stores.factors.getState().factors, now),
+      levelOffsetDb: hearing.dbOffset,
+      factorIds,
     };
-    const recorder = new NightRecorder(context, facts, closeFolder, classifier);
+    const recorder = new NightRecorder(context, facts, closeFolder, hearing);
     try {
       await twice(() => database.write((db) => beginRecording(db, recorder.record())));
     } catch (error) {
@@ -66,18 +73,19 @@ export class NightRecorder {
     private readonly context: ServiceContext,
     private readonly facts: RecordingFacts,
     private readonly closeFolder: () => Promise<void>,
-    classifier: Classifier,
+    hearing: Hearing,
   ) {
+    this.nudgesOn = facts.nudgesOn;
+    this.startedAtMs = context.clock.steadyMs();
     this.clockWatch = new ClockWatch(context.clock);
     this.clips = new ClipWriter(facts.id, context, () => this.save());
     this.detector = new Detector({
-      classifier,
+      ...hearing,
       sensitivity: facts.sensitivity,
-      dbOffset: context.microphone.dbOffset,
       delaySec: facts.delayMin * 60,
       onClip: (clip, replaces) => this.clips.add(clip, replaces),
     });
-    this.intake = new AudioIntake(this.detector, context.clock);
+    this.intake = new AudioIntake(this.detector, context.clock, this.schedule);
   }
 
   get elapsedSec(): number {
@@ -98,11 +106,19 @@ export class NightRecorder {
       listenedMin: Math.floor(this.detector.listenedSec / 60),
       status: pause ?? (elapsedSec - alertedAtSec < LISTENING_SHOWN_SEC ? 'listening' : 'waiting'),
       snoreCount: this.detector.episodeCount,
+      endsAt: this.schedule.endsAt,
+      wakeChime: this.schedule.wakeTime,
     };
   }
 
+  followClock(): void {
+    const { clock, stores } = this.context;
+    const clockMoved = this.clockWatch.look(this.elapsedSec);
+    const sinceStartMs = clock.steadyMs() - this.startedAtMs;
+    this.schedule.update(stores.settings.getState(), clock.now(), sinceStartMs, clockMoved);
+  }
+
   saveIfDue(): void {
-    this.clockWatch.look(this.elapsedSec);
     if (this.elapsedSec < this.saveDueSec) return;
     this.saveDueSec = this.elapsedSec + RETRY_AFTER_SEC;
     void this.saveOrRetrySoon();
@@ -124,7 +140,7 @@ export class NightRecorder {
 
   private record(state: NightState = this.view().state): Recording {
     return {
-      facts: { ...this.facts, state, clockShifts: this.clockWatch.shifts },
+      facts: { ...this.facts, state, nudgesOn: this.nudgesOn, clockShifts: this.clockWatch.shifts },
       corrections: NO_CORRECTIONS,
       measurements: this.detector.measurements(),
       clips: this.clips.stored,

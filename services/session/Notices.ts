@@ -1,5 +1,7 @@
 import type { Chime, NoticeId, Notifier } from '@/types/adapters';
+import { attempt } from '@/utils/attempt';
 import { coalesce } from '@/utils/coalesce';
+import { twice } from '@/utils/twice';
 
 interface Plan {
   time: Date;
@@ -13,12 +15,20 @@ export class Notice {
   private readonly sync: () => Promise<void>;
 
   constructor(id: NoticeId, notifier: Notifier) {
-    this.sync = coalesce(async () => {
-      const plan = this.wanted;
-      if (!plan) return notifier.cancel(id);
+    const schedule = async (plan: Plan) => {
       if ((await notifier.permission()) !== 'granted') return;
       await notifier.schedule(id, plan.time, plan.sound);
       this.scheduled = plan;
+    };
+    this.sync = coalesce(async () => {
+      const plan = this.wanted;
+      if (plan) {
+        await attempt(() => schedule(plan));
+        // One that could not be moved must not appear at its old time.
+        if (!this.scheduled || +this.scheduled.time === +plan.time) return;
+      }
+      await twice(() => notifier.cancel(id));
+      this.scheduled = null;
     });
   }
 

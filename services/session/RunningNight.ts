@@ -1,18 +1,19 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Unsubscribe } from '@/types/adapters';
-import { MAX_NIGHT_SEC } from '@/types/records';
+import type { PlaybackState } from '@/types/state';
 import { coalesce } from '@/utils/coalesce';
 
 import type { Access } from '../access';
 import type { ServiceContext } from '../context';
 import { NightChimes } from './NightChimes';
+import { NightNudges } from './NightNudges';
 import type { Ending, NightRecorder } from './NightRecorder';
 import type { Notices } from './Notices';
 
 const STOPPED_NOTICE_AFTER_MS = 5 * 60_000;
 const POSTPONE_EVERY_MS = 60_000;
-const PLAYBACK_ECHO_SEC = 1;
+const PLAYBACK_LAG_SEC = 0.6;
 
 interface Collaborators {
   recorder: NightRecorder;
@@ -27,15 +28,18 @@ interface Collaborators {
  */
 export class RunningNight {
   private readonly chimes: NightChimes;
+  private readonly nudges: NightNudges;
   private readonly recheckPermission: () => Promise<void>;
   private subscriptions: Unsubscribe[] = [];
   private postponedAtMs = -Infinity;
+  private nextStepSec = 0;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly parts: Collaborators,
   ) {
     this.chimes = new NightChimes(context, parts.notices, parts.recorder.intake);
+    this.nudges = new NightNudges(context, parts.recorder);
     this.recheckPermission = coalesce(parts.access.refreshMicrophone);
   }
 
@@ -46,22 +50,25 @@ export class RunningNight {
         this.parts.recorder.intake.checkForGap();
         this.step();
       }),
-      stores.settings.subscribe(() => this.chimes.update()),
+      stores.settings.subscribe(() => this.step()),
+      // A clip may end between two buffers.
+      stores.playback.subscribe((_, before) => this.muteIfPlaying(before)),
       stores.permissions.subscribe(({ microphone }) => {
         if (microphone !== 'granted') this.parts.end('interrupted');
       }),
     ];
     void this.chimes.ringBedtime();
+    void this.nudges.countEarlierOnes();
     this.step();
   }
 
   hear(samples: Float32Array): Promise<void> | undefined {
-    const { intake } = this.parts.recorder;
-    // An old clip played during the night is not tonight's snoring.
-    const { status } = this.context.stores.playback.getState();
-    if (status === 'playing') intake.muteFor(PLAYBACK_ECHO_SEC);
+    const { recorder } = this.parts;
+    const { intake } = recorder;
+    this.muteIfPlaying(this.context.stores.playback.getState());
+    const wasPaused = intake.pause !== null;
     const analysed = intake.hear(samples);
-    this.step();
+    if (wasPaused || recorder.elapsedSec >= this.nextStepSec) this.step();
     return analysed;
   }
 
@@ -74,16 +81,25 @@ export class RunningNight {
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
+  /** An old clip played during the night is not tonight's snoring. */
+  private muteIfPlaying({ status }: PlaybackState): void {
+    if (status === 'playing') this.parts.recorder.intake.muteFor(PLAYBACK_LAG_SEC);
+  }
+
   /** Does its work about once a second, when the night looks different. */
   private step(): void {
     const { recorder, end } = this.parts;
     const { session } = this.context.stores;
+    recorder.followClock();
     const night = recorder.view();
+    this.nextStepSec = night.elapsedSec + 1;
     if (shallow(night, session.getState().night)) return;
     session.setState({ night });
-    if (night.elapsedSec >= MAX_NIGHT_SEC) return end('finished');
+    if (night.elapsedSec >= recorder.schedule.endSec) return end('finished');
+    this.nudges.update();
     recorder.saveIfDue();
-    this.chimes.update();
+    this.chimes.planWake(recorder.schedule.wakeAtMs);
+    this.chimes.ringWakeIfDue();
     if (recorder.intake.pause) void this.recheckPermission();
     else this.postponeStoppedNotice();
   }

@@ -22,7 +22,7 @@ export function newRecordingFacts(id: string, start: Date, settings: Settings): 
     sensitivity: settings.sensitivity,
     detectorVersion: DETECTOR_VERSION,
     levelOffsetDb: null,
-    nudgesOn: false,
+    nudgesOn: settings.nudgesOn,
     state: settings.delayMin > 0 ? 'delaying' : 'listening',
     factorIds: [],
     note: '',

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { MicrophoneListener } from '@/types/adapters';
+import { NUDGE_SEC, type MicrophoneListener, type Nudge } from '@/types/adapters';
 import type { StartProblem } from '@/types/state';
 import { attempt } from '@/utils/attempt';
 
@@ -11,10 +11,12 @@ import type { SoundCheck } from '../soundCheck';
 import type { SurfaceFeed } from '../surfaceFeed';
 import { waitBriefly } from '../waitBriefly';
 import { createEndedNights } from './endedNights';
+import { loadHearing } from './hearing';
 import { NightRecorder, type Ending } from './NightRecorder';
 import { clearNotices, createNotices } from './Notices';
+import { keepReminder } from './reminder';
 import { RunningNight } from './RunningNight';
-import { orRefuse, problemOf, StartRefused } from './startRefused';
+import { forgetOldProblems, orRefuse, problemOf, StartRefused } from './startRefused';
 
 interface Collaborators {
   access: Access;
@@ -32,6 +34,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
   const lock = new Mutex();
   const notices = createNotices(context.notifier);
   const endedNights = createEndedNights(context);
+  const reminderSettled = keepReminder(context);
   const isSavePending = () => stores.session.getState().savePending;
   let current: { night: RunningNight; recorder: NightRecorder; askedAtMs: number } | null = null;
 
@@ -48,10 +51,10 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
     await soundCheck.stop();
     await retrySave();
     if (isSavePending()) throw new StartRefused('storageUnavailable');
-    const classifier = await orRefuse('detectorUnavailable', context.createClassifier());
+    const hearing = await loadHearing(context);
     await orRefuse('microphoneUnavailable', microphone.open(listener, 'night'));
     try {
-      return await orRefuse('storageUnavailable', NightRecorder.open(context, classifier));
+      return await orRefuse('storageUnavailable', NightRecorder.open(context, hearing));
     } catch (error) {
       await attempt(() => microphone.close());
       throw error;
@@ -75,12 +78,15 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
     stores.session.setState({ phase: 'stopping' });
     night.halt();
     async function finish(): Promise<void> {
-      const noticesCleared = clearNotices(notices);
+      const notified = Promise.all([
+        clearNotices(notices),
+        ending === 'interrupted' && notices.listeningStopped.set(clock.now(), null),
+      ]);
       await waitBriefly(clock, recorder.finish());
       endedNights.hold(recorder.close(ending));
       if (!(await waitBriefly(clock, save())))
         stores.session.setState({ night: null, savePending: true });
-      await waitBriefly(clock, Promise.all([noticesCleared, surfaceFeed.settled()]));
+      await waitBriefly(clock, Promise.all([notified, surfaceFeed.settled(), reminderSettled()]));
     }
     const finished = Promise.resolve().then(finish);
     const closed = attempt(() => microphone.close(finished));
@@ -103,6 +109,11 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
   // The user may have made room, in another app or by deleting something here.
   context.device.onForeground(() => void lock.runExclusive(retrySave));
   context.nightsChanged.add(() => void lock.runExclusive(retrySave));
+  // "Listening stopped" has done its job once that night's Report is open.
+  stores.session.subscribe(({ unreadNightId }, before) => {
+    if (before.unreadNightId && !unreadNightId) void notices.listeningStopped.clear();
+  });
+  forgetOldProblems(context);
 
   return {
     /** Does nothing during a night. Resolves with why no night began, or null. */
@@ -129,6 +140,12 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
 
     /** For a Stop that comes late. One from before this night was meant for another. */
     stopAsOf: (steadyMs: number): Promise<void> => endAsOf(steadyMs, 'finished'),
+
+    /** Says whether it began. A night that is running neither hears it nor counts it. */
+    previewNudge(nudge: Nudge): Promise<boolean> {
+      const play = () => context.chimePlayer.nudge(nudge);
+      return current ? current.recorder.intake.playUnheard(play, NUDGE_SEC) : attempt(play);
+    },
 
     dismissStartProblem: () => stores.session.setState({ startProblem: null }),
 

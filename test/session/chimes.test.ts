@@ -67,3 +67,31 @@ test.each([
   expect(played(phone)).toEqual([]);
   expect(sessionOf(app).phase).toBe('running');
 });
+
+test.each([
+  ['scheduling throws', (notifier) => (notifier.schedule = () => Promise.reject(new Error()))],
+  ['notifications are off', (notifier) => (notifier.state = 'denied')],
+])('a wake chime that is moved while %s does not ring at its old time', async (_, spoil) => {
+  const { phone, app } = await startedNight(WAKE_IN_A_MINUTE);
+  spoil(phone.notifier);
+  await app.settings.update({ wakeChime: '07:00' });
+  await phone.hear(QUIET, 400);
+  expect(phone.notifier.fired).toEqual([{ id: 'bedtime', sound: null }]);
+  expect(played(phone)).toEqual(['bedtime']);
+});
+
+test('a wake notice that cannot be silenced still rings', async () => {
+  const { phone } = await startedNight(WAKE_IN_A_MINUTE);
+  phone.notifier.schedule = () => Promise.reject(new Error());
+  await phone.hear(QUIET, 70);
+  expect(phone.notifier.fired).toContainEqual({ id: 'wake', sound: 'wake' });
+});
+
+test('a wake chime that the app cannot play comes as a notice with its sound', async () => {
+  const { phone, app } = await startedNight(WAKE_IN_A_MINUTE);
+  jest.spyOn(app.context.chimePlayer, 'play').mockRejectedValue(new Error('The volume is off'));
+  await phone.hear(QUIET, 70);
+  expect(phone.notifier.fired.filter(({ sound }) => sound)).toEqual([
+    { id: 'wake', sound: 'wake' },
+  ]);
+});

@@ -161,16 +161,21 @@ describe('an interruption', () => {
     expect(phone.notifier.fired).toEqual([{ id: 'listeningStopped', sound: null }]);
   });
 
-  test('by a revoked permission makes the night interrupted', async () => {
+  test('by a revoked permission makes the night interrupted, and says so at once', async () => {
     const { phone, app } = await startedNight();
     await snoreOnce(phone);
     phone.microphonePermission = 'denied';
-    await phone.wait(5);
+    await phone.wait(6);
     expect(await lastReport(app)).toMatchObject({
       night: { state: 'interrupted' },
       episodes: [{}],
     });
     expect(phone.microphone.listener).toBeNull();
+    expect(phone.notifier.fired).toEqual([{ id: 'listeningStopped', sound: null }]);
+
+    const cancel = jest.spyOn(phone.notifier, 'cancel');
+    await app.nights.markRead(sessionOf(app).unreadNightId);
+    expect(cancel).toHaveBeenCalledWith('listeningStopped');
   });
 });
 
@@ -194,6 +199,17 @@ describe('Start', () => {
     });
     expect(phone.storage.rows('SELECT id FROM recordings')).toEqual([]);
     expect(phone.microphone.listener).toBeNull();
+  });
+
+  test('keeps its problem while the app comes forward, but not until the next day', async () => {
+    const { phone, app } = await freshApp();
+    phone.microphone.broken = true;
+    await phone.tap('start');
+    phone.foreground.call();
+    expect(sessionOf(app).startProblem).toBe('microphoneUnavailable');
+    phone.advance(24 * 3600);
+    phone.foreground.call();
+    expect(sessionOf(app).startProblem).toBeNull();
   });
 
   test('does not open the microphone before onboarding', async () => {

@@ -84,3 +84,13 @@ test('a night runs where the system refuses a live status', async () => {
   await snoreOnce(phone);
   expect(sessionOf(app)).toMatchObject({ phase: 'running', night: { snoreCount: 1 } });
 });
+
+test('the Lock Screen counts down through the delay', async () => {
+  const { phone } = await startedNight({ delayMin: 15 });
+  const listensAtMs = phone.nowMs + 900_000;
+  expect(phone.surfaces.liveStatus).toMatchObject({ listensAtMs });
+  await phone.hear(QUIET, 899);
+  expect(phone.surfaces.liveStatus).toMatchObject({ listensAtMs });
+  await phone.hear(QUIET);
+  expect(phone.surfaces.liveStatus).not.toHaveProperty('listensAtMs');
+});
