@@ -2,4 +2,5 @@
 export const NETWORK_ASSETS = {
   meter: require('./meter.tflite') as number,
   snore: require('./snore.tflite') as number,
+  voice: require('./voice.tflite') as number,
 };

@@ -4,5 +4,8 @@ import { createRhythmClassifier } from './rhythmClassifier';
 
 /** The classifier that ships. It has heard nothing yet. */
 export async function createClassifier(loadNetwork: LoadNetwork): Promise<Classifier> {
-  return createRhythmClassifier(await loadNetwork('snore'));
+  return {
+    ...createRhythmClassifier(await loadNetwork('snore')),
+    voiceprintOf: await loadNetwork('voice'),
+  };
 }
