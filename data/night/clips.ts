@@ -5,6 +5,7 @@ import type { Clip, SnoreEpisode } from '@/types/records';
 import { momentIn } from '@/utils/bedroomClock';
 import { maxBy } from '@/utils/numbers';
 import { endOf, sharedSec, shifted, toTenths } from '@/utils/spans';
+import { spansIn } from '@/utils/spansIn';
 
 import type { PlacedRecording } from './assemble';
 import { partsOf } from './slots';
@@ -25,7 +26,7 @@ export function clipsOf(recording: PlacedRecording, episodes: SnoreEpisode[]): C
   return recording.clips.flatMap((stored) => {
     const clip = shifted(stored, recording.startSec);
     const isHeard = (span: Span) => sharedSec(span, clip) > 0;
-    const heard = episodes.filter(isHeard);
+    const heard = spansIn(episodes, clip);
     // A clip that holds any of what the user disowned goes with it.
     const episode =
       heard.find(({ standing }) => standing === 'disowned') ??
