@@ -85,7 +85,7 @@ export function EndedTrial({ status, result, isFree, onRemove }: EndedTrialProps
       {first && last && (
         <Caption>
           {t('ended.nights', {
-            from: formats.date(first.night.nightDate, 'short'),
+            from: formats.date(first.night.nightDate, 'withYear'),
             to: formats.date(last.night.nightDate, 'withYear'),
             ...status.done,
           })}

@@ -73,8 +73,10 @@ export function filterFor(gaps: number[], { carry, wander }: Drift) {
     return contrasts;
   }
 
-  return { surprisesIn, contrastsIn, logDeterminant };
+  return { surprisesIn, contrastsIn, weights, logDeterminant };
 }
+
+export type Filter = ReturnType<typeof filterFor>;
 
 function logOddsOf(drift: Drift, gaps: number[], scores: number[]): number {
   const { surprisesIn, logDeterminant } = filterFor(gaps, drift);

@@ -2,7 +2,7 @@ import { inv } from 'jstat';
 
 import { sumOf } from '@/utils/numbers';
 
-import { filterFor, learnDrift, ROUNDING_VARIANCE, USUAL_DRIFT, type Drift } from './drift';
+import { filterFor, learnDrift, ROUNDING_VARIANCE, USUAL_DRIFT, type Filter } from './drift';
 
 /** Far less than one night weighs. Causes that cannot be told apart get a huge error from it. */
 const RIDGE = 1e-7;
@@ -31,11 +31,8 @@ function totalAt(places: number[], values: number[]): number {
   return total;
 }
 
-const dot = (a: number[], b: number[]) => a.reduce((sum, value, at) => sum + value * b[at]!, 0);
-
 /** Generalised least squares. It needs no constant, since the baseline may start anywhere. */
-export function fitWith(drift: Drift, { gaps, scores, causes }: Series): Estimate[] {
-  const { contrastsIn } = filterFor(gaps, drift);
+function fit({ contrastsIn }: Filter, { scores, causes }: Series) {
   const presence = scores.slice();
   const overlaps = causes.map((): number[] => []);
   causes.forEach((places, row) => {
@@ -51,26 +48,41 @@ export function fitWith(drift: Drift, { gaps, scores, causes }: Series): Estimat
   const scoreContrasts = contrastsIn(scores);
   const pulls = causes.map((places) => totalAt(places, scoreContrasts));
   const inverse = inv(overlaps);
-  const points = inverse.map((row) => dot(row, pulls));
-  const doubts = inverse.map((row, at) => row[at]!);
+  const points = inverse.map((row) => row.reduce((sum, each, at) => sum + each * pulls[at]!, 0));
+  const leftOver = scores.slice();
+  causes.forEach((places, cause) => {
+    for (const place of places) leftOver[place]! -= points[cause]!;
+  });
+  return { points, leftOver, doubts: inverse.map((row, at) => row[at]!) };
+}
 
-  const distinctCauses = Math.round(sumOf(doubts, (doubt) => 1 - RIDGE * doubt));
-  const degreesOfFreedom = scores.length - 1 - distinctCauses;
-  const unexplained = dot(scores, scoreContrasts) - dot(points, pulls);
-  const variance = Math.max(unexplained / Math.max(1, degreesOfFreedom), ROUNDING_VARIANCE);
-  return doubts.map((doubt, at) => ({
-    points: points[at]!,
-    standardError: Math.sqrt(variance * doubt),
-    degreesOfFreedom,
-  }));
+/** The mean over the two nights on either side of each start and end of a cause. */
+function meanAtEdges(places: number[], values: number[]): number {
+  const edges: number[] = [];
+  places.forEach((place, at) => {
+    if (place > 0 && places[at - 1] !== place - 1) edges.push(place - 1, place);
+    if (place + 1 < values.length && places[at + 1] !== place + 1) edges.push(place, place + 1);
+  });
+  return totalAt(edges, values) / edges.length;
 }
 
 /** Fits twice: what the first fit leaves over shows this sleeper's own drift. */
 export function regress(series: Series): Estimate[] {
-  const leftOver = series.scores.slice();
-  fitWith(USUAL_DRIFT, series).forEach(({ points }, cause) => {
-    for (const place of series.causes[cause]!) leftOver[place]! -= points;
-  });
+  const { gaps, scores, causes } = series;
   const latest = (values: number[]) => values.slice(-NIGHTS_TO_LEARN_FROM);
-  return fitWith(learnDrift(latest(series.gaps), latest(leftOver)), series);
+  const first = fit(filterFor(gaps, USUAL_DRIFT), series);
+  const filter = filterFor(gaps, learnDrift(latest(gaps), latest(first.leftOver)));
+  const { points, leftOver, doubts } = fit(filter, series);
+
+  const distinctCauses = Math.round(sumOf(doubts, (doubt) => 1 - RIDGE * doubt));
+  const degreesOfFreedom = scores.length - 1 - distinctCauses;
+  const { surprises, squares } = filter.surprisesIn(leftOver);
+  const misfits = surprises.map((surprise, at) => surprise * surprise * filter.weights[at]!);
+  return causes.map((places, at) => {
+    // Calm months must not vouch for a cause that came and went during restless ones.
+    const misfit = Math.max(squares, (scores.length - 1) * meanAtEdges(places, misfits));
+    const variance = Math.max(misfit / degreesOfFreedom, ROUNDING_VARIANCE);
+    const standardError = Math.sqrt(variance * doubts[at]!);
+    return { points: points[at]!, standardError, degreesOfFreedom };
+  });
 }

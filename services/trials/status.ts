@@ -10,7 +10,7 @@ import type { Trial, TrialNight } from '@/types/trials';
 
 import { sortOut, whyUncounted, type UncountedReason } from '../insights/counting';
 import { nextOf, sidesOf, tickOff, type Sides } from './plan';
-import { judgeTrial, NIGHTS_BEFORE, type TrialResult } from './verdict';
+import { allowingForHabits, judgeTrial, NIGHTS_BEFORE, type TrialResult } from './verdict';
 
 // A trial's standing is worked out from its nights as they are now, so it follows every correction.
 
@@ -89,7 +89,8 @@ export async function findRunningTrial(db: Sql): Promise<RunningTrial | null> {
 async function resultOf(db: Sql, now: Date, { trial, counted }: TrialProgress) {
   const observe = (nights: Night[]) => sortOut(nights.map(kindOf)).counted;
   const before = await listCountedNights(db, min([now, trial.startedAt]), NIGHTS_BEFORE);
-  return judgeTrial(trial, observe(before), observe(counted.map(({ night }) => night)));
+  const during = observe(counted.map(({ night }) => night));
+  return judgeTrial(trial, during.map(allowingForHabits(trial.factorId, observe(before))));
 }
 
 /** Newest first. */

@@ -1,15 +1,16 @@
 import { i18n } from '@/i18n';
 import type { Trial } from '@/types/trials';
+import { sumOf } from '@/utils/numbers';
 
 import { describeRange, MARKED_FROM_POINTS, MIN_GROUP_NIGHTS } from '../insights';
 import { effectOf, estimateCauses, isClear } from '../insights/effects';
 import type { Effect, Observation } from '../insights/effects';
-import { sidesOf } from './plan';
 
 /** The effect that a trial is sized to find. */
-export const LARGE_EFFECT_POINTS = 12;
+const LARGE_EFFECT_POINTS = 12;
 /** They show what the other factors do, so that the trial's few nights are not spent on that. */
-export const NIGHTS_BEFORE = 30;
+export const NIGHTS_BEFORE = 90;
+const KNOWN_WITHIN_POINTS = 6;
 
 // Every look is another chance of a false verdict, so the looks share out the risk: at the planned
 // end, after each extension, and on any night at which the user stops early.
@@ -17,9 +18,6 @@ const RISK_AT_END = [0.04, 0.01, 0.005];
 const RISK_WHEN_EARLY = 0.0005;
 
 export const MAX_EXTENSIONS = RISK_AT_END.length - 1;
-
-/** Only the nights that the plan chose judge the remedy, not those on which the user did. */
-const AS_PLANNED = 'remedy as planned';
 
 export type Verdict = 'helps' | 'worse' | 'noLargeEffect' | 'needsMoreNights';
 
@@ -35,26 +33,36 @@ function verdictOf(effect: Effect | null): Verdict {
   return atMost < LARGE_EFFECT_POINTS ? 'noLargeEffect' : 'needsMoreNights';
 }
 
-/** Takes the nights that count, before the trial and in it, each oldest first. */
+/**
+ * Takes out of a trial's night what the nights before it show the other factors to do. Those nights
+ * were not chosen by lot, so they have no say on the remedy itself, or on how much nights vary.
+ */
+export function allowingForHabits(factorId: string, before: Observation[]) {
+  const known = new Map(
+    [...estimateCauses(before)]
+      .filter(([cause, each]) => cause !== factorId && each.standardError <= KNOWN_WITHIN_POINTS)
+      .map(([cause, { points }]) => [cause, points]),
+  );
+  return (night: Observation): Observation => ({
+    ...night,
+    score: night.score - sumOf(night.causes, (cause) => known.get(cause) ?? 0),
+    causes: night.causes.filter((cause) => !known.has(cause)),
+  });
+}
+
+/** Takes the trial's nights that count, oldest first. */
 export function judgeTrial(
   { factorId, stoppedEarly, extensions }: Pick<Trial, 'factorId' | 'stoppedEarly' | 'extensions'>,
-  before: Observation[],
-  during: Observation[],
+  nights: Observation[],
 ): TrialResult {
-  const planned = during.map((night) => ({
-    ...night,
-    withFactor: night.causes.includes(factorId),
-    causes: night.causes.map((cause) => (cause === factorId ? AS_PLANNED : cause)),
-  }));
-  const isEnough = Math.min(...Object.values(sidesOf(planned))) >= MIN_GROUP_NIGHTS;
+  const withFactor = nights.filter(({ causes }) => causes.includes(factorId)).length;
+  const isEnough = Math.min(withFactor, nights.length - withFactor) >= MIN_GROUP_NIGHTS;
   const risk = (stoppedEarly ? undefined : RISK_AT_END[extensions]) ?? RISK_WHEN_EARLY;
-  const effect = isEnough
-    ? effectOf(estimateCauses([...before, ...planned]).get(AS_PLANNED), risk)
-    : null;
+  const effect = isEnough ? effectOf(estimateCauses(nights).get(factorId), risk) : null;
   return { verdict: verdictOf(effect), effect };
 }
 
-/** "It helps", and "About 12 points lower with it (likely 4 to 20 points lower)." */
+/** "It helps", and two sentences on the size and range of the effect. */
 export function describeResult({ verdict, effect }: TrialResult, language: string) {
   const t = i18n.getFixedT(language, 'trials');
   const words = { verdict: t(`verdict.${verdict}`), detail: t('size.unknown') };

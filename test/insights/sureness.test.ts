@@ -95,6 +95,32 @@ test('of two factors that never part, neither is sure', () => {
   ]);
 });
 
+test('silent months do not narrow the range of a factor tagged in restless ones', () => {
+  const widthAfter = (silentNights) => {
+    const random = seededRandom(3);
+    const nights = Array.from({ length: silentNights + 40 }, (_, day) =>
+      day < silentNights
+        ? plainNight(day, 0, [])
+        : plainNight(
+            day,
+            Math.round(random.between(0, 40)),
+            chance(random, 0.4) ? ['alcohol'] : [],
+          ),
+    );
+    const { low, high } = insightsOf(nights, BUILT_IN_FACTORS).rows[0].effect;
+    return high - low;
+  };
+  expect(widthAfter(300) / widthAfter(0)).toBeGreaterThan(0.8);
+});
+
+test('one dreadful night does not make a rare factor sure', () => {
+  const { alcohol } = rowsOf(90, (day) => ({
+    score: day === 40 ? 90 : 20,
+    tags: { alcohol: day % 30 === 10 },
+  }));
+  expect(alcohol).toMatchObject({ mark: 'worse', sure: false });
+});
+
 test('a silent sleeper is sure of nothing', () => {
   const nights = Array.from({ length: 20 }, (_, day) =>
     plainNight(day, 0, day % 3 ? [] : ['alcohol']),

@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { normal } from 'jstat';
 
 import { BUILT_IN_FACTORS } from '@/data/factors';
 import type { NightKind } from '@/data/nightKinds';
@@ -44,7 +43,11 @@ export const plainNight = (day: number, score: number, factorIds: string[]): Nig
 
 /** Each call of the answer sleeps the next night. */
 export function sleeperOf({ wander, effect, hasHabits }: Sleeper, random: Random) {
-  const spreadBy = (points: number) => points * normal.inv(random.between(1e-9, 1), 0, 1);
+  // Normal, by Box and Muller.
+  const spreadBy = (points: number) =>
+    points *
+    Math.sqrt(-2 * Math.log(1 - random.between(0, 1))) *
+    Math.cos(Math.PI * random.noise());
   const habits = hasHabits ? Object.entries(HABITS) : [];
   let [day, baseline, noise] = [0, USUAL_SCORE, spreadBy(NOISE.points)];
 

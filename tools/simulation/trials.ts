@@ -1,7 +1,13 @@
 import type { NightKind } from '@/data/nightKinds';
 import { sortOut } from '@/services/insights/counting';
 import { EXTENSION_NIGHTS, planOf } from '@/services/trials/plan';
-import { judgeTrial, MAX_EXTENSIONS, NIGHTS_BEFORE, type Verdict } from '@/services/trials/verdict';
+import {
+  allowingForHabits,
+  judgeTrial,
+  MAX_EXTENSIONS,
+  NIGHTS_BEFORE,
+  type Verdict,
+} from '@/services/trials/verdict';
 
 import { REMEDY, sleeperOf, type Crowd } from './sleepers';
 import { seededRandom, type Random } from './sounds/random';
@@ -20,16 +26,17 @@ function runTrial(crowd: TrialCrowd, random: Random): { planned: Verdict; last: 
   const follow = (nights: number) => observe(planOf(nights, () => random.between(0, 1)).map(sleep));
   const length = crowd.hasHistory ? NIGHTS_BEFORE : 0;
   const before = observe(Array.from({ length }, () => sleep(false)));
+  const allowForHabits = allowingForHabits(REMEDY.id, before);
   const slept: typeof before = [];
 
   function runStage(extensions: number): Verdict {
     const stage = follow(extensions === 0 ? crowd.nights : EXTENSION_NIGHTS);
     for (const night of stage) {
-      slept.push(night);
+      slept.push(allowForHabits(night));
       const stoppedEarly = night !== stage.at(-1);
       if (stoppedEarly && !crowd.looksEarly) continue;
       const trial = { factorId: REMEDY.id, extensions, stoppedEarly };
-      const { verdict } = judgeTrial(trial, before, slept);
+      const { verdict } = judgeTrial(trial, slept);
       if (verdict !== 'needsMoreNights') return verdict;
     }
     return 'needsMoreNights';
