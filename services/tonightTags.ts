@@ -35,12 +35,9 @@ async function loadFactorsForTonight(db: Sql): Promise<Factor[]> {
 
 /** What a night that starts now is tagged with. */
 export async function loadTagsAtStart(db: Sql, now: Date): Promise<string[]> {
-  return tagsAtStart((await loadSettings(db)).plannedTags, await loadFactorsForTonight(db), now);
-}
-
-export function tagsAtStart(planned: PlannedTags | null, factors: Factor[], now: Date): string[] {
+  const planned = (await loadSettings(db)).plannedTags;
   const plan = planned && now < endOfEvening(new Date(planned.plannedAt)) ? planned : null;
-  return factors
+  return (await loadFactorsForTonight(db))
     .filter(
       ({ id, hidden, everyNight }) =>
         !hidden && (plan?.on.includes(id) || (everyNight && !plan?.off.includes(id))),
