@@ -12,7 +12,7 @@ import type { Factor } from '@/types/records';
 import type { PlannedTags } from '@/types/settings';
 
 import type { ServiceContext } from './context';
-import { findRunningTrial } from './trials/status';
+import { findRunningTrial, tagsRemedyAt } from './trials/status';
 
 const DAWN_HOUR = 6;
 const NOON_HOUR = 12;
@@ -26,10 +26,12 @@ function endOfEvening(plannedAt: Date): Date {
 }
 
 /** While a trial runs, its plan says whether its remedy is tagged, in place of "every night". */
-async function loadFactorsForTonight(db: Sql): Promise<Factor[]> {
+async function loadFactorsForTonight(db: Sql, now: Date): Promise<Factor[]> {
   const running = await findRunningTrial(db);
   return (await loadFactors(db)).map((factor) =>
-    factor.id === running?.factor.id ? { ...factor, everyNight: running.next } : factor,
+    factor.id === running?.factor.id
+      ? { ...factor, everyNight: tagsRemedyAt(running, now) }
+      : factor,
   );
 }
 
@@ -37,7 +39,7 @@ async function loadFactorsForTonight(db: Sql): Promise<Factor[]> {
 export async function loadTagsAtStart(db: Sql, now: Date): Promise<string[]> {
   const planned = (await loadSettings(db)).plannedTags;
   const plan = planned && now < endOfEvening(new Date(planned.plannedAt)) ? planned : null;
-  return (await loadFactorsForTonight(db))
+  return (await loadFactorsForTonight(db, now))
     .filter(
       ({ id, hidden, everyNight }) =>
         !hidden && (plan?.on.includes(id) || (everyNight && !plan?.off.includes(id))),
@@ -61,12 +63,13 @@ export function createTonightTags({ database, stores, clock }: ServiceContext) {
 
   /** Rejects, changing nothing, if it cannot be saved. */
   async function set(ids: string[]): Promise<void> {
+    const now = new Date(clock.now());
     const change = await database.write(async (db) => {
-      const nightly = (await loadFactorsForTonight(db))
+      const nightly = (await loadFactorsForTonight(db, now))
         .filter((each) => each.everyNight)
         .map(({ id }) => id);
       const plannedTags = {
-        plannedAt: new Date(clock.now()).toISOString(),
+        plannedAt: now.toISOString(),
         on: ids.filter((id) => !nightly.includes(id)),
         off: nightly.filter((id) => !ids.includes(id)),
       };

@@ -42,9 +42,11 @@ export function filterFor(gaps: number[], { carry, wander }: Drift) {
     logDeterminant += Math.log(variance);
   }
 
+  // Each answer overwrites the last: on Hermes, making a list costs as much as filtering it.
+  const surprises = weights.slice();
+
   /** What the nights before each value could not predict of it, and their weighted squares. */
   function surprisesIn(values: number[]) {
-    const surprises = values.slice();
     let squares = 0;
     let last = values[0]!;
     let baseline = last;

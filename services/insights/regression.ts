@@ -1,4 +1,4 @@
-import { inv } from 'jstat';
+import { cholesky, identity, sumsqrd, triaLowSolve, triaUpSolve } from 'jstat';
 
 import { sumOf } from '@/utils/numbers';
 
@@ -33,12 +33,12 @@ function totalAt(places: number[], values: number[]): number {
 
 /** Generalised least squares. It needs no constant, since the baseline may start anywhere. */
 function fit({ contrastsIn }: Filter, { scores, causes }: Series) {
-  const presence = scores.slice();
+  const presence = scores.map(() => 0);
   const overlaps = causes.map((): number[] => []);
   causes.forEach((places, row) => {
-    presence.fill(0);
     for (const place of places) presence[place] = 1;
     const contrasts = contrastsIn(presence);
+    for (const place of places) presence[place] = 0;
     for (let other = 0; other <= row; other++) {
       overlaps[row]![other] = overlaps[other]![row] = totalAt(causes[other]!, contrasts);
     }
@@ -47,33 +47,47 @@ function fit({ contrastsIn }: Filter, { scores, causes }: Series) {
 
   const scoreContrasts = contrastsIn(scores);
   const pulls = causes.map((places) => totalAt(places, scoreContrasts));
-  const inverse = inv(overlaps);
-  const points = inverse.map((row) => row.reduce((sum, each, at) => sum + each * pulls[at]!, 0));
+  const root = cholesky(overlaps);
+  const mirrored = root.map((_, column) => root.map((row) => row[column]!));
+  const points = triaUpSolve(mirrored, triaLowSolve(root, pulls));
   const leftOver = scores.slice();
   causes.forEach((places, cause) => {
     for (const place of places) leftOver[place]! -= points[cause]!;
   });
-  return { points, leftOver, doubts: inverse.map((row, at) => row[at]!) };
+  return { points, leftOver, root };
 }
 
 /** The mean over the two nights on either side of each start and end of a cause. */
 function meanAtEdges(places: number[], values: number[]): number {
-  const edges: number[] = [];
-  places.forEach((place, at) => {
-    if (place > 0 && places[at - 1] !== place - 1) edges.push(place - 1, place);
-    if (place + 1 < values.length && places[at + 1] !== place + 1) edges.push(place, place + 1);
-  });
-  return totalAt(edges, values) / edges.length;
+  let total = 0;
+  let edges = 0;
+  for (let at = 0, end = places.length; at < end; at++) {
+    const place = places[at]!;
+    for (let step = -1; step <= 1; step += 2) {
+      const beside = place + step;
+      if (beside < 0 || beside === values.length || places[at + step] === beside) continue;
+      total += values[place]! + values[beside]!;
+      edges++;
+    }
+  }
+  return total / (2 * edges);
+}
+
+function latestOf({ gaps, scores, causes }: Series): Series {
+  const from = Math.max(0, scores.length - NIGHTS_TO_LEARN_FROM);
+  const kept = (places: number[]) => places.filter((at) => at >= from).map((at) => at - from);
+  return { gaps: gaps.slice(from), scores: scores.slice(from), causes: causes.map(kept) };
 }
 
 /** Fits twice: what the first fit leaves over shows this sleeper's own drift. */
 export function regress(series: Series): Estimate[] {
   const { gaps, scores, causes } = series;
-  const latest = (values: number[]) => values.slice(-NIGHTS_TO_LEARN_FROM);
-  const first = fit(filterFor(gaps, USUAL_DRIFT), series);
-  const filter = filterFor(gaps, learnDrift(latest(gaps), latest(first.leftOver)));
-  const { points, leftOver, doubts } = fit(filter, series);
+  const latest = latestOf(series);
+  const first = fit(filterFor(latest.gaps, USUAL_DRIFT), latest);
+  const filter = filterFor(gaps, learnDrift(latest.gaps, first.leftOver));
+  const { points, leftOver, root } = fit(filter, series);
 
+  const doubts = identity(causes.length).map((unit) => sumsqrd(triaLowSolve(root, unit)));
   const distinctCauses = Math.round(sumOf(doubts, (doubt) => 1 - RIDGE * doubt));
   const degreesOfFreedom = scores.length - 1 - distinctCauses;
   const { surprises, squares } = filter.surprisesIn(leftOver);

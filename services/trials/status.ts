@@ -1,6 +1,8 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { min } from 'date-fns/min';
 
 import { loadFactors } from '@/data/factors';
+import { MAX_GAP_SEC } from '@/data/night/grouping';
 import { kindOf } from '@/data/nightKinds';
 import { listCountedNights } from '@/data/nightQueries';
 import type { Sql } from '@/data/schema';
@@ -79,11 +81,19 @@ export async function listProgress(
   return list;
 }
 
-export type RunningTrial = TrialProgress & { next: boolean };
+type RunningTrial = TrialProgress & { next: boolean };
 
 export async function findRunningTrial(db: Sql): Promise<RunningTrial | null> {
   const unended = await listProgress(db, ({ endedAt }) => endedAt === null);
   return unended.find((each): each is RunningTrial => each.next !== null) ?? null;
+}
+
+/** Whether a recording that starts now is tagged. One that may join an answered night keeps to it. */
+export function tagsRemedyAt({ factor, answered, next }: RunningTrial, now: Date): boolean {
+  const joined = answered.find(
+    ({ night }) => Math.abs(differenceInSeconds(now, night.endedAt)) <= MAX_GAP_SEC,
+  );
+  return joined ? joined.night.factorIds.includes(factor.id) : next;
 }
 
 async function resultOf(db: Sql, now: Date, { trial, counted }: TrialProgress) {

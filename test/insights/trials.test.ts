@@ -178,6 +178,20 @@ test('a trial’s plan overrules "every night" and Repeat, until it ends', async
   expect(await app.tonightTags.get()).toEqual(['alcohol', 'nasalStrip']);
 });
 
+test('going back to sleep after answering does not bring the next night’s tag into this one', async () => {
+  const { phone, app, follow, sleep, status } = await inTrial();
+  const { plan } = (await status()).trial;
+  await follow(plan.findIndex((withFactor, at) => !withFactor && plan[at + 1]));
+  const id = await sleep({ minutes: 240 });
+  phone.advance(5 * secondsInHour - secondsInDay);
+  await app.trials.answer(id, true);
+  await sleep();
+  expect(await app.trials.checkOf(id)).toMatchObject({
+    standing: 'counted',
+    night: { recordingCount: 2, factorIds: [] },
+  });
+});
+
 test('an answer that cannot be saved changes neither the trial nor the night', async () => {
   const { phone, app, sleep, standingOf } = await inTrial();
   const id = await sleep();
