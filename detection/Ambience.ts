@@ -1,3 +1,4 @@
+import { Backdrop } from './Backdrop';
 import { Baseline } from './Baseline';
 import { toDb, toPower } from './decibels';
 import { BAND_COUNT, type BandMeter, WHOLE_SOUND } from './BandMeter';
@@ -20,13 +21,12 @@ export class Ambience {
 
   /** How far a tick stands over the room, in the band where it stands highest. */
   riseAt(tick: number): number {
-    const { baselines, meter } = this;
-    let highest = 0;
-    for (let band = 0; band < BAND_COUNT; band++) {
-      const rise = meter.levelAt(tick, band) - baselines[band]!.db;
-      if (rise > highest) highest = rise;
-    }
-    return this.isKnown ? highest : 0;
+    const roomDb = this.baselines.map(({ db }) => db);
+    return this.isKnown ? Math.max(0, this.meter.excessAt(tick, roomDb)) : 0;
+  }
+
+  backdrop(): Backdrop {
+    return new Backdrop(this.meter, this.baselines);
   }
 
   include(tick: number): void {

@@ -48,6 +48,17 @@ export class BandMeter {
     return this.levels[(tick % RING_TICKS) * BAND_COUNT + band]!;
   }
 
+  /** How far a tick lies over a level for each band, in the band where that is furthest. */
+  excessAt(tick: number, overDb: number[]): number {
+    const { levels } = this;
+    let highest = -Infinity;
+    for (let band = 0, at = (tick % RING_TICKS) * BAND_COUNT; band < BAND_COUNT; band++, at++) {
+      const excess = levels[at]! - overDb[band]!;
+      if (excess > highest) highest = excess;
+    }
+    return highest;
+  }
+
   /** Says whether every power was a number. */
   private store(start: number, count: number, powers: ArrayLike<number>): boolean {
     const { levels, dbOffset } = this;

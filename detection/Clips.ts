@@ -1,54 +1,81 @@
-import type { ClipAudio, Span } from '@/types/detection';
+import type { Voice } from '@/types/voices';
 import { attempt } from '@/utils/attempt';
 
-import { clipAudio } from './clipAudio';
-import type { OpenEpisode } from './OpenEpisode';
-import type { RecentSound } from './RecentSound';
-import { toTicks } from './ticks';
+import { clipSamples, type Piece } from './clipping/clipSamples';
+import type { ClipListener } from './options';
+import { type Stretch, toSpan } from './ticks';
 
 export const MAX_CLIPS = 20;
 export const MAX_CLIP_SEC = 30;
-const MAX_CLIP_TICKS = toTicks(MAX_CLIP_SEC);
 
-/** `replaces` is the span of an earlier clip that must make way for this one. */
-export type ClipListener = (clip: ClipAudio, replaces: Span | null) => void;
+export type VoiceAt = (tick: number) => Voice;
 
-/** Chooses the night's loudest episodes and cuts a clip of each. The others are never copied. */
+/** The snore that a clip is cut around. */
+export interface Lead {
+  episode: Stretch;
+  peakTick: number;
+  peakDb: number;
+}
+
+export interface Draft extends Lead {
+  pieces: Piece[];
+}
+
+type Kept = Lead & Stretch;
+
+/** Keeps the night's loudest clips: at most one for each voice of an episode. */
 export class Clips {
-  /** Loudest first. */
-  private readonly kept: { span: Span; peakDb: number }[] = [];
-  private draft: { clip: ClipAudio; peakTick: number } | null = null;
+  /** Quietest first, and the later of two equals. */
+  private kept: Kept[] = [];
 
   constructor(
-    private readonly sound: RecentSound,
     private readonly onClip: ClipListener,
+    private readonly voiceAt: VoiceAt,
   ) {}
 
-  /** Cuts the stretch around a long episode's peak while that audio is still in memory. */
-  follow(episode: OpenEpisode): void {
-    const start = Math.max(episode.start, episode.peak.tick - MAX_CLIP_TICKS / 2);
-    if (episode.measuredUntil >= start + MAX_CLIP_TICKS) this.cut(episode, start);
+  areRivals(a: Lead, b: Lead): boolean {
+    return a.episode === b.episode && this.voiceAt(a.peakTick) === this.voiceAt(b.peakTick);
   }
 
-  close(episode: OpenEpisode): void {
-    const latest = Math.min(episode.peak.tick - MAX_CLIP_TICKS / 2, episode.end - MAX_CLIP_TICKS);
-    this.cut(episode, Math.max(episode.start, latest));
-    if (!this.draft) return;
-    const { clip } = this.draft;
-    this.draft = null;
-
-    const [replaced] = this.kept.splice(MAX_CLIPS - 1);
-    const { startSec, durationSec, peakDb } = clip;
-    this.kept.push({ span: { startSec, durationSec }, peakDb });
-    this.kept.sort((a, b) => b.peakDb - a.peakDb || a.span.startSec - b.span.startSec);
-    void attempt(() => this.onClip(clip, replaced?.span ?? null));
+  holdsRivalOf(lead: Lead): boolean {
+    return this.kept.some((clip) => this.areRivals(clip, lead));
   }
 
-  private cut(episode: OpenEpisode, start: number): void {
-    const { tick, db } = episode.peak;
-    const dbToBeat = this.kept[MAX_CLIPS - 1]?.peakDb ?? -Infinity;
-    if (episode.isDoubtful || db <= dbToBeat || this.draft?.peakTick === tick) return;
-    const window = { start, end: start + MAX_CLIP_TICKS };
-    this.draft = { clip: clipAudio(this.sound, episode.snoresForClip, window, db), peakTick: tick };
+  wouldKeep(lead: Lead): boolean {
+    return this.placeFor(lead) !== null;
+  }
+
+  /** A draft that is not kept is never made into a clip. */
+  offer({ pieces, episode, peakTick, peakDb }: Draft): void {
+    const place = this.placeFor({ episode, peakTick, peakDb });
+    if (!place) return;
+    const { replaces } = place;
+    const others = this.kept.filter((clip) => clip !== replaces);
+    // Where two sleepers take turns, their clips must not overlap.
+    const clear = pieces.filter((piece) => {
+      const [from, to] = [Math.min(piece.start, peakTick), Math.max(piece.end, peakTick)];
+      return others.every(({ start, end }) => end <= from || to <= start);
+    });
+    if (!clear.some(({ start, end }) => start <= peakTick && peakTick < end)) return;
+
+    const clip = { episode, peakTick, peakDb, start: clear[0]!.start, end: clear.at(-1)!.end };
+    this.kept = [...others, clip].sort((a, b) => a.peakDb - b.peakDb || b.start - a.start);
+    const samples = clipSamples(clear, peakTick);
+    void attempt(() =>
+      this.onClip({ ...toSpan(clip), peakDb, samples }, replaces ? toSpan(replaces) : null),
+    );
+  }
+
+  private placeFor(lead: Lead): { replaces?: Kept } | null {
+    const { kept, voiceAt } = this;
+    const ifLouderThan = (clip: Kept) => (lead.peakDb > clip.peakDb ? { replaces: clip } : null);
+    const rival = kept.find((clip) => this.areRivals(clip, lead));
+    if (rival) return ifLouderThan(rival);
+    if (kept.length < MAX_CLIPS) return {};
+
+    const voice = voiceAt(lead.peakTick);
+    const own = kept.filter(({ peakTick }) => voiceAt(peakTick) === voice);
+    if (own.length >= MAX_CLIPS / 2) return ifLouderThan(own[0]!);
+    return { replaces: kept.find((clip) => !own.includes(clip)) };
   }
 }

@@ -1,6 +1,7 @@
 import { type GapReason, type Measurements, SAMPLE_RATE } from '@/types/detection';
 
-import { type DetectorOptions, Pipeline } from './Pipeline';
+import type { DetectorOptions } from './options';
+import { Pipeline } from './Pipeline';
 import { MAX_WRITE_SAMPLES } from './RecentSound';
 import { toSec, toTicks } from './ticks';
 
@@ -44,7 +45,7 @@ export class Detector {
 
   /** Includes the episode under way. */
   get episodeCount(): number {
-    return this.pipeline.episodes.count;
+    return this.pipeline.findings.episodes.count;
   }
 
   /** The level of the latest 100 ms. */
@@ -60,11 +61,6 @@ export class Detector {
   /** How far the latest 100 ms stood over the room: what the gate compares with its margin. */
   get overRoomDb(): number {
     return this.pipeline.overRoomDb;
-  }
-
-  /** The level above which the classifier wakes. */
-  get thresholdDb(): number {
-    return this.pipeline.thresholdDb;
   }
 
   /** When a sound last passed the gate. */
@@ -121,7 +117,7 @@ export class Detector {
   measurements(): Measurements {
     const isHeldUp = this.backlog.some(({ kind }) => kind !== 'audio');
     const ledger = isHeldUp ? this.ledgerWithBacklog() : this.pipeline.ledger;
-    return { ...ledger.measurements(), episodes: this.pipeline.episodes.list(), voiceprints: [] };
+    return { ...ledger.measurements(), ...this.pipeline.findings.describe() };
   }
 
   private ledgerWithBacklog() {
@@ -161,7 +157,7 @@ export class Detector {
     this.working = null;
   }
 
-  /** Stays synchronous until the classifier is needed, so a quiet room costs no promises. */
+  /** Stays synchronous until a network has to be waited for, so a quiet room costs no promises. */
   private workUntilAsking(): Promise<void> | null {
     for (;;) {
       const asking = this.pipeline.analyse();
@@ -174,11 +170,11 @@ export class Detector {
         next.samples = next.samples.subarray(piece.length);
         if (next.samples.length === 0) this.backlog.shift();
       } else {
-        const lastAsking = this.pipeline.classifyRest();
-        if (lastAsking) return lastAsking;
+        const { pipeline } = this;
+        const settling =
+          next.kind === 'gap' ? pipeline.skip(next.seconds, next.reason) : pipeline.settleAll();
+        if (settling) return settling;
         this.backlog.shift();
-        if (next.kind === 'gap') this.pipeline.skip(next.seconds, next.reason);
-        else this.pipeline.settleAll();
       }
     }
   }

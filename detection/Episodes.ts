@@ -1,10 +1,9 @@
 import type { Episode } from '@/types/detection';
 
-import type { Clips } from './Clips';
 import type { SnoreFrame } from './edges';
-import type { BandMeter } from './BandMeter';
-import { OpenEpisode } from './OpenEpisode';
-import { toTicks } from './ticks';
+import { Loudness } from './Loudness';
+import { OpenEpisode, type Snore } from './OpenEpisode';
+import { type Stretch, toTicks } from './ticks';
 
 /** From the end of one snore frame to the start of the next. */
 const JOIN_TICKS = toTicks(3);
@@ -13,6 +12,7 @@ const CONFIRM_TICKS = toTicks(15);
 
 /** Joins snore frames into episodes. */
 export class Episodes {
+  private readonly loudness = new Loudness();
   private readonly closed: Episode[] = [];
   private closedUntil = 0;
   private open: OpenEpisode | null = null;
@@ -20,10 +20,8 @@ export class Episodes {
   private unconfirmed: OpenEpisode | null = null;
   private lastFrameEnd = -Infinity;
 
-  constructor(
-    private readonly meter: BandMeter,
-    private readonly clips: Clips | null,
-  ) {}
+  /** `onSnore` gets each snore that counts, with its episode, whose end moves while it lasts. */
+  constructor(private readonly onSnore: (snore: Snore, episode: Stretch) => void) {}
 
   get count(): number {
     return this.closed.length + (this.open?.counted ? 1 : 0);
@@ -34,20 +32,20 @@ export class Episodes {
     return this.open?.counted?.end ?? this.closedUntil;
   }
 
-  get openSince(): number | undefined {
-    return (this.open ?? this.unconfirmed)?.start;
+  get openSince(): number {
+    return (this.open ?? this.unconfirmed)?.start ?? Infinity;
   }
 
   list(): Episode[] {
     return this.closed.concat(this.open?.counted ? this.open.toEpisode() : []);
   }
 
-  addSnoreFrame(frame: SnoreFrame, confidence: number): void {
+  add(frame: SnoreFrame): void {
     this.advance(frame.start);
-    this.open ??= this.begin(frame);
-    this.open.add(frame, confidence);
+    if (this.open) this.open.add(frame);
+    else this.open = this.begin(frame);
     this.lastFrameEnd = frame.end;
-    this.clips?.follow(this.open);
+    if (this.open.counted) this.passOnSnores(this.open);
   }
 
   /** Says that no further snore frame starts before `tick`. */
@@ -57,16 +55,12 @@ export class Episodes {
     if (pause > CONFIRM_TICKS) this.unconfirmed = null;
   }
 
-  close(): void {
-    this.advance(Infinity);
-  }
-
   private begin(frame: SnoreFrame): OpenEpisode {
     if (this.unconfirmed) {
       this.unconfirmed.isConfirmed = true;
       this.end(this.unconfirmed);
     }
-    const episode = new OpenEpisode(this.meter, frame);
+    const episode = new OpenEpisode(this.loudness, frame);
     episode.isConfirmed = frame.start - this.lastFrameEnd <= CONFIRM_TICKS;
     return episode;
   }
@@ -76,9 +70,13 @@ export class Episodes {
     this.open = null;
     this.unconfirmed = counted ? null : episode;
     if (!counted) return;
-    episode.measureRun();
+    episode.finish();
     this.closed.push(episode.toEpisode());
     this.closedUntil = counted.end;
-    this.clips?.close(episode);
+    this.passOnSnores(episode);
+  }
+
+  private passOnSnores(episode: OpenEpisode): void {
+    for (const snore of episode.newSnores.splice(0)) this.onSnore(snore, episode);
   }
 }

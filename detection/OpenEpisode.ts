@@ -1,26 +1,22 @@
 import type { Episode } from '@/types/detection';
-import { clamp } from '@/utils/numbers';
+import { clamp, sumOf } from '@/utils/numbers';
 
-import { roundDb } from './decibels';
+import { roundDb, toDb, toPower } from './decibels';
 import { type SnoreFrame, snoresIn } from './edges';
-import { type BandMeter, WHOLE_SOUND } from './BandMeter';
+import type { Loudness, Measurement } from './Loudness';
 import { FRAME_TICKS, type Stretch, toSpan, toTicks } from './ticks';
 
 export const MIN_EPISODE_SEC = 1;
 const MIN_EPISODE_TICKS = toTicks(MIN_EPISODE_SEC);
 /** Unbroken snoring is measured in pieces, before its levels leave memory. */
 const MAX_RUN_FRAMES = 10;
-const REMEMBERED_TICKS = toTicks(60);
+/** More doubtful sounds in a row than this are no word beside the snoring, but the snoring itself. */
+const MAX_DOUBTED = 3;
 
-interface Loudness {
-  energy: number;
-  ticks: number;
-  peakDb: number;
-  peakTick: number;
-  countedUntil: number;
+export interface Snore extends Measurement {
+  /** How many snore frames hold it. None if all of them are doubtful. */
+  witnesses: number;
 }
-
-const UNMEASURED: Loudness = { energy: 0, ticks: 0, peakDb: -1, peakTick: 0, countedUntil: 0 };
 
 const isClear = (frame: SnoreFrame) => !frame.isDoubtful;
 
@@ -28,26 +24,30 @@ const isClear = (frame: SnoreFrame) => !frame.isDoubtful;
 export class OpenEpisode implements Stretch {
   readonly start: number;
   end: number;
-  lastFrameEnd: number;
-  /** Every frame so far was doubtful. */
-  isDoubtful = true;
   /** Another snore was heard a few breaths before or after it. */
   isConfirmed = false;
-  /** The measured snores of the last minute, in order and apart from each other. */
-  private readonly snores: (Stretch & { isSeconded: boolean })[] = [];
-  private run: SnoreFrame[] = [];
-  private runIsNew = true;
-  private loudness = UNMEASURED;
-  private confidenceSum = 0;
-  private frameCount = 0;
+  /** Snores that have been counted, for the caller to take. */
+  readonly newSnores: Snore[] = [];
+  /** The overlapping frames that are still to be measured, and the frame before them. */
+  private run: SnoreFrame[];
+  private beforeRun: SnoreFrame[] = [];
+  private lastFrame: SnoreFrame;
+  /** The latest sounds of doubtful frames alone. A clear snore shows that they may be words. */
+  private doubted: Snore[] = [];
+  private measuredUntil = 0;
+  private total = { energy: 0, ticks: 0, peakDb: 0 };
+  private confidenceSum: number;
+  private frameCount = 1;
 
   constructor(
-    private readonly meter: BandMeter,
-    private readonly first: SnoreFrame,
+    private readonly loudness: Loudness,
+    private readonly firstFrame: SnoreFrame,
   ) {
-    this.start = first.sound.start;
-    this.end = first.sound.end;
-    this.lastFrameEnd = first.end;
+    this.start = firstFrame.sound.start;
+    this.end = firstFrame.sound.end;
+    this.lastFrame = firstFrame;
+    this.run = [firstFrame];
+    this.confidenceSum = firstFrame.confidence;
   }
 
   /** The time that it counts as: none for a lone short sound, a frame for a confirmed one. */
@@ -55,94 +55,79 @@ export class OpenEpisode implements Stretch {
     if (this.end - this.start >= MIN_EPISODE_TICKS) return this;
     if (!this.isConfirmed) return null;
     const centred = Math.floor((this.start + this.end - FRAME_TICKS) / 2);
-    const start = clamp(centred, this.first.start, this.lastFrameEnd - FRAME_TICKS);
+    const start = clamp(centred, this.firstFrame.start, this.lastFrame.start);
     return { start, end: start + FRAME_TICKS };
   }
 
-  get measuredUntil(): number {
-    return this.run[0]?.start ?? this.end;
-  }
-
-  /** The loudest tick of the measured snores. */
-  get peak(): { tick: number; db: number } {
-    return { tick: this.loudness.peakTick, db: roundDb(this.loudness.peakDb) };
-  }
-
-  /**
-   * Every sound lies in two frames at least. One that only a single frame or only doubtful ones take
-   * for a snore may be a word, so it is left out unless it is the peak, which a clip must hold.
-   */
-  get snoresForClip(): Stretch[] {
-    const { tick } = this.peak;
-    return this.snores.filter(
-      ({ start, end, isSeconded }) => isSeconded || (start <= tick && tick < end),
-    );
-  }
-
-  add(frame: SnoreFrame, confidence: number): void {
-    const isApart = frame.start > this.lastFrameEnd;
+  add(frame: SnoreFrame): void {
+    const isApart = frame.start > this.lastFrame.end;
     if (isApart || this.run.length === MAX_RUN_FRAMES) {
-      this.measureRun();
-      this.runIsNew = isApart;
-    }
-    if (this.isDoubtful && isClear(frame)) {
-      // What was measured until now may be a word, which must not stay the peak.
-      this.isDoubtful = false;
-      this.loudness = UNMEASURED;
-      this.runIsNew = true;
+      this.endRun();
+      this.beforeRun = isApart ? [] : [this.lastFrame];
     }
     this.run.push(frame);
+    this.lastFrame = frame;
     this.end = Math.max(this.end, frame.sound.end);
-    this.lastFrameEnd = frame.end;
-    this.confidenceSum += confidence;
+    this.confidenceSum += frame.confidence;
     this.frameCount++;
   }
 
-  /** Brings `snoresForClip` and `peak` up to the latest frame. */
-  measureRun(): void {
-    const snores = this.snoresOfRun();
-    this.loudness = this.loudnessWith(snores);
-    for (const snore of snores) {
-      const frames = this.run.filter(({ start, end }) => start < snore.end && snore.start < end);
-      const isSeconded = frames.length > 1 && frames.some(isClear);
-      const last = this.snores.at(-1);
-      if (last && snore.start <= last.end) {
-        last.end = Math.max(last.end, snore.end);
-        last.isSeconded ||= isSeconded;
-      } else {
-        this.snores.push({ ...snore, isSeconded });
-      }
-    }
-    this.run = [];
-    while (this.snores[0] && this.snores[0].end < this.end - REMEMBERED_TICKS) this.snores.shift();
+  /** Counts its last snores. */
+  finish(): void {
+    this.endRun();
+    if (this.total.ticks === 0) this.count(this.doubted);
   }
 
   toEpisode(): Episode {
-    const { energy, ticks, peakDb } = this.loudnessWith(this.snoresOfRun());
+    const counts = this.run.some(isClear) || this.total.ticks === 0;
+    const latest = this.totalWith(counts ? this.snoresOfRun() : []);
+    const { energy, ticks, peakDb } = latest.ticks > 0 ? latest : this.totalWith(this.doubted);
     return {
       ...toSpan(this.counted ?? this),
       peakDb: roundDb(peakDb),
-      meanDb: roundDb(Math.min(peakDb, 10 * Math.log10(energy / ticks))),
+      meanDb: roundDb(Math.min(peakDb, toDb(energy / ticks))),
       confidence: Math.round((100 * this.confidenceSum) / this.frameCount) / 100,
     };
   }
 
-  private snoresOfRun(): Stretch[] {
-    const counts = this.isDoubtful || this.run.some(isClear);
-    return counts ? snoresIn(this.run, this.runIsNew) : [];
+  private endRun(): void {
+    const snores = this.snoresOfRun();
+    this.measuredUntil = snores.at(-1)?.end ?? this.measuredUntil;
+    if (this.run.some(isClear) && snores.length > 0) {
+      this.doubted = [];
+      this.count(snores);
+    } else {
+      this.doubted.push(...snores);
+      this.count(this.doubted.splice(0, this.doubted.length - MAX_DOUBTED));
+    }
+    this.run = [];
   }
 
-  private loudnessWith(snores: Stretch[]): Loudness {
-    const sum = { ...this.loudness };
-    for (const { start, end } of snores) {
-      for (let tick = Math.max(start, sum.countedUntil); tick < end; tick++) {
-        const db = this.meter.levelAt(tick, WHOLE_SOUND);
-        sum.energy += 10 ** (db / 10);
-        sum.ticks++;
-        sum.countedUntil = tick + 1;
-        if (db > sum.peakDb) [sum.peakDb, sum.peakTick] = [db, tick];
-      }
-    }
-    return sum;
+  private snoresOfRun(): Snore[] {
+    const { run, beforeRun, measuredUntil } = this;
+    const isContinued = beforeRun.some(isClear);
+    return snoresIn(run, !isContinued)
+      .filter(({ end }) => end > measuredUntil)
+      .map(({ start, end }) => {
+        const snore = { start: Math.max(start, measuredUntil), end };
+        const frames = beforeRun.concat(run).filter((each) => each.start < end && start < each.end);
+        const witnesses = frames.some(isClear) ? frames.length : 0;
+        return { ...this.loudness.measure(snore, run[0]!.room), witnesses };
+      });
+  }
+
+  private count(snores: Snore[]): void {
+    this.total = this.totalWith(snores);
+    for (const snore of snores) this.loudness.remember(snore);
+    this.newSnores.push(...snores);
+  }
+
+  private totalWith(snores: Snore[]) {
+    const { energy, ticks, peakDb } = this.total;
+    return {
+      energy: energy + sumOf(snores, ({ start, end, meanDb }) => (end - start) * toPower(meanDb)),
+      ticks: ticks + sumOf(snores, ({ start, end }) => end - start),
+      peakDb: Math.max(peakDb, ...snores.map((snore) => snore.peakDb)),
+    };
   }
 }

@@ -1,41 +1,31 @@
-import type { Classifier, Network, Verdict } from '@/types/classifier';
-import { type GapReason, SAMPLE_RATE, type Sensitivity } from '@/types/detection';
+import type { Verdict } from '@/types/classifier';
+import { type GapReason, SAMPLE_RATE } from '@/types/detection';
 
 import { Ambience } from './Ambience';
-import { type ClipListener, Clips } from './Clips';
-import { snoreFrame } from './edges';
-import { Episodes } from './Episodes';
-import { Gate, GATE_MARGIN_DB } from './Gate';
 import { BandMeter, WHOLE_SOUND } from './BandMeter';
-import { ONE_BAND_METER } from './oneBandMeter';
+import { type SnoreFrame, soundInFrame } from './edges';
+import { Findings } from './Findings';
+import { Gate, GATE_MARGIN_DB } from './Gate';
+import type { DetectorOptions } from './options';
 import { RecentSound } from './RecentSound';
 import { Supervisor } from './Supervisor';
-import { HOP_TICKS, TICK_SAMPLES, toTicks } from './ticks';
+import { FRAME_TICKS, HOP_TICKS, TICK_SAMPLES, toTicks } from './ticks';
 import { TimeLedger } from './TimeLedger';
 
 export const SNORE_CONFIDENCE = 0.6;
 const PRE_BUFFER_TICKS = toTicks(5);
 
-export interface DetectorOptions {
-  classifier: Classifier;
-  /** The bundled `meter` graph. */
-  meter?: Network;
-  sensitivity: Sensitivity;
-  /** Added to RMS dBFS to estimate the sound level in the room. */
-  dbOffset: number;
-  /** Until this much of the night has passed, audio feeds only the baseline. */
-  delaySec?: number;
-  onClip?: ClipListener;
-}
-
-/** Takes audio tick by tick through meter, gate, classifier and episodes. One call at a time. */
+/**
+ * Takes audio tick by tick through meter, gate and classifier. One call at a time: a method that
+ * returns a promise has stopped to ask a network, and must be called again after that.
+ */
 export class Pipeline {
   readonly ledger = new TimeLedger();
-  readonly sound: RecentSound;
-  readonly gate: Gate;
-  readonly episodes: Episodes;
-  readonly supervisor: Supervisor;
+  readonly sound = new RecentSound();
   readonly room: Ambience;
+  readonly gate: Gate;
+  readonly supervisor: Supervisor;
+  readonly findings: Findings;
   levelDb = 0;
   overRoomDb = 0;
 
@@ -47,62 +37,58 @@ export class Pipeline {
   private gapSamples = 0;
 
   constructor(options: DetectorOptions) {
-    const {
-      classifier,
-      meter = ONE_BAND_METER,
-      sensitivity,
-      dbOffset,
-      delaySec = 0,
-      onClip,
-    } = options;
-    this.marginDb = GATE_MARGIN_DB[sensitivity];
-    this.delayTicks = toTicks(delaySec);
-    this.sound = new RecentSound();
-    this.meter = new BandMeter(meter, this.sound, dbOffset);
+    this.marginDb = GATE_MARGIN_DB[options.sensitivity];
+    this.delayTicks = toTicks(options.delaySec ?? 0);
+    this.meter = new BandMeter(options.meter, this.sound, options.dbOffset);
     this.room = new Ambience(this.meter);
     this.gate = new Gate(this.delayTicks);
-    this.episodes = new Episodes(this.meter, onClip ? new Clips(this.sound, onClip) : null);
-    this.supervisor = new Supervisor(classifier, this.sound, {
-      onVerdict: (start, verdict) => this.take(start, verdict),
+    this.findings = new Findings(this.sound, options);
+    this.supervisor = new Supervisor(options.classifier, this.sound, {
+      onVerdict: (start, verdict) => this.findings.take(start, verdict, this.sort(start, verdict)),
       onFailure: () => {
-        this.episodes.close();
+        this.findings.interrupt();
         this.ledger.failSince(this.unjudgedSince);
       },
     });
   }
 
-  get thresholdDb(): number {
-    return this.room.baselines[WHOLE_SOUND]!.db + this.marginDb;
-  }
-
   /** Where the listened time that still lacks a verdict begins. */
   get unjudgedSince(): number {
-    return Math.max(this.supervisor.waitingSince ?? this.ledger.now, this.episodes.until);
+    return Math.max(this.supervisor.waitingSince ?? this.ledger.now, this.findings.episodes.until);
   }
 
-  /**
-   * Analyses the audio written to `sound`. Null means that it is done. A promise means that it
-   * stopped to ask a network, and must be called again after that.
-   */
+  /** Analyses the audio written to `sound`. */
   analyse(): Promise<void> | null {
-    while (this.sound.samplesFrom(this.ledger.now) >= TICK_SAMPLES) {
-      const tick = this.ledger.now;
-      const asking = tick < this.meter.until ? this.step(tick) : this.meter.read(tick);
+    const { sound, ledger, meter } = this;
+    while (ledger.now < meter.until || sound.samplesFrom(ledger.now) >= TICK_SAMPLES) {
+      const tick = ledger.now;
+      const asking = tick < meter.until ? this.step(tick) : meter.read(tick);
       if (asking) return asking;
     }
+    const { waitingSince = Infinity } = this.supervisor;
+    const { neededSince } = this.findings;
+    sound.forgetBefore(Math.min(neededSince, waitingSince, ledger.now - PRE_BUFFER_TICKS));
     return null;
   }
 
-  /** Before a gap or the finish, so that a snore under way is not lost with its next frame. */
-  classifyRest(): Promise<void> | null {
-    const start = this.gate.lastFrame(this.ledger.now);
-    return start === null || this.supervisor.hasFailed ? null : this.supervisor.classify(start);
+  skip(seconds: number, reason: GapReason): Promise<void> | null {
+    const isNoticed = Math.round(this.gapSamples + seconds * SAMPLE_RATE) >= TICK_SAMPLES / 2;
+    const asking = isNoticed ? this.settleAll() : null;
+    if (asking) return asking;
+    this.gapSamples += seconds * SAMPLE_RATE;
+    if (isNoticed) this.markGap(reason);
+    return null;
   }
 
-  skip(seconds: number, reason: GapReason): void {
-    this.gapSamples += seconds * SAMPLE_RATE;
-    if (Math.round(this.gapSamples) < TICK_SAMPLES / 2) return;
-    this.settleAll();
+  /** Settles every verdict, also on a snore that is under way, and closes its episode. */
+  settleAll(): Promise<void> | null {
+    const start = this.gate.lastFrame(this.ledger.now);
+    if (start !== null && !this.supervisor.hasFailed) return this.supervisor.classify(start);
+    this.supervisor.demandVerdicts(this.ledger.now);
+    return this.findings.settle();
+  }
+
+  private markGap(reason: GapReason): void {
     // A tick that the gap cut short cannot be metered, so it belongs to the gap.
     this.gapSamples += this.sound.samplesFrom(this.ledger.now);
     const ticks = Math.round(Math.round(this.gapSamples) / TICK_SAMPLES);
@@ -113,58 +99,49 @@ export class Pipeline {
     this.gate.restartAt(this.ledger.now);
   }
 
-  /** Settles every verdict and closes the episode under way. */
-  settleAll(): void {
-    this.supervisor.demandVerdicts(this.ledger.now);
-    this.episodes.close();
-    this.gate.restartAt(this.ledger.now);
-  }
-
   private step(tick: number): Promise<void> | null {
-    const neededSince = this.episodes.openSince ?? this.supervisor.waitingSince ?? tick;
-    this.sound.forgetBefore(Math.min(neededSince, tick + 1 - PRE_BUFFER_TICKS));
-
+    const { ledger, room, gate, supervisor } = this;
     const db = this.meter.levelAt(tick, WHOLE_SOUND);
     const isMetered = db >= 0;
-    if (!isMetered && !this.supervisor.hasFailed) this.supervisor.fail(tick);
+    if (!isMetered && !supervisor.hasFailed) supervisor.fail(tick);
     this.levelDb = isMetered ? db : 0;
-    this.overRoomDb = this.room.riseAt(tick);
+    this.overRoomDb = room.riseAt(tick);
 
-    const isListening = tick >= this.delayTicks && !this.supervisor.hasFailed;
+    const { hasFailed } = supervisor;
+    const isListening = tick >= this.delayTicks && !hasFailed;
     const isLoud = isListening && this.overRoomDb > this.marginDb;
     // A loud tick waits for its verdict, or a snore just after Start would become the room.
-    if (isLoud || !isMetered) this.room.leaveOut(tick, tick + 1);
-    else this.room.include(tick);
+    if (isLoud || !isMetered) room.leaveOut(tick, tick + 1);
+    else room.include(tick);
 
     if (isListening) {
-      this.ledger.addListenedTick(db, this.room);
-      const frameStart = this.gate.step(tick, isLoud);
-      if (frameStart !== null) return this.supervisor.classify(frameStart);
-      const nextStart = this.gate.earliestStart(tick + 1);
-      this.supervisor.advance(tick + 1, nextStart);
-      this.episodes.advance(this.supervisor.waitingSince ?? nextStart);
-    } else if (this.supervisor.hasFailed) {
-      this.ledger.addGap(1, 'detectorFailed');
-      this.gate.restartAt(tick + 1);
-      return this.supervisor.retryIfDue(tick + 1);
-    } else {
-      this.ledger.addDelayTick();
+      ledger.addListenedTick(db, room);
+      const frameStart = gate.step(tick, isLoud);
+      if (frameStart !== null) return supervisor.classify(frameStart);
+      return this.findings.advance(supervisor.advance(tick + 1, gate.earliestStart(tick + 1)));
     }
+    if (hasFailed) {
+      ledger.addGap(1, 'detectorFailed');
+      gate.restartAt(tick + 1);
+      return supervisor.retryIfDue(tick + 1);
+    }
+    ledger.addDelayTick();
     return null;
   }
 
-  private take(start: number, { snore, isDoubtful }: Verdict): void {
-    if (snore >= SNORE_CONFIDENCE) {
-      const frame = snoreFrame(this.meter, start, this.room, this.marginDb);
-      this.room.leaveOut(start, frame.end);
-      this.snoreFramesUntil = frame.end;
-      this.episodes.addSnoreFrame({ ...frame, isDoubtful }, snore);
-    } else {
+  /** A snore frame stays out of the room's baseline, and any other sound goes into it. */
+  private sort(start: number, { snore, isDoubtful = false }: Verdict): SnoreFrame | null {
+    if (snore < SNORE_CONFIDENCE) {
       // Sound in the second half is also in the next frame, which decides on it.
-      const middle = start + HOP_TICKS;
-      for (let tick = Math.max(start, this.snoreFramesUntil); tick < middle; tick++) {
+      for (let tick = Math.max(start, this.snoreFramesUntil); tick < start + HOP_TICKS; tick++) {
         this.room.include(tick);
       }
+      return null;
     }
+    const room = this.room.backdrop();
+    const sound = soundInFrame(start, room, this.marginDb);
+    const end = (this.snoreFramesUntil = start + FRAME_TICKS);
+    this.room.leaveOut(start, end);
+    return { start, end, room, sound, confidence: snore, isDoubtful };
   }
 }

@@ -1,6 +1,6 @@
 import { TICK_SAMPLES, toTicks } from './ticks';
 
-/** Room for a whole clip, the pause that ends its episode and the latest verdict allowed. */
+/** Room for a whole clip, the wait for talk after it and the latest verdict allowed. */
 export const RING_TICKS = toTicks(70);
 const RING_SAMPLES = RING_TICKS * TICK_SAMPLES;
 

@@ -46,15 +46,16 @@ export class Supervisor {
     }
   }
 
-  /** Says that no further frame starts before `nextStart`. */
-  advance(now: number, nextStart: number): void {
-    if (this.waiting.length === 0) return;
-    if (now - this.waiting[0]! > MAX_VERDICT_WAIT_TICKS) return this.demandVerdicts(now);
+  /** Says that no further frame starts before `nextStart`. Returns how far the verdicts reach. */
+  advance(now: number, nextStart: number): number {
+    if (this.waiting.length === 0) return nextStart;
     try {
-      this.settle(this.classifier.advance(toSec(nextStart)));
+      if (now - this.waiting[0]! > MAX_VERDICT_WAIT_TICKS) this.demandVerdicts(now);
+      else this.settle(this.classifier.advance(toSec(nextStart)));
     } catch {
       this.fail(now);
     }
+    return this.waitingSince ?? nextStart;
   }
 
   demandVerdicts(now: number): void {

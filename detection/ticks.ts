@@ -19,3 +19,14 @@ export const toSec = (ticks: number) => ticks / TICKS_PER_SEC;
 export function toSpan({ start, end }: Stretch): Span {
   return spanBetween(toSec(start), toSec(end));
 }
+
+/** In order, with those that touch or overlap made one. */
+export function joinStretches(stretches: Stretch[]): Stretch[] {
+  const joined: Stretch[] = [];
+  for (const { start, end } of stretches.slice().sort((a, b) => a.start - b.start)) {
+    const last = joined.at(-1);
+    if (last && start <= last.end) last.end = Math.max(last.end, end);
+    else joined.push({ start, end });
+  }
+  return joined;
+}

@@ -17,3 +17,21 @@ export function joinSamples(buffers: Float32Array[]): Float32Array {
   }
   return joined;
 }
+
+export function meanOf(samples: Float32Array): number {
+  let sum = 0;
+  for (let i = 0, n = samples.length; i < n; i++) sum += samples[i]!;
+  return sum / samples.length;
+}
+
+/** The mean square about the mean, since a microphone's DC offset is not sound. */
+export function powerOf(samples: Float32Array): number {
+  let sum = 0;
+  let squares = 0;
+  for (let i = 0, n = samples.length; i < n; i++) {
+    const sample = samples[i]!;
+    sum += sample;
+    squares += sample * sample;
+  }
+  return Math.max(0, squares / samples.length - (sum / samples.length) ** 2);
+}

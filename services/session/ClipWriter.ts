@@ -1,5 +1,4 @@
 import { clipPath } from '@/data/night/clips';
-import { MAX_CLIPS } from '@/detection/Clips';
 import type { Adapters } from '@/types/adapters';
 import type { ClipAudio, Span } from '@/types/detection';
 import type { StoredClip } from '@/types/recordings';
@@ -14,7 +13,8 @@ export class ClipWriter {
   /** Only clips whose files are complete, in time order. */
   stored: StoredClip[] = [];
   private waiting: ClipAudio[] = [];
-  private readonly outrankedStarts = new Set<number>();
+  /** By each clip's start, the starts of those that have held its place. */
+  private readonly forerunners = new Map<number, number[]>();
   private closed = false;
 
   /** Resolves when no clip is left waiting. */
@@ -32,8 +32,12 @@ export class ClipWriter {
 
   add(clip: ClipAudio, replaces: Span | null): void {
     if (this.closed) return;
-    if (replaces) this.outrankedStarts.add(replaces.startSec);
-    this.waiting = [...this.waiting.filter((other) => !this.isOutranked(other)), clip];
+    const forerunners = replaces ? [replaces.startSec, ...this.forerunnersOf(replaces)] : [];
+    this.forerunners.set(clip.startSec, forerunners);
+    this.waiting = [
+      ...this.waiting.filter(({ startSec }) => !forerunners.includes(startSec)),
+      clip,
+    ];
     void this.drain();
   }
 
@@ -43,24 +47,33 @@ export class ClipWriter {
     this.waiting = [];
   }
 
-  private isOutranked(clip: Span): boolean {
-    return this.outrankedStarts.has(clip.startSec);
+  private forerunnersOf(clip: Span): number[] {
+    return this.forerunners.get(clip.startSec) ?? [];
   }
 
-  private async write({ startSec, durationSec, samples }: ClipAudio): Promise<void> {
+  private async write(clip: ClipAudio): Promise<void> {
     const { clipStore, device } = this.adapters;
+    const { startSec, durationSec } = clip;
     if ((await device.freeBytes()) < RESERVED_BYTES) return;
-    const path = clipPath(this.recordingId, { startSec, durationSec });
-    const sizeBytes = await clipStore.encode(path, samples);
+    // A clip with the same start has the same file, which no row may name while it is rewritten.
+    const others = this.stored.filter((other) => other.startSec !== startSec);
+    if (others.length < this.stored.length) await this.save(others);
+    if (this.closed) return;
+
+    const path = clipPath(this.recordingId, clip);
+    const sizeBytes = await clipStore.encode(path, clip.samples);
     if (this.closed) return clipStore.remove(path);
 
     // The quieter clip goes only now, so that a failed write costs nothing already kept.
-    const evicted =
-      this.stored.length >= MAX_CLIPS && this.stored.find((clip) => this.isOutranked(clip));
-    const kept = this.stored.filter((clip) => clip !== evicted);
-    this.stored = [...kept, { startSec, durationSec, sizeBytes, starred: false }];
-    if (!evicted) return;
+    const evicted = others.find((other) => this.forerunnersOf(clip).includes(other.startSec));
+    const kept = others.filter((other) => other !== evicted);
+    await this.save([...kept, { startSec, durationSec, sizeBytes, starred: false }]);
+    if (evicted && !this.closed) await clipStore.remove(clipPath(this.recordingId, evicted));
+  }
+
+  private async save(clips: StoredClip[]): Promise<void> {
+    if (this.closed) return;
+    this.stored = clips.sort((a, b) => a.startSec - b.startSec);
     await this.saveRow();
-    if (!this.closed) await clipStore.remove(clipPath(this.recordingId, evicted));
   }
 }

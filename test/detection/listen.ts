@@ -9,6 +9,13 @@ export const ROOM_DB = 30;
 /** From and to in seconds, and the level in dB. */
 export type Burst = [from: number, to: number, db: number];
 
+/** The largest sample of a clip of `tones`. */
+export const TONE_PEAK = 0.4;
+
+/** Snores of 2 s, from 10 s on. */
+export const everyFourSeconds = (count: number, db: number) =>
+  Array.from({ length: count }, (_, i): Burst => [10 + 4 * i, 12 + 4 * i, db]);
+
 const ticksByLevel = new Map<number, Float32Array>();
 
 /** A tone that the meter reads exactly: the room's level, but for the bursts. Later ones win. */

@@ -8,9 +8,10 @@ import { SENSITIVITIES } from '@/types/detection';
 import { analyzeAudio } from './analyzeAudio';
 import { decode, InputError } from './decode';
 import { loadNetwork } from './networks';
-import { formatReport, timecode } from './report';
+import { formatReport, printedPartOf, timecode } from './report';
 
-const USAGE = 'Usage: npm run -s analyze -- FILE [--sensitivity low|medium|high] [--json]';
+const USAGE =
+  'Usage: npm run -s analyze -- FILE [--sensitivity low|medium|high] [--shared-room] [--json]';
 const PROGRESS_EVERY_MS = 200;
 const ERASE_LINE = '\r\x1b[K';
 
@@ -20,6 +21,7 @@ function readArguments() {
       allowPositionals: true,
       options: {
         sensitivity: { type: 'string', default: 'medium' },
+        'shared-room': { type: 'boolean', default: false },
         json: { type: 'boolean' },
         help: { type: 'boolean', short: 'h' },
       },
@@ -59,11 +61,14 @@ async function main(): Promise<void> {
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   let isDamaged = false;
   const chunks = decode(path, () => (isDamaged = true));
-  const analysis = await analyzeAudio(chunks, {
+  const sharesRoom = values['shared-room'];
+  const heard = await analyzeAudio(chunks, {
     classifier: await createClassifier(loadNetwork),
     sensitivity,
+    sharesRoom,
     onProgress: progressLine(),
   }).finally(() => showStatus(''));
+  const analysis = printedPartOf(heard, sharesRoom);
 
   console.log(values.json ? JSON.stringify(analysis, null, 2) : formatReport(analysis));
   if (isDamaged) {

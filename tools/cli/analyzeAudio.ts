@@ -3,10 +3,10 @@ import { totalsOf } from '@/detection/score';
 import type { ClipAudio, Measurements, Sensitivity } from '@/types/detection';
 import type { NightTotals } from '@/types/records';
 
+import { RECORDING_DB_OFFSET } from './dbOffset';
 import { loadNetwork } from './networks';
 
-/** A file says nothing about its microphone, so full scale is taken to be 100 dB. */
-export const RECORDING_DB_OFFSET = 100;
+export { RECORDING_DB_OFFSET };
 
 export interface Analysis extends NightTotals, Measurements {
   sensitivity: Sensitivity;
@@ -14,20 +14,21 @@ export interface Analysis extends NightTotals, Measurements {
   clips: Omit<ClipAudio, 'samples'>[];
 }
 
-interface Options extends Pick<DetectorOptions, 'classifier' | 'sensitivity'> {
+interface Options extends Pick<DetectorOptions, 'classifier' | 'sensitivity' | 'sharesRoom'> {
   onProgress?: (detector: Detector) => void;
 }
 
 /** Runs a whole recording through the app's detector, as one night. */
 export async function analyzeAudio(
   chunks: AsyncIterable<Float32Array> | Iterable<Float32Array>,
-  { classifier, sensitivity, onProgress }: Options,
+  { classifier, sensitivity, sharesRoom, onProgress }: Options,
 ): Promise<Analysis> {
   const clips = new Map<number, Analysis['clips'][number]>();
   const detector = new Detector({
     classifier,
     meter: await loadNetwork('meter'),
     sensitivity,
+    sharesRoom,
     dbOffset: RECORDING_DB_OFFSET,
     onClip({ startSec, durationSec, peakDb }, replaces) {
       if (replaces) clips.delete(replaces.startSec);
@@ -46,6 +47,6 @@ export async function analyzeAudio(
     ...totalsOf(measurements),
     framesClassified: detector.framesClassified,
     ...measurements,
-    clips: [...clips.values()],
+    clips: [...clips.values()].sort((a, b) => a.startSec - b.startSec),
   };
 }

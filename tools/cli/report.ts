@@ -3,6 +3,7 @@ import { overlaps } from '@/utils/spans';
 
 import type { Analysis } from './analyzeAudio';
 
+const HEADINGS = ['Start', 'Seconds', 'Mean dB', 'Peak dB', 'Confidence', 'Clip', 'Voice'];
 const LABEL_WIDTH = 14;
 const COLUMN_WIDTH = 11;
 
@@ -12,7 +13,20 @@ export function timecode(seconds: number): string {
   return `${Math.floor(seconds / 3600)}:${minutesAndSeconds}`;
 }
 
-export function formatReport(analysis: Analysis): string {
+export type Printed = Omit<Analysis, 'voiceprints'>;
+
+/** Voices are told on every night, but mean something only in a shared room. */
+export function printedPartOf(
+  { voiceprints, ...analysis }: Analysis,
+  sharesRoom: boolean,
+): Printed {
+  const episodes = analysis.episodes.map(({ voice = 1, parts, ...episode }) =>
+    sharesRoom ? { ...episode, voice, parts } : episode,
+  );
+  return { ...analysis, episodes };
+}
+
+export function formatReport(analysis: Printed): string {
   return [
     summary(analysis),
     ...(analysis.episodes.length > 0 ? [episodeTable(analysis)] : []),
@@ -20,7 +34,7 @@ export function formatReport(analysis: Analysis): string {
   ].join('\n\n');
 }
 
-function summary(analysis: Analysis): string {
+function summary(analysis: Printed): string {
   const { score, elapsedSec, listenedSec, snoreMin, snorePct, meanDb, peakDb } = analysis;
   const lines = {
     'Snore Score': score === null ? `Too short (needs ${MIN_SCORED_MIN} min)` : `${score} of 100`,
@@ -37,14 +51,15 @@ function summary(analysis: Analysis): string {
     .join('\n');
 }
 
-function episodeTable({ episodes, clips }: Analysis): string {
+function episodeTable({ episodes, clips }: Printed): string {
   const rows = episodes.map((episode) => [
     timecode(episode.startSec),
     ...[episode.durationSec, episode.meanDb, episode.peakDb].map((value) => value.toFixed(1)),
     episode.confidence.toFixed(2),
     clips.some((clip) => overlaps(clip, episode)) ? 'yes' : 'no',
+    ...(episode.voice ? [String(episode.voice)] : []),
   ]);
-  return [['Start', 'Seconds', 'Mean dB', 'Peak dB', 'Confidence', 'Clip'], ...rows]
+  return [HEADINGS.slice(0, rows[0]?.length), ...rows]
     .map((row) => row.map((cell) => cell.padStart(COLUMN_WIDTH)).join(''))
     .join('\n');
 }

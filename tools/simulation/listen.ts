@@ -1,10 +1,11 @@
 import { Detector, type DetectorOptions } from '@/detection/Detector';
 import type { Classifier } from '@/types/classifier';
-import type { ClipAudio, Span } from '@/types/detection';
+import type { ClipAudio } from '@/types/detection';
 
+import { ONE_BAND_METER } from './oneBandMeter';
 import { chunksOf, type Scene } from './sounds';
 
-export { ONE_BAND_METER } from '@/detection/oneBandMeter';
+export { ONE_BAND_METER };
 
 /** What the gate and the episode rules find by themselves. */
 export const EVERY_SOUND_A_SNORE: Classifier = {
@@ -15,12 +16,18 @@ export const EVERY_SOUND_A_SNORE: Classifier = {
 
 /** A detector that takes every sound for a snore, unless given another classifier. */
 export function startDetector(options: Partial<DetectorOptions> = {}) {
-  const clips: (ClipAudio & { replaces: Span | null })[] = [];
+  /** Those that a night would keep. */
+  const clips: ClipAudio[] = [];
   const detector = new Detector({
     classifier: EVERY_SOUND_A_SNORE,
+    meter: ONE_BAND_METER,
     sensitivity: 'medium',
     dbOffset: 100,
-    onClip: (clip, replaces) => clips.push({ ...clip, replaces }),
+    onClip: (clip, replaces) => {
+      const outranked = clips.findIndex(({ startSec }) => startSec === replaces?.startSec);
+      if (outranked >= 0) clips.splice(outranked, 1);
+      clips.push(clip);
+    },
     ...options,
   });
   return { detector, clips };

@@ -1,8 +1,8 @@
-import { RECORDING_DB_OFFSET } from '@/tools/cli/analyzeAudio';
+import { RECORDING_DB_OFFSET } from '@/tools/cli/dbOffset';
 import { toDb } from '@/detection/decibels';
-import { powerOf } from '@/detection/oneBandMeter';
 import { TICK_SAMPLES } from '@/detection/ticks';
 import { SAMPLE_RATE } from '@/types/detection';
+import { powerOf } from '@/utils/pcm';
 
 export interface SoundOptions {
   /** As the detector reads it with an offset of 100. */
