@@ -30,7 +30,8 @@ export function createChimePlayer(session: AudioSession): ChimePlayer {
   }
 
   async function ringWake(): Promise<void> {
-    if (isAudible()) return playAlarm(SOUND_ASSETS.wake, 1);
+    await playAlarm(SOUND_ASSETS.wake, 1);
+    if (isAudible()) return;
     await vibrate('high');
     throw new Error('The volume is too low for the chime.');
   }

@@ -62,6 +62,7 @@ const withExtensionCatalog: ConfigPlugin = (config) =>
 
 /** Xcode takes files for translations of one another only in a variant group. Expo makes none. */
 function addLocalisedResource(project: XcodeProject, name: string, paths: Record<string, string>) {
+  if (project.findPBXVariantGroupKey({ name })) return;
   const group = project.pbxCreateVariantGroup(name);
   for (const [language, path] of Object.entries(paths)) {
     const fileRef = project.generateUuid();

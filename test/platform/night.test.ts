@@ -74,6 +74,17 @@ describe('on a locked phone, with JavaScript timers frozen', () => {
     });
   });
 
+  test('the delay is counted down, and a wake chime at zero volume rings as a notice', async () => {
+    const { system, room } = await lockedNight({ delayMin: 15, wakeChime: '22:46' });
+    const { nightWatch, notifications } = system;
+    nightWatch.volume = 0;
+    expect(nightWatch.status.listensAtMs).toBe(Date.now() + 15 * 60_000);
+    await system.pass(16 * 60 + 2, room);
+    expect(nightWatch.status).toMatchObject({ title: 'Listening', listensAtMs: null });
+    expect(nightWatch.vibrations).toHaveLength(1);
+    expect(notifications.shown.get('wake').content.sound).toBe('wake.wav');
+  });
+
   test('a revoked permission interrupts the night', async () => {
     const { system, app, room } = await lockedNight();
     await system.pass(10, room);

@@ -30,7 +30,7 @@ async function scoredNight() {
 
 test('the widget follows a removed snore, and then the deleted night', async () => {
   const { system, app, night, episodes } = await scoredNight();
-  await app.nights.removeSnoring(night.id, episodes[1]);
+  await app.nights.correct(night.id, { kind: 'claim', stretch: episodes[1], isOwn: false });
   await settle();
   const { score } = (await lastReport(app)).night;
   expect(score).toBeLessThan(night.score);
