@@ -1,4 +1,5 @@
-import { EVERY_SOUND_A_SNORE, ONE_BAND_METER } from '@/tools/simulation/listen';
+import { EVERY_SOUND_A_SNORE } from '@/tools/simulation/listen';
+import { ONE_BAND_METER } from '@/tools/simulation/oneBandMeter';
 import type { Adapters } from '@/types/adapters';
 
 const nothing = async () => {};

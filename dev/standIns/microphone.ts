@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { RECORDING_DB_OFFSET } from '@/tools/cli/analyzeAudio';
+import { RECORDING_DB_OFFSET } from '@/tools/cli/dbOffset';
 import type { Microphone, MicrophoneListener } from '@/types/adapters';
 import { SAMPLE_RATE } from '@/types/detection';
 

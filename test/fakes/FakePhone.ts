@@ -3,7 +3,7 @@ import { setImmediate as idle } from 'node:timers/promises';
 
 import { openServices } from '@/services';
 import { createStores } from '@/stores';
-import { ONE_BAND_METER } from '@/detection/oneBandMeter';
+import { ONE_BAND_METER } from '@/tools/simulation/oneBandMeter';
 import type {
   Adapters,
   Chime,

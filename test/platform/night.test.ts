@@ -1,7 +1,10 @@
 import { Platform } from 'react-native';
 
 import { lastReport, sessionOf, stopAndReport } from '../support/app';
+import { silenceWarnings } from '../support/faults';
 import { lockedNight, settle } from './support';
+
+silenceWarnings();
 
 describe('on a locked phone, with JavaScript timers frozen', () => {
   test('acceptance check 7: a whole night is stopped from the Lock Screen, and the widget shows its score', async () => {

@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 import { createPhoneAdapters } from '@/platform';
 import { openServices } from '@/services';
 import { createStores } from '@/stores';
-import { ONE_BAND_METER } from '@/detection/oneBandMeter';
+import { ONE_BAND_METER } from '@/tools/simulation/oneBandMeter';
 import type { Settings } from '@/types/settings';
 
 import { scriptedClassifier } from '../fakes/scriptedClassifier';
@@ -42,9 +42,4 @@ export async function lockedNight(settings: Partial<Settings> = {}) {
   await system.moveApp('background');
   const at = (db: number) => tone(db + 100 - app.context.microphone.dbOffset);
   return { system, app, room: at(30), snore: at(55) };
-}
-
-export function sine(hertz: number, sampleRate: number, seconds = 1): Float32Array {
-  const step = (2 * Math.PI * hertz) / sampleRate;
-  return new Float32Array(sampleRate * seconds).map((_, i) => 0.5 * Math.sin(i * step));
 }

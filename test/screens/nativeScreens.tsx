@@ -32,7 +32,13 @@ afterAll(() => timers.mock.results.forEach(({ value }) => clearTimeout(value)));
 const isHost = (node) => typeof node.type === 'string';
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
 const isButton = ({ props }) => (props.role ?? props.accessibilityRole) === 'button';
-const labelOf = (node) => node.props.accessibilityLabel ?? (isButton(node) && textOf(node).trim());
+// The first line with a letter, since an icon is a Text too.
+const titleOf = (node) =>
+  node
+    .findAll(({ type }) => type === 'Text')
+    .map(textOf)
+    .find((text) => /\p{L}/u.test(text));
+const labelOf = (node) => node.props.accessibilityLabel ?? (isButton(node) && titleOf(node));
 
 /** Does something to the app, and waits for the screens to catch up. */
 export async function perform(action: () => unknown) {
