@@ -44,6 +44,7 @@ export const ACTIONS: Record<string, (app: Controls) => Promise<unknown>> = {
     );
   },
   'Load sample history': (app) => Promise.all([skipOnboarding(app), app.loadSampleHistory()]),
+  'Load a sample trial': (app) => Promise.all([skipOnboarding(app), app.loadSampleTrial()]),
   'Snore for 10 s': (app) => inANight(app, () => app.feedSound('snoring', 10)),
   'Feed an audio file': async (app) => {
     const file = await chooseFile('audio/*');
