@@ -11,11 +11,15 @@ import { AnswerCard } from './AnswerCard';
 import { Placement } from './Placement';
 import { ReadingCard } from './ReadingCard';
 
-function Controls({ listening, reading, problem, start, stop }: ReturnType<typeof useSoundCheck>) {
+interface ControlsProps extends ReturnType<typeof useSoundCheck> {
+  answered: boolean;
+}
+
+function Controls({ listening, answered, problem, start, stop }: ControlsProps) {
   const { t } = useTranslation('soundCheck');
   const denied = useAppStore('permissions', ({ microphone }) => microphone === 'denied');
   const nightRunning = useAppStore('session', ({ phase }) => phase !== 'idle');
-  const startLabel = reading ? 'again' : 'start';
+  const startLabel = answered ? 'again' : 'start';
 
   if (denied) return <MicrophoneDenied />;
   if (nightRunning) return <Notice icon="moon-outline" message={t('nightRunning')} />;
@@ -38,11 +42,12 @@ export function SoundCheckScreen() {
   const { reading, listening } = check;
   const sensitivity = useAppStore('settings', (settings) => settings.sensitivity);
   const answer = reading && answerOf(reading, sensitivity, !listening);
+  const answered = answer !== null;
   return (
-    <Screen back title={t('title')} footer={<Controls {...check} />}>
+    <Screen back title={t('title')} footer={<Controls {...check} answered={answered} />}>
       {answer && <AnswerCard answer={answer} />}
       {(listening || !answer) && (
-        <ReadingCard reading={listening ? reading : null} answered={answer !== null} />
+        <ReadingCard reading={listening ? reading : null} answered={answered} />
       )}
       <Placement />
     </Screen>

@@ -15,10 +15,11 @@ import {
   Strong,
   Touch,
 } from '@/components/ui';
+import { useLastNightQuery } from '@/hooks/queries/useLastNightQuery';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useMotion } from '@/hooks/useMotion';
-import { useLastNightQuery } from '@/hooks/queries/useLastNightQuery';
+import { useShortScreen } from '@/hooks/useShortScreen';
 
 import { LastNightCard } from './LastNightCard';
 import { ShortcutsTip } from './ShortcutsTip';
@@ -67,6 +68,9 @@ export function TonightScreen() {
   const motion = useMotion();
   const running = useAppStore('session', ({ night }) => night !== null);
   const { data: report, isError, refetch } = useLastNightQuery();
+  // On a short screen the tip goes last, or it would push the score out of view.
+  const short = useShortScreen();
+  const tip = report && report.night.score !== null && <ShortcutsTip />;
 
   return (
     <Screen
@@ -78,9 +82,10 @@ export function TonightScreen() {
         (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
       {report !== undefined && (
         <>
-          {report && report.night.score !== null && <ShortcutsTip />}
+          {!short && tip}
           <MoonScene minHeight={72} floating={motion} />
           {report ? <LastNightCard report={report} /> : <NoNightsYet />}
+          {short && tip}
         </>
       )}
     </Screen>

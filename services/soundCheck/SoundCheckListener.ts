@@ -2,16 +2,18 @@ import { Mutex } from 'async-mutex';
 
 import { Detector } from '@/detection/Detector';
 import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
-import { FRAME_TICKS, TICK_SAMPLES } from '@/detection/ticks';
+import { FRAME_TICKS, HOP_TICKS, TICK_SAMPLES, toTicks } from '@/detection/ticks';
 import type { MicrophoneListener } from '@/types/adapters';
 import type { Classifier, SoundLabel, Verdict } from '@/types/classifier';
+import { SAMPLE_RATE } from '@/types/detection';
 import type { SoundCheckReading } from '@/types/state';
 
 import type { Hearing } from '../session/hearing';
 
 /** The room's level means little until some of it has been heard. */
 const LEARNING_SEC = 3;
-const LABEL_SHOWN_SEC = 2;
+const LABEL_SHOWN_SEC = 3;
+const LONGEST_SOUND_FRAMES = 5;
 /** Snores this close are one try, of which the clearest counts. */
 const SAME_TRY_SEC = 8;
 
@@ -20,16 +22,23 @@ function labelOf({ snore, breathing, other }: Verdict): SoundLabel {
   return breathing > other ? 'breathing' : 'other';
 }
 
-/** Settles each frame as it comes, without waiting for rhythm. */
+/** Settles each sound as it ends, without waiting for the next breath. */
 function impatient(classifier: Classifier, onVerdict: (verdict: Verdict) => void): Classifier {
+  const waiting: number[] = [];
+  function pass(verdicts: Verdict[], withTheRest: boolean): Verdict[] {
+    const settled = withTheRest ? [...verdicts, ...classifier.flush()] : verdicts;
+    waiting.splice(0, settled.length);
+    settled.forEach(onVerdict);
+    return settled;
+  }
   return {
     async classify(frame) {
-      const verdicts = [...(await classifier.classify(frame)), ...classifier.flush()];
-      verdicts.forEach(onVerdict);
-      return verdicts;
+      const verdicts = await classifier.classify(frame);
+      return pass(verdicts, waiting.push(toTicks(frame.startSec)) >= LONGEST_SOUND_FRAMES);
     },
-    advance: (sec) => classifier.advance(sec),
-    flush: () => classifier.flush(),
+    advance: (sec) =>
+      pass(classifier.advance(sec), toTicks(sec) > Math.max(...waiting) + HOP_TICKS),
+    flush: () => pass([], true),
   };
 }
 
@@ -40,9 +49,8 @@ function impatient(classifier: Classifier, onVerdict: (verdict: Verdict) => void
 export class SoundCheckListener implements MicrophoneListener {
   private readonly detector: Detector;
   private readonly lock = new Mutex();
-  /** Of the latest frame's ticks. */
-  private risesDb: number[] = [];
-  private newLabel: SoundLabel | null = null;
+  /** By the tick at which each ended. */
+  private readonly risesDb: number[] = [];
   private shown: { label: SoundLabel; untilSec: number } | null = null;
   private snore: { overRoomDb: number; atSec: number } | null = null;
   private loudestOverRoomDb = 0;
@@ -51,10 +59,7 @@ export class SoundCheckListener implements MicrophoneListener {
     hearing: Hearing,
     private readonly onReading: (reading: SoundCheckReading) => void,
   ) {
-    const classifier = impatient(
-      hearing.classifier,
-      (verdict) => (this.newLabel = labelOf(verdict)),
-    );
+    const classifier = impatient(hearing.classifier, (verdict) => this.noteVerdict(verdict));
     this.detector = new Detector({ ...hearing, classifier, sensitivity: 'high' });
   }
 
@@ -76,23 +81,23 @@ export class SoundCheckListener implements MicrophoneListener {
 
   private noteTick(): void {
     const { overRoomDb, elapsedSec } = this.detector;
-    this.risesDb = [...this.risesDb, overRoomDb].slice(-FRAME_TICKS);
+    this.risesDb[Math.floor(Math.round(elapsedSec * SAMPLE_RATE) / TICK_SAMPLES)] = overRoomDb;
     if (elapsedSec > LEARNING_SEC) {
       this.loudestOverRoomDb = Math.max(this.loudestOverRoomDb, overRoomDb);
     }
     if (this.shown && elapsedSec >= this.shown.untilSec) this.shown = null;
-    if (this.newLabel) this.noteLabel(this.newLabel, elapsedSec);
-    this.newLabel = null;
   }
 
-  private noteLabel(label: SoundLabel, atSec: number): void {
+  private noteVerdict(verdict: Verdict): void {
+    const label = labelOf(verdict);
     // A snore's tail holds too little of it, and would flash up as another sound.
     if (label !== 'snore' && this.shown?.label === 'snore') return;
-    this.shown = { label, untilSec: atSec + LABEL_SHOWN_SEC };
+    this.shown = { label, untilSec: this.detector.elapsedSec + LABEL_SHOWN_SEC };
     if (label !== 'snore') return;
-    const soFarDb =
-      this.snore && atSec - this.snore.atSec < SAME_TRY_SEC ? this.snore.overRoomDb : 0;
-    this.snore = { overRoomDb: Math.max(soFarDb, ...this.risesDb), atSec };
+    const atSec = verdict.startSec;
+    const rises = this.risesDb.slice(toTicks(atSec) + 1).slice(0, FRAME_TICKS);
+    if (this.snore && atSec - this.snore.atSec < SAME_TRY_SEC) rises.push(this.snore.overRoomDb);
+    this.snore = { overRoomDb: Math.max(...rises), atSec };
   }
 
   private heard(): SoundCheckReading['heard'] {

@@ -25,7 +25,8 @@ test('acceptance check 1: a fresh install starts empty', async ({ app, page }) =
   await expectAccessible(page);
   await swipeLeft(page);
   await expect(heading('Private by design')).toBeInViewport({ ratio: 1 });
-  await page.getByRole('button', { name: 'Next' }).click();
+  // A double tap must not pass over the disclaimer.
+  await page.getByRole('button', { name: 'Next' }).dblclick();
   await expect(page.getByText(/not a medical device.*sleep apnea.*doctor/)).toBeInViewport();
   await page.getByRole('button', { name: 'Next' }).click();
 

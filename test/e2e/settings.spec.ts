@@ -52,6 +52,7 @@ test('factors are added, renamed, reordered and hidden for good', async ({ app, 
 
 test('settings outlast a relaunch', async ({ app, page }) => {
   const radio = (name: string) => page.getByRole('radio', { name, exact: true });
+  await page.setViewportSize({ width: 320, height: 568 });
   await app.open({ path: '/settings' });
   await radio('30 min').click();
   await radio('High').click();
@@ -62,7 +63,8 @@ test('settings outlast a relaunch', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'Hour' }).fill('16');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alert')).toHaveText('Enter a time from 1:00 to 12:59.');
-  await page.getByRole('textbox', { name: 'Hour' }).fill('12');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
+  await page.getByRole('textbox', { name: 'Hour' }).fill('١٢');
   await page.getByRole('button', { name: 'Five minutes earlier' }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();
@@ -73,7 +75,7 @@ test('settings outlast a relaunch', async ({ app, page }) => {
 
   await app.relaunch('/settings');
   for (const name of ['30분', '높음', '7일', '한국어']) await expect(radio(name)).toBeChecked();
-  await expect(page.getByRole('switch')).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: '알림음' })).not.toBeChecked();
   expect((await app.state()).settings.wakeChime).toBe('23:55');
 });
 

@@ -1,6 +1,9 @@
 import { expect, expectAccessible, test } from './support';
 
 const REPORT = /\/night\/[\w-]+$/;
+const clockAt = (time: string) => ({
+  clockAheadMs: Date.parse(`2027-01-07T${time}-05:00`) - Date.now(),
+});
 
 test('acceptance check 3: the delay counts down, then the night is listening', async ({
   app,
@@ -62,7 +65,7 @@ test('a touch brightens Sleep, and only a confirmed hold ends the night', async 
 
 test('going back or to the tabs does not lose the night', async ({ app, page }) => {
   const running = page.getByRole('button', { name: /Night in progress/ });
-  await app.open({ path: '/sleep', settings: { wakeChime: '06:30' } });
+  await app.open({ path: '/sleep', settings: { wakeChime: '06:30' }, phone: clockAt('23:00') });
   await expect(page).toHaveURL('/');
   expect((await app.state()).microphoneOpen).toBe(false);
 
@@ -85,10 +88,25 @@ test('going back or to the tabs does not lose the night', async ({ app, page }) 
   await expect(page).toHaveURL(`/night/${id}`);
 });
 
-test('Sleep promises no wake-up chime while notifications are off', async ({ app, page }) => {
-  await app.open({ settings: { wakeChime: '06:30' }, phone: { notifications: 'denied' } });
-  await app.start();
-  await expect(page.getByRole('button', { name: 'No wake-up chime' })).toBeVisible();
+test('Sleep promises no chime that cannot ring, and tags the running night', async ({
+  app,
+  page,
+}) => {
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  await app.open({ settings: { wakeChime: '06:30' }, phone: clockAt('09:00') });
+  await app.sendCommand('start');
+  await expect(page.getByTestId('sleep')).toContainText(/No wake-up chimeNight ends at 11:0\d\sPM/);
+  await app.setSettings({ wakeChime: '16:00' });
+  await expect(button('Chime at 4:00 PM')).toBeVisible();
+  await app.setPhone({ notifications: 'denied' });
+  await expect(button('No wake-up chime')).toBeVisible();
+
+  await button('Tag tonight').dblclick();
+  await page.getByRole('checkbox', { name: 'Alcohol' }).click();
+  await button('Done').click();
+  await expect(button('Tag tonight Alcohol')).toBeVisible();
+  await app.stop();
+  expect(await app.listNights()).toMatchObject([{ factorIds: ['alcohol'] }]);
 });
 
 test('the screens follow the system surfaces, and draw nothing while locked', async ({

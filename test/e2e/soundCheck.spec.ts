@@ -1,25 +1,30 @@
 import { expect, expectAccessible, test } from './support';
 
-test('Sound check names what it hears, saves nothing and stops when left', async ({
-  app,
-  page,
-}) => {
+test('Sound check ends in an answer, saves nothing and stops when left', async ({ app, page }) => {
   const microphoneOpen = async () => (await app.state()).microphoneOpen;
+  const answer = page.getByTestId('sound-check-answer');
   await app.open();
   await page.getByRole('button', { name: 'Sound check' }).click();
   await expect(page.getByText('Where to put your phone')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Start check' }).click();
+  await page.getByRole('button', { name: 'Start check' }).dblclick();
   await expect(page.getByText('Learning the room')).toBeVisible();
-  await expect(page.getByText('Quiet', { exact: true })).toBeVisible();
+  await expect(page.getByText('Now snore')).toBeVisible();
   await expect(page.getByTestId('level')).toHaveText(/^3\d dB$/);
   await expectAccessible(page);
 
-  const snoring = app.feedSound('snoring', 20);
-  await expect(page.getByText('Snoring', { exact: true })).toBeVisible({ timeout: 25_000 });
+  await page.getByRole('button', { name: 'Stop check' }).click();
+  await expect(answer).toContainText(/No snore heard.*Move your phone closer/);
+  await page.getByRole('button', { name: 'Use High sensitivity' }).click();
+  await expect.poll(async () => (await app.state()).settings.sensitivity).toBe('high');
+
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await expect.poll(microphoneOpen).toBe(true);
+  await app.feedSound('snoring', 3);
+  await expect(answer).toContainText(/Snore heardIt stood \d\d dB above the room/);
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect.poll(microphoneOpen).toBe(false);
-  await snoring;
   expect(await app.listNights()).toEqual([]);
 });
 

@@ -60,12 +60,26 @@ test('factors tagged before bed, or repeated with one tap, go to the next night'
   await expect(tagTonight).toContainText('Last: Alcohol, Mouth tape');
 });
 
-test('Start warns gently of a low battery and full storage, and names a problem', async ({
+test('Start warns gently of a low battery and full storage, and no warning goes stale', async ({
   app,
   page,
 }) => {
   const start = page.getByRole('button', { name: 'Start Sleep' });
-  await app.open({ phone: { battery: { level: 0.1, charging: false }, freeBytes: 5e6 } });
+  const battery = { level: 0.1, charging: false };
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({
+    nights: [SCORES_80],
+    phone: { battery, freeBytes: 5e6, batteryOptimised: true },
+  });
+  for (const text of [
+    'Battery is low',
+    'Storage is low',
+    'Power saving',
+    'Tag tonight',
+    'Start Sleep',
+  ]) {
+    await expect(page.getByText(text)).toBeInViewport({ ratio: 1 });
+  }
 
   await start.click();
   await expect(page.getByRole('dialog')).toContainText('Battery is low');
@@ -79,10 +93,30 @@ test('Start warns gently of a low battery and full storage, and names a problem'
   await app.sendCommand('start');
   await expect(page.getByRole('alert')).toContainText('The microphone is busy');
 
-  await app.setPhone({ inCall: false });
+  await app.setPhone({ inCall: false, locked: true });
+  await app.setPhone({ locked: false });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
   await start.click();
   await page.getByRole('button', { name: 'Start anyway' }).click();
   await expect(page.getByTestId('sleep')).toContainText('Battery is low. Plug in your phone.');
+  await app.setPhone({ battery: { level: 0.1, charging: true } });
+  await expect(page.getByTestId('sleep')).not.toContainText('Battery is low');
+});
+
+test('a question that a Start by voice left open is gone in the morning', async ({ app, page }) => {
+  await app.open({ phone: { battery: { level: 0.1, charging: false } } });
+  await page.getByRole('button', { name: 'Start Sleep' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Battery is low');
+  await app.sendCommand('start');
+  await expect(page).toHaveURL('/sleep');
+
+  await app.setPhone({ battery: { level: 0.8, charging: false } });
+  await app.stop();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByTestId('last-night')).toBeVisible();
+  await expect(page.getByText('Battery is low')).toHaveCount(0);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('the battery tip leaves once it is followed, or dismissed for good', async ({ app, page }) => {
@@ -96,5 +130,19 @@ test('the battery tip leaves once it is followed, or dismissed for good', async 
   await app.setPhone({ batteryOptimised: true });
   await page.getByRole('button', { name: 'Dismiss' }).click();
   await expect(tip).toHaveCount(0);
-  expect((await app.state()).settings.batteryTipDismissed).toBe(true);
+  await expect.poll(async () => (await app.state()).settings.batteryTipDismissed).toBe(true);
+});
+
+test('the first scored night points once to the shortcuts', async ({ app, page }) => {
+  const tip = page.getByRole('button', { name: /add a widget/ });
+  await app.open({ nights: [{ daysAgo: 2, hours: 0.25, snoreMin: 2 }] });
+  await expect(page.getByTestId('last-night')).toBeVisible();
+  await expect(tip).toHaveCount(0);
+
+  await app.addNights([SCORES_80]);
+  await tip.click();
+  await expect(page.getByText('Good night Hushmoon')).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByTestId('last-night')).toBeVisible();
+  await expect(tip).toHaveCount(0);
 });

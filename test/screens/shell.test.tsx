@@ -94,6 +94,39 @@ test('Tonight says why a night did not start, or a tag was not saved', async () 
   expect(screen.text()).toContain('The detector didn’t start');
 });
 
+test('of two taps on a setting while storage is slow, the second stands', async () => {
+  const { app } = await freshApp();
+  await show(app);
+  async function tapAtOnce(path, labels) {
+    await screen.open(path);
+    let resume;
+    void app.context.database.read(() => new Promise((resolve) => (resume = resolve)));
+    for (const label of labels) await screen.press(label);
+    await perform(resume);
+  }
+
+  await tapAtOnce('/settings', ['30 days', 'Forever']);
+  await tapAtOnce('/nudge', ['Nudge me', 'Vibration', 'Nudge me']);
+  expect(app.stores.settings.getState()).toMatchObject({
+    clipRetentionDays: null,
+    nudgesOn: false,
+    nudgeKind: 'vibration',
+  });
+});
+
+test('Tonight shows a night worker’s joined sleep, and not one from a wrong clock', async () => {
+  const { app } = await freshApp();
+  await addNights(app, [
+    nightRecord({ start: new Date(2027, 0, 7, 8, 30), minutes: 240 }),
+    nightRecord({ start: new Date(2027, 0, 7, 13), minutes: 180 }),
+    nightRecord({ start: new Date(2028, 0, 5, 23) }),
+  ]);
+  await show(app);
+  expect(screen.text()).toMatch(
+    /Latest sleep Thu, Jan 7.*8:30\sAM – 4:00\sPM.*2 recordings joined/s,
+  );
+});
+
 test('a screen that throws is replaced by a message, and can be tried again', async () => {
   const { app } = await freshApp();
   await addNights(app, [nightRecord()]);

@@ -22,10 +22,11 @@ test('one snore gives an answer at once, which lasts, and nothing is saved', asy
   const heard = { outcome: 'heard', overRoomDb: 25, advice: null, betterSensitivity: null };
   expect(answer()).toBeNull();
   await phone.hear(tone(55.5));
+  await phone.hear(QUIET, 2);
   expect(answer()).toMatchObject(heard);
   await phone.hear(QUIET, 20);
   expect([...new Set(readings.map((each) => each.heard))]).toEqual(['learning', 'quiet', 'snore']);
-  await phone.hear(tone(70));
+  await phone.hear(tone(70), 4);
   expect(answer()).toMatchObject(heard);
 
   await app.soundCheck.stop();
@@ -63,6 +64,7 @@ test('a try from a new spot replaces the answer', async () => {
   await phone.hear(tone(60));
   await phone.hear(QUIET, 10);
   await phone.hear(tone(36.5));
+  await phone.hear(QUIET, 2);
   expect(answer()).toMatchObject({ outcome: 'tooFaint', overRoomDb: 6 });
 });
 
