@@ -44,6 +44,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
     <Touch
       role="switch"
       aria-checked={value}
+      aria-label={row.hint ? `${row.label}, ${row.hint}` : row.label}
       haptic="select"
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -82,6 +82,7 @@ export class NightRecorder {
     this.detector = new Detector({
       ...hearing,
       sensitivity: facts.sensitivity,
+      sharesRoom: context.stores.settings.getState().sharesRoom === true,
       delaySec: facts.delayMin * 60,
       onClip: (clip, replaces) => this.clips.add(clip, replaces),
     });

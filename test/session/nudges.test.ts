@@ -91,3 +91,16 @@ test('neither a preview nor a nudge that failed is stored as a nudge', async () 
   expect(nudge).toHaveBeenCalledTimes(1);
   expect(await stopAndReport(app)).toMatchObject({ nudges: [], night: { peakDb: 55 } });
 });
+
+test.each([
+  ['the user’s own voice is', [1, 0], 1],
+  ['a partner’s is not', [0, 1], 0],
+])('in a shared room, %s nudged', async (_, print, count) => {
+  const rememberedVoices = { own: [[127, 0]], others: [[0, 127]] };
+  const { phone } = await startedNight({ ...ON, sharesRoom: true, rememberedVoices }, (fake) => {
+    const voiceprintOf = () => Float32Array.from(print);
+    fake.createClassifier = async () => ({ ...scriptedClassifier(() => 'snore'), voiceprintOf });
+  });
+  await snoreFor(phone, 90);
+  expect(phone.nudges).toHaveLength(count);
+});
