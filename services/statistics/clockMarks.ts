@@ -7,6 +7,8 @@ const ROUND_STEPS_SEC = [
   1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 14_400,
 ];
 const LONGEST_STEP_SEC = 6 * 3600;
+/** A running night notices a moment late that the clock has moved. */
+const SHIFT_LAG_SEC = 30;
 
 /** The finest round step that cuts a length into at most this many parts. */
 export function roundStepSec(lengthSec: number, parts: number): number {
@@ -26,9 +28,13 @@ export function clockMarks(clock: BedroomClock, stretch: Span, stepSec: number, 
   const shifts = clock.clockShifts
     .map(({ atSec }) => atSec)
     .filter((sec) => stretch.startSec < sec && sec < endOf(stretch));
-  return [stretch.startSec, ...shifts].map(Math.ceil).flatMap((fromSec, index) => {
-    const waitSec = (((pastSec - clockSecAt(clock, fromSec)) % stepSec) + stepSec) % stepSec;
-    const length = Math.ceil(((shifts[index] ?? endOf(stretch)) - fromSec - waitSec) / stepSec);
-    return Array.from({ length }, (_, step) => fromSec + waitSec + step * stepSec);
+  const starts = [stretch.startSec, ...shifts].map(Math.ceil);
+  const ends = [...starts.slice(1).map((sec) => sec - SHIFT_LAG_SEC), endOf(stretch)];
+  return starts.flatMap((startSec, index) => {
+    const fromSec = ends[index - 1] ?? startSec;
+    const aheadSec = pastSec - (clockSecAt(clock, startSec) - (startSec - fromSec));
+    const firstSec = fromSec + (((aheadSec % stepSec) + stepSec) % stepSec);
+    const length = Math.ceil((ends[index]! - firstSec) / stepSec);
+    return Array.from({ length }, (_, step) => Math.max(startSec, firstSec + step * stepSec));
   });
 }

@@ -17,6 +17,8 @@ export interface SlotLevels {
   highestDb: number;
 }
 
+const loudest = (levels: number[]) => (levels.length > 0 ? Math.max(...levels) : null);
+
 export function partsIn(episodes: Episode[], stretch: Span) {
   return spansIn(spansIn(episodes, stretch).flatMap(partsOf), stretch);
 }
@@ -32,22 +34,31 @@ export function isLoudestWhenSnoring(report: NightReport, minute: MinuteSample):
   return peakDb > 0 && minute.maxDb <= Math.max(peakDb, minute.roomDb ?? 0) + SAME_SOUND_DB;
 }
 
+/** Snores are timed exactly. Any other sound is known only by its minute, and so fills it. */
+export function otherSoundDb(report: NightReport, minute: MinuteSample, lowestDb: number): number {
+  return isLoudestWhenSnoring(report, minute) ? (minute.roomDb ?? lowestDb) : minute.maxDb;
+}
+
 export function levelsIn(report: NightReport, slots: Span[], pauses: Span[]): SlotLevels {
   const lowestDb = Math.min(...report.minutes.map(({ roomDb, maxDb }) => roomDb ?? maxDb));
   const highestDb = Math.max(...report.minutes.map(({ maxDb }) => maxDb));
 
-  // Snores are timed exactly. Any other sound is known only by its minute, and so fills it.
-  function levelOf(minute: MinuteSample, slot: Span): number {
-    if (slot.durationSec >= 60 || !isLoudestWhenSnoring(report, minute)) return minute.maxDb;
-    return Math.max(minute.roomDb ?? lowestDb, Math.min(minute.maxDb, snorePeakDb(report, slot)));
+  function levelOf(minutes: MinuteSample[], slot: Span): number | null {
+    const snoreDb = snorePeakDb(report, slot);
+    if (snoreDb > 0 && slot.durationSec >= 60) return loudest(minutes.map(({ maxDb }) => maxDb));
+    return loudest(
+      minutes.flatMap((minute) => [
+        Math.min(minute.maxDb, snoreDb),
+        otherSoundDb(report, minute, lowestDb),
+      ]),
+    );
   }
 
   const isPaused = (slot: Span) =>
     spansIn(pauses, slot).some((pause) => sharedSec(pause, slot) > slot.durationSec - ROUNDING_SEC);
   const heard = slots.map((slot) => (isPaused(slot) ? [] : spansIn(report.minutes, slot)));
-  const loudest = (levels: number[]) => (levels.length > 0 ? Math.max(...levels) : null);
   return {
-    levelsDb: heard.map((minutes, at) => loudest(minutes.map((each) => levelOf(each, slots[at]!)))),
+    levelsDb: heard.map((minutes, at) => levelOf(minutes, slots[at]!)),
     roomDb: heard.map((minutes) => loudest(minutes.flatMap(({ roomDb }) => roomDb ?? []))),
     lowestDb,
     highestDb,

@@ -4,8 +4,8 @@ import type { NightReport, Standing } from '@/types/records';
 import { clamp, maxBy } from '@/utils/numbers';
 import { spansIn } from '@/utils/spansIn';
 
-import { TIMELINE_SLOTS, type NightTimeline, type Pause } from './timeline';
-import { isLoudestWhenSnoring, partsIn } from './timelineLevels';
+import { TIMELINE_SLOTS, viewOf, type NightTimeline, type Pause } from './timeline';
+import { otherSoundDb, partsIn } from './timelineLevels';
 
 /** Even a still room's loudest moment lies a little above its steady level. */
 const STANDS_OUT_DB = 8;
@@ -55,31 +55,44 @@ export function loudestSecIn(report: NightReport, view: Span): number | null {
   return inClip && inClip.db >= inView.db ? inClip.atSec : inView.atSec;
 }
 
+function snoringReading(report: NightReport, timeline: NightTimeline, sec: number): Reading | null {
+  const index = slotAt(timeline, sec);
+  const [intensity, standing] = [timeline.intensities[index], timeline.standings[index]];
+  const episodes = intensity ? report.episodes : report.uncountedEpisodes;
+  const snore = loudestSnore(report, episodes, timeline.slots[index]!, sec);
+  if (!snore) return null;
+  if (!intensity) return standing && standing !== 'own' ? { heard: standing, ...snore } : null;
+  const other = loudestOtherSound(report, timeline, sec);
+  const louderDb = other?.heard === 'otherSound' && other.db > snore.db ? other.db : null;
+  return { heard: 'snoring', ...snore, intensity, louderDb };
+}
+
+function loudestOtherSound(report: NightReport, timeline: NightTimeline, sec: number) {
+  const slot = timeline.slots[slotAt(timeline, sec)]!;
+  const sounds = spansIn(report.minutes, slot).map((minute) => {
+    const db = otherSoundDb(report, minute, timeline.lowestDb);
+    const standsOut = db >= (minute.roomDb ?? timeline.lowestDb) + STANDS_OUT_DB;
+    return {
+      heard: standsOut ? 'otherSound' : 'room',
+      atSec: movedInto(sec, minute, slot),
+      db,
+    } as const;
+  });
+  const away = ({ atSec }: { atSec: number }) => Math.abs(atSec - sec);
+  return sounds.sort((a, b) => b.db - a.db || away(a) - away(b))[0];
+}
+
 /** What the timeline shows at a moment, and when in that slot it was heard. */
 export function readingAt(report: NightReport, timeline: NightTimeline, sec: number): Reading {
-  const index = slotAt(timeline, sec);
-  const slot = timeline.slots[index]!;
-  const [intensity, standing] = [timeline.intensities[index], timeline.standings[index]];
-  const moment = { startSec: movedInto(sec, slot), durationSec: INSTANT_SEC };
-  const minutes = [...spansIn(report.minutes, moment), ...spansIn(report.minutes, slot)];
-  const minute = maxBy(minutes, ({ maxDb }) => maxDb);
-
-  const episodes = intensity ? report.episodes : report.uncountedEpisodes;
-  const snore = loudestSnore(report, episodes, slot, sec);
-  if (snore && intensity) {
-    const isOutdone = minute && minute.maxDb > snore.db && !isLoudestWhenSnoring(report, minute);
-    return { heard: 'snoring', ...snore, intensity, louderDb: isOutdone ? minute.maxDb : null };
-  }
-  if (snore && standing && standing !== 'own') return { heard: standing, ...snore };
-
+  const snoring = snoringReading(report, timeline, sec);
+  if (snoring) return snoring;
+  const moment = { startSec: movedInto(sec, viewOf(timeline)), durationSec: INSTANT_SEC };
   const [pause] = [...spansIn(timeline.delay, moment), ...spansIn(timeline.gaps, moment)];
-  if (pause || !minute) {
+  const sound = loudestOtherSound(report, timeline, sec);
+  if (pause || !sound) {
     return { heard: 'pause', atSec: moment.startSec, reason: pause?.reason ?? 'noAudio' };
   }
-  const sound = { atSec: movedInto(sec, minute, slot), db: minute.maxDb };
-  if (spansIn(timeline.awake, moment).length > 0) return { heard: 'awake', ...sound };
-  const standsOut = minute.maxDb >= (minute.roomDb ?? timeline.lowestDb) + STANDS_OUT_DB;
-  return { heard: standsOut ? 'otherSound' : 'room', ...sound };
+  return spansIn(timeline.awake, moment).length > 0 ? { ...sound, heard: 'awake' } : sound;
 }
 
 function slotAt({ startSec, lengthSec }: NightTimeline, sec: number): number {

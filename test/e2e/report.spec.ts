@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support';
+import { night } from './support/nights';
 
 /** From 11 PM to 1 AM where it was recorded. */
 const NIGHT = {
@@ -110,7 +111,7 @@ test('tags and the note save themselves, even when the app or the screen is left
 test.describe('with a finger', () => {
   test.use({ hasTouch: true });
 
-  test('the timeline reads a sideways drag, lets the page scroll and plays its markers', async ({
+  test('the timeline reads a sideways drag, lets the page scroll, zooms and plays its markers', async ({
     app,
     page,
   }) => {
@@ -147,6 +148,21 @@ test.describe('with a finger', () => {
     await expect.poll(async () => (await timeline.boundingBox())!.y).toBeLessThan(box.y - 50);
     await expect(readout).toContainText('11:06 PM');
 
+    const { y } = (await timeline.boundingBox())!;
+    for (let apart = 30; apart <= 120; apart += 10) {
+      const touchPoints = [-1, 1].map((side, id) => ({
+        id,
+        x: box.x + 130 + side * apart,
+        y: y + 90,
+      }));
+      const type = apart === 30 ? 'touchStart' : 'touchMove';
+      await device.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(page.getByTestId('zoom')).toHaveText('5 min');
+    await page.getByRole('button', { name: 'Zoom out' }).dblclick();
+    await expect(page.getByTestId('zoom')).toHaveText('All night');
+
     const playback = async () => (await app.state()).playback;
     await page.getByRole('button', { name: 'Hear the snore' }).first().click();
     await expect.poll(async () => (await playback()).positionSec).toBeGreaterThan(0);
@@ -159,4 +175,54 @@ test.describe('with a finger', () => {
     await page.getByRole('button', { name: 'Back', exact: true }).click();
     await expect.poll(playback).toMatchObject({ status: 'stopped' });
   });
+});
+
+test('the first screen holds the score against the usual, Play loudest and the tags', async ({
+  app,
+  page,
+}) => {
+  const earlier = [2, 3, 4].map((daysAgo) => night(daysAgo, 24));
+  const last = { ...night(1, 16.8, 'mouthTape'), episodes: 2, clips: 1 };
+  const [id] = await app.open({ nights: [last, ...earlier] });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.goTo(`/night/${id}`);
+  const play = page.getByRole('button', { name: 'Play loudest' });
+  const tag = page.getByRole('checkbox', { name: 'Mouth tape', checked: true });
+  for (const answer of [page.getByText('12 lower than your usual'), play, tag]) {
+    await expect(answer).toBeInViewport({ ratio: 1 });
+  }
+  await play.click();
+  await expect(page.getByRole('button', { name: 'Pause loudest' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Previous night' }).click();
+  await expect(page.getByTestId('score')).toHaveText('60');
+  expect((await app.state()).playback.status).toBe('stopped');
+});
+
+test('on a joined night, "I woke at…" is suggested, shows the new score first and can be undone', async ({
+  app,
+  page,
+}) => {
+  const button = (name: string) => page.getByRole('button', { name }).first();
+  const first = { ...NIGHT, hours: 4, snoreMin: 90, clips: 0 };
+  const untilNoon = { ...first, startedAt: '2027-01-05T18:30:00.000Z', hours: 8.5, snoreMin: 9 };
+  const [id] = await app.open({ nights: [first, untilNoon] });
+  const stored = async () => (await app.report(id))!.night;
+  const { score } = await stored();
+  await app.goTo(`/night/${id}`);
+  await expect(page.getByText('Did you wake earlier?')).toBeVisible();
+
+  await button('I woke at…').click();
+  await page.getByRole('radio', { name: 'PM' }).click();
+  await expect(page.getByRole('alert')).toContainText('within the recording, 11:00 PM – 12:00 PM');
+  await page.getByRole('radio', { name: 'AM' }).click();
+  const promised = (await page.getByText('The score becomes').textContent())!.match(/\d+/)![0];
+  expect(await stored()).toMatchObject({ score });
+  await button('Save').click();
+  await expect(page.getByTestId('score')).toHaveText(promised);
+  await expect(page.getByTestId('legend')).toContainText(/Awake 5 h.*Between recordings 30 min/);
+  await expect(page.getByText('Did you wake earlier?')).toBeHidden();
+
+  await button('Undo when I woke').click();
+  await expect(page.getByTestId('score')).toHaveText(String(score));
 });

@@ -29,6 +29,12 @@ test('when summer time ends, the times and the axis are those that the phone sho
   expect(axisOf(night, 8).slice(2, 5)).toEqual(['2: 1 AM', '3: 1 AM', '4: 2 AM']);
 });
 
+test('a shift that was noticed a few seconds late still names each hour rightly', () => {
+  const night = report(300, {}, { ...FALL_BACK, clockShifts: [{ atSec: 10_804, byMin: -60 }] });
+  const hours = snoringByHour(night).map((hour) => formats.nightHour(night.night, hour.startSec));
+  expect(hours).toEqual(['11 PM', '12 AM', '1 AM', '1 AM', '2 AM']);
+});
+
 test('when summer time begins, the axis skips the lost hour and no labels crowd', () => {
   expect(axisOf(report(420, {}, SPRING_FORWARD), 4)).toEqual(['1: 12 AM', '4: 4 AM', '6: 6 AM']);
   expect(axisOf(report(660, {}, SPRING_FORWARD), 4)).toEqual(['3: 3 AM', '6: 6 AM', '9: 9 AM']);

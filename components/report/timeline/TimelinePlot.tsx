@@ -1,6 +1,6 @@
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { palette } from '@/theme/palette';
 import type { Span } from '@/types/detection';
@@ -23,6 +23,22 @@ function roomPath({ timeline, width }: Drawn): string {
   return steps.join('');
 }
 
+/** Darkens the foot of the plot, so that the peaks and the bands stand out. */
+function Shade({ width }: { width: number }) {
+  const id = useId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={id} x1={0} x2={0} y1={0} y2={1}>
+          <Stop offset={0.2} stopColor={palette.skyNavy} stopOpacity={0} />
+          <Stop offset={1} stopColor={palette.skyNavy} stopOpacity={0.62} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={width} height={CURVE_HEIGHT} fill={`url(#${id})`} />
+    </>
+  );
+}
+
 /** Loudness over the snore bands, with the room, pauses, awake time and nudges laid on top. */
 export const TimelinePlot = memo(function TimelinePlot(drawn: Drawn) {
   const { timeline, width } = drawn;
@@ -38,6 +54,7 @@ export const TimelinePlot = memo(function TimelinePlot(drawn: Drawn) {
       <LoudnessCurve {...drawn} />
       <SnoreLane {...drawn} />
       <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+        <Shade width={width} />
         <RoomLine path={roomPath(drawn)} />
         <PauseFill kind="delay" path={covering(timeline.delay)} />
         <PauseFill kind="gap" path={covering(timeline.gaps)} />

@@ -6,20 +6,18 @@ import { palette } from '@/theme/palette';
 // How each thing on the timeline looks, for the plot and its legend alike. They go inside an `Svg`.
 
 export const PAINTS = {
-  light: { fill: palette.light, opacity: 0.9 },
-  moderate: { fill: palette.moderate, opacity: 0.9 },
-  heavy: { fill: palette.heavy, opacity: 0.95 },
-  sound: { fill: palette.blueBright, opacity: 0.5 },
-  uncounted: { fill: palette.textSoft, opacity: 0.3 },
+  light: { fill: palette.light, opacity: 1 },
+  moderate: { fill: palette.moderate, opacity: 1 },
+  heavy: { fill: palette.heavy, opacity: 1 },
+  sound: { fill: palette.blueBright, opacity: 0.7 },
+  uncounted: { fill: palette.textSoft, opacity: 0.35 },
   awake: { fill: palette.ground, opacity: 0.6 },
 };
 
 export type Paint = keyof typeof PAINTS;
 
 export function RoomLine({ path }: { path: string }) {
-  return (
-    <Path d={path} fill="none" stroke={palette.text} strokeWidth={1.25} strokeDasharray="4 3" />
-  );
+  return <Path d={path} fill="none" stroke={palette.textSoft} strokeDasharray="4 3" />;
 }
 
 export function NudgeMarks({ xs, height }: { xs: number[]; height: number }) {
