@@ -25,6 +25,9 @@ const DATE_STYLES = {
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
+/** Keeps a figure and its unit on one line. */
+export const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
 /**
  * Hermes has only part of Intl and ignores the phone's 24-hour switch, so Intl writes dates and
  * numbers, and our own phrases write clock times, durations and units.

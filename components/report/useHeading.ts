@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
+import { unbroken } from '@/i18n/formats';
 import { edgeSecOf } from '@/services/statistics/sleepTimes';
 import type { NightReport } from '@/types/records';
 import { clockFaceAt } from '@/utils/bedroomClock';
@@ -28,7 +29,8 @@ export function useHeading(report: NightReport | undefined) {
   if (date === night.nightDate) return { title: nameOf(date), subtitle: times };
   if (asleep.getUTCHours() < DAY_SLEEP_FROM_HOUR) {
     const weekday = formats.date(date, 'weekdayShort');
-    return { title: nameOf(night.nightDate), subtitle: t('heading.onWeekday', { weekday, times }) };
+    const subtitle = t('heading.onWeekday', { weekday, times: unbroken(times) });
+    return { title: nameOf(night.nightDate), subtitle };
   }
   const listed = t('heading.listedUnder', { date: formats.date(night.nightDate, 'short') });
   return { title: nameOf(date), subtitle: `${times}\n${listed}`, isDaySleep: true };

@@ -75,6 +75,16 @@ test('a day’s sleep with one loud snore, a fan and a nudge is told in true wor
   expect(text.match(/\S*0\.1%/g)).toEqual(['<0.1%']);
 });
 
+test('a clip is starred, and a night is left out or called a nap, each in one tap', async () => {
+  const app = await showReport(nightRecord({ clips: 1 }));
+  await screen.press('Star clip from 11:00 PM');
+  expect(screen.text()).toContain('Save as audio file');
+  await screen.press('Leave this night out');
+  expect(screen.text()).toContain('This night doesn’t count');
+  await screen.press('This was a nap');
+  expect(await app.nights.list(9)).toMatchObject([{ leftOut: true, isNap: true }]);
+});
+
 test('a damaged night says so, and can be deleted', async () => {
   const app = await showReport(nightRecord());
   await perform(async () => {

@@ -7,6 +7,7 @@ import { VoiceCaveat } from '@/components/voices';
 import { useLargeText } from '@/hooks/useLargeText';
 import { loudestFirst } from '@/services/statistics/loudestClips';
 import { usualOf } from '@/services/statistics/usual';
+import { loudRoomOf } from '@/services/statistics/verdict';
 import type { Night, NightReport } from '@/types/records';
 
 import { PlayLoudest } from './PlayLoudest';
@@ -15,9 +16,15 @@ import { ScoreDial } from './ScoreDial';
 import { ScoreWorking } from './ScoreWorking';
 import { UsualComparison } from './UsualComparison';
 import { useScoreWords } from './useScoreWords';
-import { VerdictTag } from '../VerdictTag';
+import { VerdictTag } from './VerdictTag';
 
 const BesideDial = styled(YStack, { flexShrink: 1, alignItems: 'flex-start', gap: 6 });
+
+interface ScoreCardProps {
+  report: NightReport;
+  /** The nights that make the usual. */
+  earlier: Night[];
+}
 
 function TooShort() {
   const { t } = useTranslation();
@@ -34,8 +41,9 @@ function TooShort() {
   );
 }
 
-function Scored({ night, score, earlier }: { night: Night; score: number; earlier: Night[] }) {
+function Scored({ report, score, earlier }: ScoreCardProps & { score: number }) {
   const { t } = useTranslation(['report', 'common']);
+  const { night } = report;
   const usual = night.isNap ? null : usualOf(earlier);
   return (
     <>
@@ -49,15 +57,17 @@ function Scored({ night, score, earlier }: { night: Night; score: number; earlie
       </ScoreDial>
       <BesideDial>
         <Overline aria-hidden>{t('common:snoreScore')}</Overline>
-        <VerdictTag night={night} />
-        {!night.isNap && <UsualComparison score={score} usual={usual} />}
+        <VerdictTag report={report} />
+        {!night.isNap && (
+          <UsualComparison score={score} usual={usual} mayBeTooLow={loudRoomOf(report) !== null} />
+        )}
       </BesideDial>
     </>
   );
 }
 
 /** How bad the night was, against the user's own nights, and how it sounded. */
-export function ScoreCard({ report, earlier }: { report: NightReport; earlier: Night[] }) {
+export function ScoreCard({ report, earlier }: ScoreCardProps) {
   const { t } = useTranslation('report');
   const [explaining, setExplaining] = useState(false);
   const words = useScoreWords(report);
@@ -71,7 +81,7 @@ export function ScoreCard({ report, earlier }: { report: NightReport; earlier: N
         {night.score === null ? (
           <TooShort />
         ) : (
-          <Scored night={night} score={night.score} earlier={earlier} />
+          <Scored report={report} score={night.score} earlier={earlier} />
         )}
       </XStack>
       <XStack alignItems="center" gap="3" paddingLeft="1">

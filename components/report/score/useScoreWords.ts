@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { intensityOf, MIN_SCORED_MIN } from '@/detection/score';
 import { useFormats } from '@/hooks/useFormats';
+import { unbroken } from '@/i18n/formats';
 import { silenceOf, verdictOf } from '@/services/statistics/verdict';
 import { scoreBand } from '@/theme/palette';
 import type { NightReport } from '@/types/records';
 
 import { shownListenedSec } from '../Figures';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** The night in one sentence. */
 export function useScoreWords(report: NightReport): string {
@@ -19,14 +18,14 @@ export function useScoreWords(report: NightReport): string {
   if (score === null) {
     const listenedSec = shownListenedSec(report);
     return t(listenedSec < 1 ? 'unheard' : 'tooShort', {
-      needed: formats.minutes(MIN_SCORED_MIN),
-      listened: formats.duration(listenedSec),
+      needed: unbroken(formats.minutes(MIN_SCORED_MIN)),
+      listened: unbroken(formats.duration(listenedSec)),
     });
   }
   if (meanDb === null) return t(`silent.${silenceOf(report)}`);
 
   const figures = {
-    time: formats.duration(snoreMin * 60).replaceAll(' ', NO_BREAK_SPACE),
+    time: unbroken(formats.duration(snoreMin * 60)),
     share: formats.percent(snorePct),
     volume: t(`volume.${intensityOf(Math.round(meanDb))}`),
   };
