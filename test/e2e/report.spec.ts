@@ -226,3 +226,21 @@ test('on a joined night, "I woke at…" is suggested, shows the new score first 
   await button('Undo when I woke').click();
   await expect(page.getByTestId('score')).toHaveText(String(score));
 });
+
+test('clips all play and take a star, and a night is left out or called a nap', async ({
+  app,
+  page,
+}) => {
+  const [id] = await app.open({ nights: [{ ...NIGHT, snoreMin: 0.5, episodes: 2, clips: 2 }] });
+  const stored = async () => (await app.report(id))!;
+  await app.goTo(`/night/${id}`);
+  await page.getByRole('button', { name: 'Play all' }).click();
+  await page.getByRole('button', { name: 'Stop playing' }).waitFor();
+  await page.getByRole('checkbox', { name: 'Star clip' }).first().click();
+  await expect(page.getByRole('button', { name: 'Save as audio file' })).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Leave this night out' }).click();
+  await expect(page.getByText('This night doesn’t count')).toBeVisible();
+  await page.getByRole('switch', { name: 'This was a nap' }).click();
+  await expect.poll(stored).toMatchObject({ night: { leftOut: true, isNap: true } });
+});

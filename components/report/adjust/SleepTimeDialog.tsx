@@ -9,7 +9,6 @@ import { useServices } from '@/hooks/useServices';
 import {
   edgeSecOf,
   timeOfDayAt,
-  trimAt,
   trimAtTime,
   type SleepEdge,
 } from '@/services/statistics/sleepTimes';
@@ -74,8 +73,7 @@ export function SleepTimeDialog(props: SleepTimeDialogProps) {
       ) : (
         <ScoreChange before={night} after={preview?.night} />
       )}
-      {status === 'failed' && <ErrorText>{t('common:saveFailed')}</ErrorText>}
-      <DialogActions>
+      <DialogActions error={status === 'failed' && t('common:saveFailed')}>
         <Button
           label={t('common:save')}
           busy={status === 'saving'}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { Button, Caption, Dialog, Meter, RowDivider, Strong } from '@/components/ui';
+import { Button, Caption, Dialog, DialogActions, Meter, RowDivider, Strong } from '@/components/ui';
 import { SCORE_SCALE, scoreParts } from '@/detection/score';
 import { useFormats } from '@/hooks/useFormats';
 import { HEAVY_FROM_SCORE, MODERATE_FROM_SCORE } from '@/theme/palette';
@@ -57,7 +57,9 @@ export function ScoreWorking({ night, visible, onClose }: ScoreWorkingProps) {
       <Term label={t('common:snoreScore')} points={night.score ?? 0} most={100}>
         {t('working.total', { moderate: MODERATE_FROM_SCORE, heavy: HEAVY_FROM_SCORE })}
       </Term>
-      <Button label={t('common:done')} variant="secondary" onPress={onClose} />
+      <DialogActions>
+        <Button label={t('common:done')} variant="secondary" onPress={onClose} />
+      </DialogActions>
     </Dialog>
   );
 }
