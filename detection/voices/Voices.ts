@@ -44,7 +44,7 @@ export class Voices {
   hear(measured: MeasuredSnore): void {
     const start = Math.max(measured.start, this.snores.at(-1)?.end ?? 0);
     if (start >= measured.end) return;
-    const snore = { ...measured, start, lean: 0 };
+    const snore = { ...measured, start, evidence: 0, lean: 0 };
     this.snores.push(snore);
 
     const { end, peakTick, peakDb } = snore;

@@ -5,7 +5,7 @@ import { endOf } from '@/utils/spans';
 
 import { roundDb, toDb, toPower } from '../decibels';
 import { toSec, toTicks } from '../ticks';
-import type { HeardSnore } from './turns';
+import { fitsItsTurn, type HeardSnore } from './turns';
 
 const PART_TICKS = toTicks(60);
 /** A snore this much louder than all its neighbours on one side begins or ends louder snoring. */
@@ -59,7 +59,8 @@ export function withParts(episode: Episode, snores: HeardSnore[]): Episode {
     const end = next ? Math.floor((group.at(-1)!.end + next.start) / 2) : toTicks(endOf(episode));
     const durationSec = toSec(end - start);
     start = end;
-    const sounds = group.map((snore) => ({
+    const own = group.some(fitsItsTurn) ? group.filter(fitsItsTurn) : group;
+    const sounds = own.map((snore) => ({
       ...snore,
       durationSec: toSec(snore.end - snore.start),
     }));

@@ -7,9 +7,11 @@ import { dot } from './voiceprint';
 // Sleepers snore in turns of many breaths, so each change of voice has a cost that the snores'
 // prints must outweigh. This is the Viterbi algorithm for two states, taken one snore at a time.
 
-const CHANGE_COST = 0.9;
-/** After a pause this long, or a step in level this large, a change costs half as much. */
-const HALVING = { ticks: toTicks(20), db: 15 };
+const CHANGE_COST = 1.1;
+/** A pause this long, and a step in level this large, each take this share off it. */
+const PAUSE = { ticks: toTicks(40), share: 0.75 };
+const STEP = { db: 15, share: 0.3 };
+const PLAIN_EVIDENCE = 0.2;
 
 export interface MeasuredSnore extends Stretch {
   peakTick: number;
@@ -20,14 +22,21 @@ export interface MeasuredSnore extends Stretch {
 export interface HeardSnore extends MeasuredSnore {
   print?: Float32Array;
   voice?: Voice;
-  /** How much this snore and those before it speak for voice 1 over voice 2. */
+  /** How much its print speaks for voice 1 over voice 2. */
+  evidence: number;
+  /** The same, with that of the snores before it. */
   lean: number;
 }
 
+/** False for a snore that plainly is the other sleeper's, within this one's turn. */
+export function fitsItsTurn({ voice, evidence }: HeardSnore): boolean {
+  return (voice === 2 ? evidence : -evidence) < PLAIN_EVIDENCE;
+}
+
 function changeCost(before: HeardSnore, after: HeardSnore): number {
-  const pause = Math.max(0, after.start - before.end) / HALVING.ticks;
-  const step = Math.abs(after.meanDb - before.meanDb) / HALVING.db;
-  return CHANGE_COST / (1 + Math.min(3, pause) + step ** 2);
+  const pause = Math.min(1, (after.start - before.end) / PAUSE.ticks);
+  const step = Math.min(1, Math.abs(after.meanDb - before.meanDb) / STEP.db);
+  return CHANGE_COST * (1 - PAUSE.share * pause) * (1 - STEP.share * step);
 }
 
 /**
@@ -37,8 +46,8 @@ function changeCost(before: HeardSnore, after: HeardSnore): number {
 export function followTurn(snores: HeardSnore[], index: number, contrast: Float32Array): number {
   const [before, snore] = [snores[index - 1], snores[index]!];
   const cost = before ? changeCost(before, snore) : 0;
-  snore.lean = clamp(before?.lean ?? 0, -cost, cost);
-  if (snore.print) snore.lean += dot(snore.print, contrast);
+  snore.evidence = snore.print ? dot(snore.print, contrast) : 0;
+  snore.lean = clamp(before?.lean ?? 0, -cost, cost) + snore.evidence;
   snore.voice = snore.lean < 0 ? 2 : 1;
 
   for (let at = index - 1; at >= 0; at--) {

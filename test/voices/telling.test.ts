@@ -75,6 +75,21 @@ test('snoring that runs straight on is parted between the right two snores', asy
   expect(Math.max(...parts.map(({ durationSec }) => durationSec))).toBeLessThanOrEqual(90);
 });
 
+test('when both snore at once, parts stay few and each has the level of its own voice', async () => {
+  const room = bedroom();
+  await room.snore(400, ME, { db: 48 });
+  await room.snore(400, PARTNER, { db: 70 });
+  for (let breath = 0; breath < 150; breath++) {
+    await room.snore(breath % 5 === 0 ? 2 : 1, ME, { db: 48 });
+    await room.snore(1, PARTNER, { db: 70 });
+  }
+  const [episode] = room.end().episodes;
+  const parts = partsOf(episode!);
+  const right = parts.filter(({ voice, meanDb }) => meanDb === (voice === 1 ? 48 : 70));
+  expect(parts.length).toBeLessThan((1.5 * episode!.durationSec) / 60);
+  expect(right.length / parts.length).toBeGreaterThan(0.9);
+});
+
 test('a lone sleeper who turns over, and snorts oddly a few times, stays one voice', async () => {
   const room = bedroom();
   await room.snore(100, ME);

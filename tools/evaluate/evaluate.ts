@@ -9,11 +9,13 @@ import { readAudio, readIndex } from '@/tools/simulation/corpus';
 import { formatTable, isWrong, recallBySnorer, summaryOf } from './figures';
 import { notingReadings, type Reading } from './readings';
 import { type Outcome, outcomeOf, trialsOf } from './trials';
+import { evaluateVoices } from './voices';
 import { createYamnetClassifier } from './yamnet';
 
 const USAGE = `Usage: npm run -s evaluate -- CORPUS_FOLDER [options]
   --yamnet FILE    also run YAMNet, behind the same gate and episode rules
   --wrong          list every mistake
+  --voices         instead, pair off the snorers and test telling them apart
   --seconds N      how long each recording goes on (40)
   --model FILE     a frame network to try in place of the shipped one
   --readings FILE  write each trial and its frames' readings as a line of JSON`;
@@ -31,6 +33,7 @@ function readArguments() {
       options: {
         yamnet: { type: 'string' },
         wrong: { type: 'boolean' },
+        voices: { type: 'boolean' },
         seconds: { type: 'string', default: '40' },
         model: { type: 'string', default: networkPath('snore') },
         readings: { type: 'string' },
@@ -56,6 +59,7 @@ async function main(): Promise<void> {
     throw new InputError(`--seconds is from 0 to ${MAX_TRIAL_SEC}, not "${values.seconds}".`);
   }
   const corpus = readIndex(usersPath(positionals[0]!));
+  if (values.voices) return console.log(await evaluateVoices(corpus));
   const model = await loadModel(values.model);
   const yamnet = values.yamnet && createYamnetClassifier(await loadModel(values.yamnet));
   const log = values.readings && usersPath(values.readings);

@@ -8,7 +8,8 @@ const COLUMN_WIDTH = 10;
 
 type Figure = [name: string, value: string];
 
-const percent = (share: number) => (Number.isNaN(share) ? '-' : `${(100 * share).toFixed(1)}%`);
+export const percent = (share: number) =>
+  Number.isNaN(share) ? '-' : `${(100 * share).toFixed(1)}%`;
 const shareOf = <T>(items: T[], counts: (item: T) => boolean) =>
   items.filter(counts).length / items.length;
 
@@ -53,10 +54,10 @@ export function recallBySnorer(outcomes: Outcome[]): Figure[] {
 }
 
 /** A column of figures for each detector's outcomes. */
-export function formatTable(
+export function formatTable<T>(
   title: string,
-  outcomes: Record<string, Outcome[]>,
-  figuresOf: (outcomes: Outcome[]) => Figure[],
+  outcomes: Record<string, T>,
+  figuresOf: (outcomes: T) => Figure[],
 ): string {
   const columns = Object.entries(outcomes).map(([detector, own]): Figure[] => [
     [title, detector],
