@@ -30,8 +30,14 @@ function Check({ night, progress, withFactor, standing }: NightInTrial) {
         {t(withFactor ? 'with' : 'without', { name })}
       </StripText>
       <XStack>
-        <Button compact variant="text" label={t('no')} onPress={() => answer(false)} />
-        <Button compact label={t('yes')} onPress={() => answer(true)} />
+        <Button
+          compact
+          variant="text"
+          label={t('no')}
+          aria-label={t('noSpoken')}
+          onPress={() => answer(false)}
+        />
+        <Button compact label={t('yes')} aria-label={t('yesSpoken')} onPress={() => answer(true)} />
       </XStack>
     </StripFrame>
   );

@@ -4,7 +4,7 @@ import type { Factor } from '@/types/records';
 import type { ServiceContext } from '../context';
 import { insightsOf } from './findings';
 
-export { NUDGE, UNCOUNTED_REASONS, type Uncounted, type UncountedReason } from './counting';
+export { NUDGE, UNCOUNTED_REASONS, type Uncounted } from './counting';
 export { isClear, type Effect } from './effects';
 export * from './findings';
 export { describeRange } from './words';

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { headlineOf, withTrials } from '@/services/trials';
 import { addNights } from '@/tools/simulation/records';
 
 import { scoredNight } from '../statistics/scoredNight';
@@ -20,4 +21,11 @@ export async function appWith(...groups) {
     return records.map(({ facts }) => facts.id);
   }
   return { phone, app, add, ids: await add(groups.flat()) };
+}
+
+/** What the Insights tab shows. */
+export async function tabOf(app) {
+  const trials = await app.trials.list();
+  const rows = withTrials((await app.insights.load()).rows, trials);
+  return { rows, headline: headlineOf(rows, trials) };
 }

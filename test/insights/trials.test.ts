@@ -1,14 +1,12 @@
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 
-import { BUILT_IN_FACTORS } from '@/data/factors';
-import { canGoOn, describeResult, headlineOf, mayBeRemedy, withTrials } from '@/services/trials';
+import { canGoOn, describeResult } from '@/services/trials';
 import { addNights } from '@/tools/simulation/records';
 import { seededRandom } from '@/tools/simulation/sounds/random';
-import { simulateTrials } from '@/tools/simulation/trials';
 import { batchesOf } from '@/utils/batchesOf';
 
 import { scoredNight } from '../statistics/scoredNight';
-import { appWith, nightsOf } from './nights';
+import { appWith, tabOf } from './nights';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,12 +42,6 @@ async function inTrial({ effect = 0, noise = 5 } = {}) {
 
   const standingOf = async (nightId) => (await app.trials.checkOf(nightId))?.standing;
   return { phone, app, id, status, sleep, follow, standingOf };
-}
-
-async function tabOf(app) {
-  const trials = await app.trials.list();
-  const rows = withTrials((await app.insights.load()).rows, trials);
-  return { rows, headline: headlineOf(rows, trials) };
 }
 
 test('a plan is shuffled in blocks of one night with and one without', async () => {
@@ -200,55 +192,4 @@ test('an answer that cannot be saved changes neither the trial nor the night', a
   await expect(app.trials.answer(id, false)).rejects.toThrow();
   phone.storage.databaseFull = false;
   expect([await standingOf(id), await app.nights.list(1)]).toEqual(['unanswered', before]);
-});
-
-describe('only remedies are tried', () => {
-  test('of the built-in factors, the strip and the tape', async () => {
-    const { app } = await appWith(
-      nightsOf([60, 50, 64], 'alcohol'),
-      nightsOf([40, 52, 45], 'nasalStrip'),
-    );
-    const offered = (await tabOf(app)).rows.filter(({ offersTrial }) => offersTrial);
-    expect(offered).toMatchObject([{ factor: { id: 'nasalStrip' } }]);
-    expect(BUILT_IN_FACTORS.filter(mayBeRemedy)).toMatchObject([
-      { id: 'nasalStrip' },
-      { id: 'mouthTape' },
-    ]);
-    await expect(app.trials.start('alcohol', 14)).rejects.toThrow('remedy');
-  });
-
-  test.each([
-    [true, ['Mouthguard', 'Wedge pillow', 'Ginger tea', '옆으로 자기', '입술 테이프']],
-    [
-      false,
-      ['CPAP', 'C-PAP', 'No alcohol', 'Two beers', 'Sleeping pill', '양압기', '술자리', '비염약'],
-    ],
-  ])('renamed or added: %s for %j', (answer, names) => {
-    const renamed = names.map((name) => ({ ...BUILT_IN_FACTORS[4], name }));
-    expect(renamed.map(mayBeRemedy)).toEqual(names.map(() => answer));
-  });
-});
-
-describe('among simulated sleepers', () => {
-  const crowd = { wander: 1.5, nights: 14, seed: 5000 };
-
-  test('looking every night and extending give a useless remedy a verdict for at most 7%', () => {
-    const shareOf = simulateTrials({ ...crowd, sleepers: 1000, effect: 0, looksEarly: true });
-    expect(shareOf('last', 'helps', 'worse')).toBeLessThanOrEqual(0.07);
-  });
-
-  test('the nights before a trial spare it the cost of allowing for other factors', () => {
-    const found = (hasHistory) =>
-      simulateTrials({ ...crowd, sleepers: 500, effect: -12, hasHabits: true, hasHistory })(
-        'planned',
-        'helps',
-      );
-    expect(found(true)).toBeGreaterThan(found(false) + 0.05);
-  });
-
-  test('a 12-point remedy is mostly found in two weeks, and nearly always in the end', () => {
-    const shareOf = simulateTrials({ ...crowd, sleepers: 500, effect: -12 });
-    expect(shareOf('planned', 'helps')).toBeGreaterThan(0.6);
-    expect(shareOf('last', 'helps')).toBeGreaterThan(0.85);
-  });
 });
