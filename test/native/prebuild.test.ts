@@ -158,7 +158,7 @@ describe('Android', () => {
       .filter(({ projects }: any) => projects.some(({ publication }: any) => publication))
       .map(({ packageName }: any) => packageName)
       .filter((name: string) =>
-        patchedFiles().some((path) => path.includes(`node_modules/${name}/`)),
+        patchedFiles().some((path) => path.includes(`node_modules/${name}/android/`)),
       );
     expect(expoModules.configuration.buildFromSource).toEqual(patched);
   });

@@ -11,7 +11,10 @@ const FOLDER = Platform.select({
 describe('clips', () => {
   test('are encoded from just the samples given, listed, read and removed', async () => {
     const { system, clipStore } = newPhone();
-    const size = await clipStore.encode('a/1.m4a', Float32Array.of(9, 0.5, -0.25, 9).subarray(1, 3));
+    const size = await clipStore.encode(
+      'a/1.m4a',
+      Float32Array.of(9, 0.5, -0.25, 9).subarray(1, 3),
+    );
     expect([...new Float32Array(system.nightWatch.lastPcm!.buffer)]).toEqual([0.5, -0.25]);
     expect(await clipStore.read('a/1.m4a')).toHaveLength(size);
     await clipStore.write('a/2.m4a', BYTES);

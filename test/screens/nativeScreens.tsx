@@ -38,7 +38,8 @@ const titleOf = (node) =>
     .findAll(({ type }) => type === 'Text')
     .map(textOf)
     .find((text) => /\p{L}/u.test(text));
-const labelOf = (node) => node.props.accessibilityLabel ?? (isButton(node) && titleOf(node));
+const labelOf = (node) =>
+  node.props.accessibilityLabel ?? node.props['aria-label'] ?? (isButton(node) && titleOf(node));
 
 /** Does something to the app, and waits for the screens to catch up. */
 export async function perform(action: () => unknown) {
