@@ -1,10 +1,24 @@
-import { and, between, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  between,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  lt,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 
 import { MAX_NIGHT_SEC, type Night } from '@/types/records';
 import { momentIn } from '@/utils/bedroomClock';
 
 import { nightOf, placeRecordings } from './night/assemble';
-import { groupIntoNights } from './night/grouping';
+import { groupIntoNights, REACH_SEC } from './night/grouping';
 import { findNight } from './nightQueries';
 import { listRecordingsOfNight } from './recordingQueries';
 import { nights, recordings, type Sql } from './schema';
@@ -39,13 +53,43 @@ export async function refreshNight(db: Sql, recordingId: string, isNap?: boolean
   await db.insert(nights).values(night).onConflictDoUpdate({ target: nights.id, set });
 }
 
-/** Joins, splits and labels the nights anew, after recordings came, went or were corrected. */
-export async function regroupNights(db: Sql): Promise<void> {
+/** Selects the starts that a change to one night can bear on: those between two long breaks. */
+async function findReachOf(db: Sql, startedAt: string) {
+  const farthestSec = MAX_NIGHT_SEC + REACH_SEC + 60;
+  const earlierBy = (sec: number) =>
+    sql`strftime('%Y-%m-%dT%H:%M:%fZ', recordings.started_at, ${`-${sec} seconds`})`;
+  const followsBreak = sql`NOT EXISTS (
+    SELECT 1 FROM recordings AS earlier
+    WHERE earlier.started_at BETWEEN ${earlierBy(farthestSec)} AND recordings.started_at
+      AND earlier.id != recordings.id AND earlier.ended_at >= ${earlierBy(REACH_SEC)})`;
+  async function nearestBreak(side: SQL, order: typeof asc) {
+    const [row] = await db
+      .select({ at: recordings.startedAt })
+      .from(recordings)
+      .where(and(side, followsBreak))
+      .orderBy(order(recordings.startedAt))
+      .limit(1);
+    return row?.at;
+  }
+  const beyond = momentIn({ startedAt }, farthestSec).toISOString();
+  const from = await nearestBreak(lt(recordings.startedAt, startedAt), desc);
+  const until = await nearestBreak(gt(recordings.startedAt, beyond), asc);
+  return (start: Column) => and(gte(start, from ?? ''), until ? lt(start, until) : undefined);
+}
+
+/**
+ * Joins, splits and labels the nights anew, after recordings came, went or were corrected. Given the
+ * start of the one night that changed, it reads only those near it.
+ */
+export async function regroupNights(db: Sql, startedAt?: string): Promise<void> {
+  const isInReach = startedAt ? await findReachOf(db, startedAt) : undefined;
   const rows = await db
     .select({ id: nights.id, isNap: nights.isNap, recordingCount: nights.recordingCount })
-    .from(nights);
+    .from(nights)
+    .where(isInReach?.(nights.startedAt));
   const unseen = new Map(rows.map((row) => [row.id, row]));
-  for (const { id, members, isNap } of groupIntoNights(await listOutlines(db))) {
+  const outlines = await listOutlines(db, isInReach?.(recordings.startedAt));
+  for (const { id, members, isNap } of groupIntoNights(outlines)) {
     const before = unseen.get(id);
     unseen.delete(id);
     const movedIds = members.filter(({ nightId }) => nightId !== id).map((member) => member.id);

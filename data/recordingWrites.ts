@@ -7,9 +7,10 @@ import { sumOf } from '@/utils/numbers';
 import { nightOf, placeRecordings, sortedSet } from './night/assemble';
 import { clipCreatedAt } from './night/clips';
 import { withErasures } from './night/erasures';
+import { findNight } from './nightQueries';
 import { refreshNight, regroupNights } from './nightRows';
 import { packDetail } from './packing';
-import { isUnread, listRecordingsOfNight, nightIdOf } from './recordingQueries';
+import { isUnread, listRecordingsOfNight } from './recordingQueries';
 import { nights, recordingDetails, recordings, type Sql } from './schema';
 import { markUntidy } from './untidyFolders';
 
@@ -74,7 +75,7 @@ export async function saveProgress(db: Sql, recording: Recording): Promise<void>
 
 export async function endRecording(db: Sql, recording: Recording): Promise<void> {
   await saveProgress(db, recording);
-  await regroupNights(db);
+  await regroupNights(db, recording.facts.startedAt);
 }
 
 /** Saves all of an ended recording. Follow a change of its corrections with `regroupNights`. */
@@ -128,8 +129,10 @@ async function deleteRecordings(db: Sql, condition?: SQL): Promise<void> {
 }
 
 export async function deleteNight(db: Sql, id: string): Promise<void> {
-  await deleteRecordings(db, eq(recordings.nightId, nightIdOf(id)));
-  await regroupNights(db);
+  const night = await findNight(db, id);
+  if (!night) return;
+  await deleteRecordings(db, eq(recordings.nightId, night.id));
+  await regroupNights(db, night.startedAt);
 }
 
 export async function deleteAllNights(db: Sql): Promise<void> {

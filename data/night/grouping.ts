@@ -5,7 +5,9 @@ import { maxBy } from '@/utils/numbers';
 
 export const MAX_GAP_SEC = 2 * 3600;
 const MAIN_SLEEP_SEC = 3 * 3600;
-const NAP = { fromHour: 8, untilHour: 20, withinSec: 14 * 3600 };
+/** No recording bears on one that starts longer than this after its end. */
+export const REACH_SEC = 14 * 3600;
+const NAP = { fromHour: 8, untilHour: 20, withinSec: REACH_SEC };
 /** A microphone's clock can run ahead. Recordings that overlap by more came from two phones. */
 const MAX_OVERLAP_SEC = 120;
 

@@ -29,7 +29,7 @@ export function createNightEdits({ database, clock, nightsChanged }: ServiceCont
         corrections: { ...recording.corrections, changedAt },
       });
     }
-    await regroupNights(db);
+    await regroupNights(db, recordings[0]?.facts.startedAt);
   }
 
   return {

@@ -31,6 +31,7 @@ describe('full storage', () => {
   ])('%s stops clips and keeps the score', async (_, fill) => {
     const { phone, app } = await startedNight();
     await snoreOnce(phone);
+    await phone.hear(QUIET, 15);
     fill(phone.storage);
     await snoreOnce(phone);
     await phone.hear(QUIET, 1800);

@@ -56,7 +56,7 @@ describe('a kill at every storage and file operation', () => {
         await phone.hear(QUIET, 15);
         return { phone, app };
       },
-      act: ({ phone }) => snoreOnce(phone, 80),
+      act: ({ phone }) => snoreOnce(phone, 80).then(() => phone.hear(QUIET, 15)),
       async check(app, _, wasKilled) {
         const peaks = (await lastReport(app)).clips.map(({ peakDb }) => peakDb);
         expect(peaks).toHaveLength(20);
@@ -75,7 +75,7 @@ describe('a kill at every storage and file operation', () => {
       check: async (app) =>
         expect(await lastReport(app)).toMatchObject({
           night: { state: 'interrupted' },
-          clips: [{}],
+          clips: [{}, {}],
         }),
     }));
 
@@ -135,7 +135,8 @@ test('a kill at any of 1,000 moments loses at most 30 s, even within an hour-lon
     const copy = await FakePhone.create(phone.storage.closeDatabase());
     phone.storage.files.forEach((bytes, path) => copy.storage.files.set(path, bytes));
     const relaunched = await copy.launch();
-    const { night, elapsedSec } = await lastReport(relaunched);
+    const { night, elapsedSec, clips } = await lastReport(relaunched);
+    if (sec > 1030) expect(clips.at(-1).startSec).toBeGreaterThan(900);
     expect(sec + 1 - elapsedSec).toBeLessThanOrEqual(30);
     expect(snoredSec - night.snoreMin * 60).toBeLessThanOrEqual(30);
     await expectConsistentStorage(copy, relaunched);

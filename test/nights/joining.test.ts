@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addNights } from '@/tools/simulation/records';
+import { beginRecording, endRecording } from '@/data/recordingWrites';
 
 import { allReports, QUIET, sessionOf } from '../support/app';
 import { expectConsistentStorage } from '../support/faults';
@@ -221,10 +221,17 @@ test('a night from a clock that ran a year ahead is listed, but is not last nigh
 test('the nights depend only on the recordings, not on the order in which they came and went', () =>
   fc.assert(
     fc.asyncProperty(
-      fc.array(fc.tuple(fc.nat(200), fc.constantFrom(10, 40, 170, 200, 500), fc.nat()), {
-        minLength: 2,
-        maxLength: 7,
-      }),
+      fc.array(
+        fc.tuple(
+          fc.oneof(fc.nat(200), fc.nat(1500)),
+          fc.constantFrom(10, 40, 170, 200, 500),
+          fc.nat(),
+        ),
+        {
+          minLength: 2,
+          maxLength: 10,
+        },
+      ),
       async (steps) => {
         let hour = -60;
         const recordings = steps.map(([gapMin, minutes, turn]) => {
@@ -233,7 +240,10 @@ test('the nights depend only on the recordings, not on the order in which they c
         });
         const { app, nights, ids } = await appWith(recordingAt(-66, 180));
         for (const one of recordings.toSorted((a, b) => a.turn - b.turn))
-          await addNights(app, [one]);
+          await app.context.database.write(async (db) => {
+            await beginRecording(db, { ...one, facts: { ...one.facts, state: 'listening' } });
+            await endRecording(db, one);
+          });
         await nights.remove(ids[0]);
         const listed = await nights.list(10);
         expect(listed).toEqual(await (await appWith(...recordings)).nights.list(10));
