@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
@@ -16,6 +17,8 @@ import { StartButton } from './StartButton';
 import { TagBeforeBed } from './TagBeforeBed';
 import { Warnings } from './Warnings';
 
+const RECHECK_MS = 2000;
+
 /** The one thing most worth saying above Start. */
 function Lead() {
   const { t } = useTranslation('tonight');
@@ -28,6 +31,12 @@ function Lead() {
     'session',
     ({ night }) => night && Math.floor(night.elapsedSec / 60),
   );
+
+  useEffect(() => {
+    if (!problem) return;
+    const timer = setInterval(session.dismissOldStartProblem, RECHECK_MS);
+    return () => clearInterval(timer);
+  }, [problem, session]);
 
   if (runningMin !== null) {
     return (

@@ -113,7 +113,6 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
   stores.session.subscribe(({ unreadNightId }, before) => {
     if (before.unreadNightId && !unreadNightId) void notices.listeningStopped.clear();
   });
-  forgetOldProblems(context);
 
   return {
     /** Does nothing during a night. Resolves with why no night began, or null. */
@@ -148,6 +147,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
     },
 
     dismissStartProblem: () => stores.session.setState({ startProblem: null }),
+    dismissOldStartProblem: forgetOldProblems(context),
 
     /** At launch: clears up after a kill. */
     recover(): Promise<void> {

@@ -3,7 +3,7 @@ import type { StartProblem } from '@/types/state';
 import type { ServiceContext } from '../context';
 
 // A Start by voice may be refused before the app is quite in front.
-const PROBLEM_HOLDS_MS = 30_000;
+const PROBLEM_HOLDS_MS = 60_000;
 
 export class StartRefused extends Error {
   constructor(readonly problem: StartProblem) {
@@ -29,14 +29,19 @@ export async function problemOf(start: Promise<void>): Promise<StartProblem | nu
   }
 }
 
-/** The call or the full disk that refused a Start is no news when the app is next opened. */
-export function forgetOldProblems({ stores, clock, device }: ServiceContext): void {
+/**
+ * The call or the full disk that refused a Start is no news when the app is next opened. Returns
+ * the same check, for a screen that stays in view.
+ */
+export function forgetOldProblems({ stores, clock, device }: ServiceContext): () => void {
   let answeredAtMs = 0;
   stores.session.subscribe(({ startsAnswered }, before) => {
     if (startsAnswered !== before.startsAnswered) answeredAtMs = clock.now();
   });
-  device.onForeground(() => {
+  function forgetIfOld(): void {
     const isOld = Math.abs(clock.now() - answeredAtMs) > PROBLEM_HOLDS_MS;
     if (isOld) stores.session.setState({ startProblem: null });
-  });
+  }
+  device.onForeground(forgetIfOld);
+  return forgetIfOld;
 }
