@@ -111,6 +111,7 @@ export class AudioIntake {
   private analyse(samples: Float32Array, mutedSec: number): Promise<void> {
     const end = clamp(Math.round(this.leftSec * SAMPLE_RATE), 0, samples.length);
     const muted = clamp(Math.round(mutedSec * SAMPLE_RATE), 0, end);
+    if (end - muted === samples.length) return this.detector.push(samples);
     this.detector.skip(muted / SAMPLE_RATE, this.mutedBy);
     return this.detector.push(samples.subarray(muted, end));
   }

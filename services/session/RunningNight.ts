@@ -1,7 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { Unsubscribe } from '@/types/adapters';
-import type { PlaybackState } from '@/types/state';
+import type { ActiveNight, PlaybackState } from '@/types/state';
 import { coalesce } from '@/utils/coalesce';
 
 import type { Access } from '../access';
@@ -14,6 +12,12 @@ import type { Notices } from './Notices';
 const STOPPED_NOTICE_AFTER_MS = 5 * 60_000;
 const POSTPONE_EVERY_MS = 60_000;
 const PLAYBACK_LAG_SEC = 0.6;
+
+/** Zustand's `shallow` builds two maps a call, which on Hermes took a tenth of the night's time. */
+function isSame(night: ActiveNight, shown: ActiveNight | null): boolean {
+  if (night.elapsedSec !== shown?.elapsedSec) return false;
+  return (Object.keys(night) as (keyof ActiveNight)[]).every((key) => night[key] === shown[key]);
+}
 
 interface Collaborators {
   recorder: NightRecorder;
@@ -47,8 +51,10 @@ export class RunningNight {
     const { clock, stores } = this.context;
     this.subscriptions = [
       clock.onHeartbeat(() => {
-        this.parts.recorder.intake.checkForGap();
-        this.step();
+        const { recorder } = this.parts;
+        recorder.intake.checkForGap();
+        // While audio flows, its buffers take the steps.
+        if (recorder.intake.pause || recorder.elapsedSec >= this.nextStepSec) this.step();
       }),
       stores.settings.subscribe(() => this.step()),
       // A clip may end between two buffers.
@@ -93,7 +99,7 @@ export class RunningNight {
     recorder.followClock();
     const night = recorder.view();
     this.nextStepSec = night.elapsedSec + 1;
-    if (shallow(night, session.getState().night)) return;
+    if (isSame(night, session.getState().night)) return;
     session.setState({ night });
     if (night.elapsedSec >= recorder.schedule.endSec) return end('finished');
     this.nudges.update();
