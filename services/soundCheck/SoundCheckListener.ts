@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { Detector } from '@/detection/Detector';
 import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
-import { FRAME_TICKS, HOP_TICKS, TICK_SAMPLES, toTicks } from '@/detection/ticks';
+import { FRAME_TICKS, TICK_SAMPLES, toTicks } from '@/detection/ticks';
 import type { MicrophoneListener } from '@/types/adapters';
 import type { Classifier, SoundLabel, Verdict } from '@/types/classifier';
 import { SAMPLE_RATE } from '@/types/detection';
@@ -13,7 +13,6 @@ import type { Hearing } from '../session/hearing';
 /** The room's level means little until some of it has been heard. */
 const LEARNING_SEC = 3;
 const LABEL_SHOWN_SEC = 3;
-const LONGEST_SOUND_FRAMES = 5;
 /** Snores this close are one try, of which the clearest counts. */
 const SAME_TRY_SEC = 8;
 
@@ -22,23 +21,16 @@ function labelOf({ snore, breathing, other }: Verdict): SoundLabel {
   return breathing > other ? 'breathing' : 'other';
 }
 
-/** Settles each sound as it ends, without waiting for the next breath. */
+/** Settles each frame as it comes, without waiting for rhythm. */
 function impatient(classifier: Classifier, onVerdict: (verdict: Verdict) => void): Classifier {
-  const waiting: number[] = [];
-  function pass(verdicts: Verdict[], withTheRest: boolean): Verdict[] {
-    const settled = withTheRest ? [...verdicts, ...classifier.flush()] : verdicts;
-    waiting.splice(0, settled.length);
-    settled.forEach(onVerdict);
-    return settled;
-  }
   return {
     async classify(frame) {
-      const verdicts = await classifier.classify(frame);
-      return pass(verdicts, waiting.push(toTicks(frame.startSec)) >= LONGEST_SOUND_FRAMES);
+      const verdicts = [...(await classifier.classify(frame)), ...classifier.flush()];
+      verdicts.forEach(onVerdict);
+      return verdicts;
     },
-    advance: (sec) =>
-      pass(classifier.advance(sec), toTicks(sec) > Math.max(...waiting) + HOP_TICKS),
-    flush: () => pass([], true),
+    advance: (sec) => classifier.advance(sec),
+    flush: () => classifier.flush(),
   };
 }
 
