@@ -56,13 +56,17 @@ export function synthesiseNight(options: NightOptions): SynthesisedNight {
   return { seconds, roomDb, seed, cues: cues.flat(), snoring: spans };
 }
 
-/** A fan on a thermostat: off for 20 minutes, then on for 10. */
-export function cyclingFan(seconds: number, options: SoundOptions = {}): Cue[] {
+export function steadyFan(seconds: number, options: SoundOptions = {}): Cue[] {
   const samples = fan(FAN_LOOP_SEC, options);
   return Array.from({ length: Math.ceil(seconds / FAN_LOOP_SEC) }, (_, loop) => ({
     atSec: loop * FAN_LOOP_SEC,
     samples,
-  })).filter(({ atSec }) => atSec % 1800 >= 1200);
+  }));
+}
+
+/** A fan on a thermostat: off for 20 minutes, then on for 10. */
+export function cyclingFan(seconds: number, options: SoundOptions = {}): Cue[] {
+  return steadyFan(seconds, options).filter(({ atSec }) => atSec % 1800 >= 1200);
 }
 
 function split(random: Random, total: number, parts: number): number[] {
