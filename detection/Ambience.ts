@@ -1,12 +1,16 @@
 import { Backdrop } from './Backdrop';
-import { Baseline } from './Baseline';
-import { toDb, toPower } from './decibels';
 import { BAND_COUNT, type BandMeter, WHOLE_SOUND } from './BandMeter';
+import { Baseline, WINDOW_TICKS } from './Baseline';
+import { toDb, toPower } from './decibels';
+import { FRAME_TICKS, toTicks } from './ticks';
+
+/** A median of fewer readings can move with each one. Of more, it is read once a second. */
+const SETTLED_TICKS = toTicks(5);
 
 /** The room's steady sound: a baseline for each of the meter's bands. */
 export class Ambience {
-  readonly baselines = Array.from({ length: BAND_COUNT }, () => new Baseline());
-  private isKnown = false;
+  private readonly baselines = Array.from({ length: BAND_COUNT }, () => new Baseline());
+  private medians: number[] | null = null;
 
   constructor(private readonly meter: BandMeter) {}
 
@@ -16,13 +20,18 @@ export class Ambience {
     for (let band = WHOLE_SOUND + 1; band < BAND_COUNT; band++) {
       power += toPower(this.baselines[band]!.db);
     }
-    return toDb(power);
+    return this.meter.levelOf(toDb(power));
   }
 
-  /** How far a tick stands over the room, in the band where it stands highest. */
+  /** Takes each tick in turn. Says how far it stands over the room, in the band where that is most. */
   riseAt(tick: number): number {
-    const roomDb = this.baselines.map(({ db }) => db);
-    return this.isKnown ? Math.max(0, this.meter.excessAt(tick, roomDb)) : 0;
+    const { total } = this.baselines[WHOLE_SOUND]!;
+    if (total > 0 && (total < SETTLED_TICKS || tick % FRAME_TICKS === 0)) {
+      const medians = (this.medians ??= []);
+      for (let band = 0; band < BAND_COUNT; band++) medians[band] = this.baselines[band]!.db;
+    }
+    const rise = this.medians ? this.meter.excessAt(tick, this.medians) : 0;
+    return rise > 0 ? rise : 0;
   }
 
   backdrop(): Backdrop {
@@ -31,13 +40,16 @@ export class Ambience {
 
   include(tick: number): void {
     const { baselines, meter } = this;
-    for (let band = 0; band < BAND_COUNT; band++) {
-      baselines[band]!.include(tick, meter.levelAt(tick, band));
+    for (let band = 0, slot = tick % WINDOW_TICKS; band < BAND_COUNT; band++) {
+      baselines[band]!.set(slot, meter.readingAt(tick, band));
     }
-    this.isKnown = true;
   }
 
   leaveOut(start: number, end: number): void {
-    for (let band = 0; band < BAND_COUNT; band++) this.baselines[band]!.leaveOut(start, end);
+    const { baselines } = this;
+    for (let tick = Math.max(start, end - WINDOW_TICKS); tick < end; tick++) {
+      for (let band = 0, slot = tick % WINDOW_TICKS; band < BAND_COUNT; band++)
+        baselines[band]!.set(slot, NaN);
+    }
   }
 }

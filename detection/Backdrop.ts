@@ -13,14 +13,14 @@ const SWELL = 5;
 
 /** The room as it was at one moment, which the sounds of that time are measured against. */
 export class Backdrop {
-  private readonly roomDb: number[];
+  private readonly roomPowers: number[];
   private readonly edgesDb: number[];
 
   constructor(
     private readonly meter: BandMeter,
     baselines: Baseline[],
   ) {
-    this.roomDb = baselines.map(({ db }) => db);
+    this.roomPowers = baselines.map(({ db }) => toPower(db));
     this.edgesDb = baselines.map(
       ({ db, deviationDb }) => db + clamp(EDGE_DEVIATIONS * deviationDb, MIN_EDGE_DB, MAX_EDGE_DB),
     );
@@ -35,7 +35,7 @@ export class Backdrop {
   bandPowersAt(tick: number): number[] {
     const powers = [];
     for (let band = WHOLE_SOUND + 1; band < BAND_COUNT; band++) {
-      powers.push(Math.max(0, this.powerAt(tick, band) - toPower(this.roomDb[band]!)));
+      powers.push(Math.max(0, this.powerAt(tick, band) - this.roomPowers[band]!));
     }
     return powers;
   }
@@ -44,11 +44,11 @@ export class Backdrop {
   ownDbAt(tick: number): number {
     const whole = this.powerAt(tick, WHOLE_SOUND);
     const inBands = this.bandPowersAt(tick).reduce((sum, power) => sum + power);
-    const least = whole - SWELL * toPower(this.roomDb[WHOLE_SOUND]!);
-    return Math.max(0, toDb(clamp(inBands, least, whole)));
+    const least = whole - SWELL * this.roomPowers[WHOLE_SOUND]!;
+    return this.meter.levelOf(toDb(clamp(inBands, least, whole)));
   }
 
   private powerAt(tick: number, band: number): number {
-    return toPower(this.meter.levelAt(tick, band));
+    return toPower(this.meter.readingAt(tick, band));
   }
 }

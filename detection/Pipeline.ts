@@ -100,11 +100,11 @@ export class Pipeline {
   }
 
   private step(tick: number): Promise<void> | null {
-    const { ledger, room, gate, supervisor } = this;
-    const db = this.meter.levelAt(tick, WHOLE_SOUND);
-    const isMetered = db >= 0;
+    const { ledger, meter, room, gate, supervisor } = this;
+    const reading = meter.readingAt(tick, WHOLE_SOUND);
+    const isMetered = reading >= 0;
     if (!isMetered && !supervisor.hasFailed) supervisor.fail(tick);
-    this.levelDb = isMetered ? db : 0;
+    this.levelDb = meter.levelOf(reading);
     this.overRoomDb = room.riseAt(tick);
 
     const { hasFailed } = supervisor;
@@ -115,7 +115,7 @@ export class Pipeline {
     else room.include(tick);
 
     if (isListening) {
-      ledger.addListenedTick(db, room);
+      ledger.addListenedTick(this.levelDb, room);
       const frameStart = gate.step(tick, isLoud);
       if (frameStart !== null) return supervisor.classify(frameStart);
       return this.findings.advance(supervisor.advance(tick + 1, gate.earliestStart(tick + 1)));

@@ -6,16 +6,12 @@ const FORGIVEN_AFTER_TICKS = toTicks(300);
 
 /** When to try a failed classifier again. The wait doubles, so a flaky one leaves few gaps. */
 export class Retry {
-  private dueTick: number | null = null;
+  private dueTick = 0;
   private lastFailureTick = -Infinity;
   private waitTicks = 0;
 
-  get isWaiting(): boolean {
-    return this.dueTick !== null;
-  }
-
   isDue(tick: number): boolean {
-    return this.dueTick !== null && tick >= this.dueTick;
+    return tick >= this.dueTick;
   }
 
   failed(tick: number): void {
@@ -23,9 +19,5 @@ export class Retry {
     this.waitTicks = isRepeat ? Math.min(LONGEST_WAIT_TICKS, 2 * this.waitTicks) : FIRST_WAIT_TICKS;
     this.lastFailureTick = tick;
     this.dueTick = tick + this.waitTicks;
-  }
-
-  succeeded(): void {
-    this.dueTick = null;
   }
 }

@@ -16,6 +16,7 @@ interface Listener {
 /** Asks the classifier, holds it to its contract, and tries it again after a failure. */
 export class Supervisor {
   framesClassified = 0;
+  hasFailed = false;
   private readonly retry = new Retry();
   private readonly frameSamples = new Float32Array(FRAME_TICKS * TICK_SAMPLES);
   /** The starts of the frames that the classifier has not settled yet. */
@@ -26,10 +27,6 @@ export class Supervisor {
     private readonly sound: RecentSound,
     private readonly listener: Listener,
   ) {}
-
-  get hasFailed(): boolean {
-    return this.retry.isWaiting;
-  }
 
   get waitingSince(): number | undefined {
     return this.waiting[0];
@@ -68,6 +65,7 @@ export class Supervisor {
     this.flush();
     this.listener.onFailure();
     this.waiting.length = 0;
+    this.hasFailed = true;
     this.retry.failed(now);
   }
 
@@ -79,7 +77,7 @@ export class Supervisor {
   private async tryAgain(now: number): Promise<void> {
     try {
       const verdicts = [...(await this.ask(now - FRAME_TICKS)), ...this.classifier.flush()];
-      if (Number.isFinite(verdicts.at(-1)?.snore)) this.retry.succeeded();
+      if (Number.isFinite(verdicts.at(-1)?.snore)) this.hasFailed = false;
       else this.retry.failed(now);
     } catch {
       this.retry.failed(now);

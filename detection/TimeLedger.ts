@@ -6,7 +6,10 @@ import { type Stretch, toSec, toSpan, toTicks } from './ticks';
 const MINUTE_TICKS = toTicks(60);
 const ROOM_EVERY_TICKS = toTicks(5);
 
-type MinuteLevels = (number | undefined)[];
+type MinuteLevels = (number | null)[];
+
+const padded = (levels: MinuteLevels, minutes: number): MinuteLevels =>
+  levels.concat(new Array(minutes - levels.length).fill(null));
 
 /** Accounts for every tick of the night as delay, listened time or a gap. */
 export class TimeLedger {
@@ -22,11 +25,15 @@ export class TimeLedger {
   }
 
   addListenedTick(db: number, room: { db: number }): void {
-    const minute = Math.floor(this.now / MINUTE_TICKS);
-    if (db > (this.minuteMaxDb[minute] ?? -1)) this.minuteMaxDb[minute] = db;
-    if (this.now % ROOM_EVERY_TICKS === 0 || this.minuteRoomDb.length <= minute) {
-      this.minuteRoomDb[minute] = room.db;
+    const minute = (this.now / MINUTE_TICKS) | 0;
+    const loudestDb = this.minuteMaxDb[minute] ?? null;
+    const isFirst = loudestDb === null;
+    if (isFirst) {
+      this.minuteMaxDb = padded(this.minuteMaxDb, minute + 1);
+      this.minuteRoomDb = padded(this.minuteRoomDb, minute + 1);
     }
+    if (isFirst || db > loudestDb) this.minuteMaxDb[minute] = roundDb(db);
+    if (isFirst || this.now % ROOM_EVERY_TICKS === 0) this.minuteRoomDb[minute] = roundDb(room.db);
     this.now++;
     this.listened++;
   }
@@ -60,19 +67,13 @@ export class TimeLedger {
   }
 
   measurements(): Omit<Measurements, 'episodes' | 'voiceprints'> {
+    const minutes = Math.ceil(this.now / MINUTE_TICKS);
     return {
       elapsedSec: toSec(this.now),
       listenedSec: toSec(this.listened),
-      minuteMaxDb: this.everyMinute(this.minuteMaxDb),
-      minuteRoomDb: this.everyMinute(this.minuteRoomDb),
+      minuteMaxDb: padded(this.minuteMaxDb, minutes),
+      minuteRoomDb: padded(this.minuteRoomDb, minutes),
       gaps: this.gaps.map((gap) => ({ ...toSpan(gap), reason: gap.reason })),
     };
-  }
-
-  private everyMinute(levels: MinuteLevels): (number | null)[] {
-    return Array.from({ length: Math.ceil(this.now / MINUTE_TICKS) }, (_, minute) => {
-      const db = levels[minute];
-      return db === undefined ? null : roundDb(db);
-    });
   }
 }

@@ -10,11 +10,13 @@ export const loadNetwork: LoadNetwork = remembered(async (name) => {
   const url = await unpack(NETWORK_ASSETS[name]);
   // No delegate: a locked iPhone may not use its GPU, and the network is small.
   const model = await loadTensorflowModel({ url }, []);
-  // The library takes a whole buffer, and silently ignores one of the wrong size.
-  const whole = new Float32Array(model.inputs[0]!.shape.reduce((size, side) => size * side));
+  const size = model.inputs[0]!.shape.reduce((product, side) => product * side);
 
-  return (input) => {
-    whole.set(input);
-    return new Float32Array(model.runSync([whole.buffer])[0]!);
+  return ({ buffer, byteLength, length }) => {
+    // The library takes a whole buffer, and silently ignores one of the wrong size.
+    if (length !== size || byteLength !== buffer.byteLength) {
+      throw new Error(`The ${name} network takes a whole buffer of ${size} numbers.`);
+    }
+    return new Float32Array(model.runSync([buffer as ArrayBuffer])[0]!);
   };
 });

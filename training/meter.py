@@ -1,6 +1,6 @@
 """Writes meter.tflite, the detector's level meter. It is fixed filters, and nothing in it is learnt.
 
-Each of ten 100 ms readings gives five powers: the whole sound's, then each band's. No filter reaches
+Each of ten 100 ms readings gives five levels: the whole sound's, then each band's. No filter reaches
 outside its reading, so the result does not depend on which readings share a call.
 """
 
@@ -19,6 +19,7 @@ READINGS = 10
 READING = RATE // READINGS
 LOW_EDGES_HZ = (75, 175, 455)
 HIGH_EDGES_HZ = (455, 1200, 3200)
+FLOOR_DBFS = -100
 
 HOP = 20
 TAPS = 3 * HOP
@@ -71,16 +72,21 @@ def powers(samples: tf.Tensor) -> tf.Tensor:
     # A microphone's DC offset is not sound.
     sound = readings - tf.reduce_mean(readings, 1, keepdims=True)
     whole = tf.reduce_mean(tf.square(sound), 1, keepdims=True)
-    kernel = tf.reshape(filters, (TAPS // HOP, 1, HOP, -1))
-    filtered = tf.nn.conv2d(tf.reshape(sound, (READINGS, -1, 1, HOP)), kernel, 1, "VALID")
-    high = tf.reduce_mean(tf.square(filtered), (1, 2)) @ high_weights
-    low_passed = tf.reshape(tf.slice(filtered, (0, 0, 0, 0), (READINGS, STEPS, 1, LOW_PASS_READS)), (READINGS, -1))
-    low = tf.square(low_passed @ waves) @ low_weights
+    kernel = tf.reshape(filters, (1, TAPS // HOP, HOP, -1))
+    filtered = tf.nn.conv2d(tf.reshape(sound, (1, READINGS, -1, HOP)), kernel, 1, "VALID")
+    high = tf.reshape(tf.reduce_mean(tf.square(filtered), 2), (READINGS, -1)) @ high_weights
+    low_passed = tf.slice(filtered, (0, 0, 0, 0), (1, READINGS, STEPS, LOW_PASS_READS))
+    low = tf.square(tf.reshape(low_passed, (READINGS, -1)) @ waves) @ low_weights
     return tf.concat([whole, low, high], 1)
 
 
+def levels(samples: tf.Tensor) -> tf.Tensor:
+    """In dB over the floor, which digital silence reads as."""
+    return tf.math.log(powers(samples) * 10 ** (-FLOOR_DBFS / 10) + 1) * (10 / np.log(10))
+
+
 def main() -> None:
-    graph = tf.function(powers, autograph=False)
+    graph = tf.function(levels, autograph=False)
     signature = graph.get_concrete_function(tf.TensorSpec((1, RATE), name="samples"))
     OUTPUT.write_bytes(tf.lite.TFLiteConverter.from_concrete_functions([signature], graph).convert())
 

@@ -34,8 +34,8 @@ describe("the meter's graph", () => {
     [830, 3],
     [2100, 4],
   ])('hears %d Hz in the whole sound and in band %d', async (hz, band) => {
-    const powers = await meter(tone(0, 1, 70, hz).samples.map((sample) => sample + 0.2));
-    const levels = Array.from(powers.slice(0, 5), (power) => 100 + 10 * Math.log10(power));
+    const readings = await meter(tone(0, 1, 70, hz).samples.map((sample) => sample + 0.2));
+    const levels = readings.slice(0, 5);
     expect(levels[0]).toBeCloseTo(70, 1);
     expect(levels[band]).toBeCloseTo(70, 0);
     expect(levels.filter((db) => db > 60)).toHaveLength(2);

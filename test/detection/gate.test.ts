@@ -97,8 +97,7 @@ describe('the baseline', () => {
       fc.property(fc.array(reading, { minLength: 700, maxLength: 900 }), (readings) => {
         const baseline = new Baseline();
         return readings.every((db, tick) => {
-          if (db === null) baseline.leaveOut(tick, tick + 1);
-          else baseline.include(tick, db);
+          baseline.set(tick % 600, db ?? NaN);
           const held = readings.slice(Math.max(0, tick - 599), tick + 1).filter((x) => x !== null);
           return baseline.db === (held.sort((a, b) => a - b)[(held.length - 1) >> 1] ?? 0);
         });

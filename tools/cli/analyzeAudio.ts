@@ -6,8 +6,6 @@ import type { NightTotals } from '@/types/records';
 import { RECORDING_DB_OFFSET } from './dbOffset';
 import { loadNetwork } from './networks';
 
-export { RECORDING_DB_OFFSET };
-
 export interface Analysis extends NightTotals, Measurements {
   sensitivity: Sensitivity;
   framesClassified: number;

@@ -5,8 +5,6 @@ import type { ClipAudio } from '@/types/detection';
 import { ONE_BAND_METER } from './oneBandMeter';
 import { chunksOf, type Scene } from './sounds';
 
-export { ONE_BAND_METER };
-
 /** What the gate and the episode rules find by themselves. */
 export const EVERY_SOUND_A_SNORE: Classifier = {
   classify: async ({ startSec }) => [{ startSec, snore: 0.9, breathing: 0.05, other: 0.05 }],

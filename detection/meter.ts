@@ -1,1 +1,0 @@
-export { roundDb } from './decibels';
