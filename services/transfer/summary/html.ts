@@ -29,11 +29,11 @@ const STYLE = `
   li { gap: 4px }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
   tr, .method { break-inside: avoid }
-  th, td { padding: 1px 0; border-bottom: 1px solid ${palette.textSoft}; text-align: right;
+  th, td { padding: 1px 0 1px 8px; border-bottom: 1px solid ${palette.textSoft}; text-align: right;
     vertical-align: top; white-space: pre-line }
   th { font-size: 10px; line-height: 12px; border-color: ${palette.slate}; vertical-align: bottom }
-  tr > :first-child { width: 29%; text-align: left }
-  tr > :last-child { width: 29%; padding-left: 20px; text-align: left }
+  tr > :first-child { width: 29%; padding-left: 0; text-align: left }
+  tr > :last-child { width: 28%; padding-left: 20px; text-align: left }
   .note { margin-top: 3px; font-size: 10px; line-height: 13px }
   .details { break-before: page }
   .notes td:first-child { width: 14% }

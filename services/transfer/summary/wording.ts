@@ -3,6 +3,7 @@ import type { Formats } from '@/i18n/formats';
 import { HEAVY_FROM_SCORE, MODERATE_FROM_SCORE, scoreBand, type ScoreBand } from '@/theme/palette';
 import type { Night } from '@/types/records';
 
+import { setUpOf } from '../../insights/effects';
 import { EXCLUSIONS } from '../nightFacts';
 import type { Summary } from './load';
 import {
@@ -71,21 +72,20 @@ function examplesOf({ examples }: Summary, formats: Formats) {
   });
 }
 
-function scopeOf({ nights, uncounted }: Summary): string {
-  const leftOut = EXCLUSIONS.flatMap((reason) => {
+function exclusionsOf({ uncounted }: Summary): string {
+  const list = EXCLUSIONS.flatMap((reason) => {
     const count = uncounted.filter((each) => each === reason).length;
     return count > 0 ? t(`uncounted.${reason}`, { count }) : [];
-  });
+  }).join(', ');
+  return list && t('uncounted.sentence', { list });
+}
+
+function caveatsOf({ nights }: Summary): string {
   const caveats = Object.entries(CAVEATS).map(([name, applies]) => {
     const count = nights.filter(applies).length;
     return count > 0 && t(`caveats.${name as keyof typeof CAVEATS}`, { count });
   });
-  const setUps = new Set(nights.map((night) => `${night.sensitivity} ${night.detectorVersion}`));
-  return sentences(
-    leftOut.length > 0 && t('uncounted.sentence', { list: leftOut.join(', ') }),
-    ...caveats,
-    setUps.size > 1 && t('caveats.setUp'),
-  );
+  return sentences(...caveats, new Set(nights.map(setUpOf)).size > 1 && t('caveats.setUp'));
 }
 
 function notesOf({ nights }: Summary, formats: Formats) {
@@ -133,7 +133,7 @@ export function wordSummary(summary: Summary, formats: Formats) {
     notes: notesOf(summary, formats),
     method: {
       title: t('methodTitle'),
-      paragraphs: [t('method'), scopeOf(summary)].filter(Boolean),
+      paragraphs: [t('method'), exclusionsOf(summary), caveatsOf(summary)].filter(Boolean),
     },
   };
 }
