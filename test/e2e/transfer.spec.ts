@@ -57,6 +57,20 @@ test('a backup restored into an empty app equals the original, and a bad file ch
   expect(await reports()).toEqual(original);
 });
 
+test('a starred clip is saved as a file, after a word about cloud folders', async ({
+  app,
+  page,
+}) => {
+  const [id] = await app.open({ nights: [{ daysAgo: 1, clips: 1 }] });
+  await app.goTo(`/night/${id}`);
+  await page.getByRole('checkbox', { name: /^Star clip/ }).click();
+  await page.getByRole('button', { name: 'Save as audio file' }).click();
+  await expect(page.getByText('would take the copy off this phone')).toBeVisible();
+  const file = await saveWith(page, 'Pick a folder');
+  await expect(page.getByText('The clip was saved.')).toBeVisible();
+  expect(file).toHaveLength((await app.report(id!))!.clips[0]!.sizeBytes);
+});
+
 test('nights are saved as a CSV whose notes stay text', async ({ app, page }) => {
   const night = { daysAgo: 1, hours: 2, snoreMin: 36, meanDb: 55, clips: 0, note: '=코가 막힘' };
   await app.open({ path: '/transfer', nights: [night] });

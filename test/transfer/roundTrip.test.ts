@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { nightRecord } from '@/tools/simulation/records';
 import { GAP_REASONS } from '@/types/detection';
 
-import { allReports, freshApp, snoreOnce, startedNight } from '../support/app';
+import { allReports, freshApp, QUIET, snoreOnce, startedNight, tone } from '../support/app';
 import { backUp, everythingOn, january, NOTHING_RESTORED, phoneWith, restore } from './phones';
 
 const moment = fc.nat(4 * 36_000).map((tenths) => tenths / 10);
@@ -100,6 +100,10 @@ test('whatever the app can store, it can restore, and restoring twice changes no
 test('a recorded night at the limits of clips and length passes the checks of a restore', async () => {
   const [old, fresh] = [await startedNight({ chimesOn: true }), await freshApp({ chimesOn: true })];
   for (let db = 50; db < 73; db++) await snoreOnce(old.phone, db);
+  for (let snore = 0; snore < 50; snore++) {
+    await old.phone.hear(tone(50 + snore / 2), 2);
+    await old.phone.hear(QUIET, 2);
+  }
   await old.phone.wait(15 * 3600, 1800);
 
   expect(await restore(fresh, await backUp(old))).toMatchObject({ nights: 1, clips: 20 });

@@ -85,6 +85,56 @@ describe('a version 1 backup from New York', () => {
   });
 });
 
+test('a version 2 backup opens with its voices, corrections, stars, trials and settings', async () => {
+  const fresh = await freshApp();
+  expect(await restore(fresh, fixture('backup-v2'))).toMatchObject({
+    nights: 1,
+    clips: 3,
+    trials: 1,
+  });
+  const { reports, recordings, factors, settings, trials } = await everythingOn(fresh);
+
+  expect(reports).toMatchObject([
+    {
+      night: {
+        recordingCount: 2,
+        snoreMin: 43,
+        listenedMin: 464,
+        wokeSec: 8.25 * 3600,
+        roomDb: 30,
+        levelOffsetDb: 97.5,
+        nudgesOn: true,
+        clockShifts: [{ atSec: 5.5 * 3600, byMin: -60 }],
+        factorIds: ['nasalStrip'],
+        note: '코가 막힘',
+      },
+      recordings: [
+        {
+          voiceprints: [
+            [127, -127],
+            [3, 4],
+          ],
+          voiceChoice: { own: [1], byUser: true },
+        },
+        {},
+      ],
+      clips: [{ starred: true }, { starred: false }],
+      uncountedClips: [{ standing: 'disowned' }],
+      nudges: [{ startSec: 100, durationSec: 2.5 }],
+    },
+  ]);
+  expect(recordings[0]!.corrections.erased.factorIds).toEqual(['alcohol']);
+  expect(factors.filter(({ everyNight }) => everyNight)).toMatchObject([{ name: 'Mouthguard' }]);
+  expect(settings).toMatchObject({
+    stopAt: '07:30',
+    nudgeKind: 'vibration',
+    rememberedVoices: { own: [[127, -127]], others: [[3, 4]] },
+  });
+  expect(trials).toMatchObject([
+    { factorId: 'nasalStrip', nights: [{ recordingId: 'first', withFactor: true }] },
+  ]);
+});
+
 test("no version's rules depend on the app's present pickers, limits or languages", () => {
   const folder = 'services/transfer/backup/formats';
   const sources = readdirSync(folder).map((name) => readFileSync(`${folder}/${name}`, 'utf8'));

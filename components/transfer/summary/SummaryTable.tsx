@@ -5,6 +5,7 @@ import type { TextRow, TextTable } from '@/services/transfer/summary/tables';
 
 // Four columns must fit the narrowest phone.
 const MAX_TEXT_SCALE = 1.3;
+const COLUMN_WIDTHS = [4, 6, 5, 5];
 
 const cellsOf = ({ name, figures, remark }: TextRow) => [name, ...figures, remark];
 
@@ -16,7 +17,7 @@ export function SummaryTable({ table: { title, headings, rows, note } }: { table
         <Cell
           key={column}
           flexBasis={0}
-          flexGrow={1}
+          flexGrow={COLUMN_WIDTHS[column]}
           fontSize={fontSize}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >

@@ -5,7 +5,7 @@ import type { Trial } from '@/types/trials';
 import { zoneShiftsDuring } from '@/utils/bedroomClock';
 
 import { TransferError } from '../problems';
-import { isPossible, MAX_SOUND_BYTES } from './formats/sound';
+import { couldBeClipsOf, couldBeMeasured, MAX_SOUND_BYTES } from './formats/sound';
 import { VERSION_1 } from './formats/version1';
 import { VERSION_2 } from './formats/version2';
 import type { TravellingSettings } from './travellingSettings';
@@ -65,8 +65,12 @@ export function parseManifest(version: number, bytes: Uint8Array): Manifest {
 export function parseRecording(version: number, record: Uint8Array, sound: Uint8Array): Recording {
   return orDamaged(() => {
     const { unpack } = version === 1 ? VERSION_1 : VERSION_2;
-    const detail = sound.length <= MAX_SOUND_BYTES && unpack(sound);
-    if (!detail || !isPossible(detail)) throw new RangeError('This could not have been recorded.');
+    if (sound.length > MAX_SOUND_BYTES) throw new RangeError('No night holds this much.');
+    const detail = unpack(sound);
+    const { measurements, clips } = detail;
+    if (!couldBeMeasured(measurements) || !couldBeClipsOf(measurements, clips)) {
+      throw new RangeError('This could not have been recorded.');
+    }
     const json = jsonIn(record);
     return {
       ...detail,

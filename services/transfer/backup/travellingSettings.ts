@@ -5,11 +5,11 @@ import type { Settings } from '@/types/settings';
 import { VERSION_2 } from './formats/version2';
 
 /** The settings that are about one phone or one evening. A backup carries all the others. */
-type STAYING = 'onboardingDone' | 'batteryTipDismissed' | 'shortcutsTipDismissed' | 'plannedTags';
+type Staying = 'onboardingDone' | 'batteryTipDismissed' | 'shortcutsTipDismissed' | 'plannedTags';
 
-export type TravellingSettings = Omit<Settings, STAYING>;
+export type TravellingSettings = Omit<Settings, Staying>;
 
-// This stops compiling when a setting is neither carried nor named above, or outgrows its check.
+// This stops compiling when a setting is neither carried nor named above.
 const CHECKS: { [Key in keyof TravellingSettings]: z.ZodType } = VERSION_2.settings.shape;
 
 /** A value that was damaged in storage stays behind too, or it would spoil the whole file. */

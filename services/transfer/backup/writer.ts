@@ -14,7 +14,7 @@ import type { ServiceContext } from '../../context';
 import { beginJob, type JobOptions } from '../job';
 import { TransferError } from '../problems';
 import { beginBlocks } from './blocks';
-import { isPossible, MAX_CLIP_BYTES } from './formats/sound';
+import { couldBeClipsOf, couldBeMeasured, MAX_CLIPS } from './formats/sound';
 import { VERSION_2 } from './formats/version2';
 import { travellingSettings } from './travellingSettings';
 
@@ -57,7 +57,7 @@ async function manifestOf({ database, stores }: ServiceContext, recordingCount: 
   };
 }
 
-async function readableClips(clipStore: ClipStore, { facts, clips }: Recording) {
+async function readableClips(clipStore: ClipStore, { facts, measurements, clips }: Recording) {
   const read = await Promise.all(
     clips.map(async (clip) => {
       const reading = twice(() => clipStore.read(clipPath(facts.id, clip)));
@@ -65,7 +65,9 @@ async function readableClips(clipStore: ClipStore, { facts, clips }: Recording) 
       return { ...clip, bytes, sizeBytes: bytes.length };
     }),
   );
-  return read.filter(({ sizeBytes }) => sizeBytes > 0 && sizeBytes <= MAX_CLIP_BYTES);
+  const heard = read.filter(({ sizeBytes }) => sizeBytes > 0);
+  if (couldBeClipsOf(measurements, heard)) return heard;
+  return heard.filter((clip) => couldBeClipsOf(measurements, [clip])).slice(0, MAX_CLIPS);
 }
 
 /** Holds one recording in memory at a time. One that is still running is left out. */
@@ -88,7 +90,7 @@ export async function writeBackup(
     const recording = await database.read((db) => findRecording(db, id));
     if (!recording) throw new TransferError('nightsChanged');
     const record = checked(VERSION_2.record, recording as Ended);
-    if (!record || recording.isDamaged || !isPossible(recording)) {
+    if (!record || recording.isDamaged || !couldBeMeasured(recording.measurements)) {
       lacking.set(nightId, 'recording');
       await blocks.write(new Uint8Array());
       continue;

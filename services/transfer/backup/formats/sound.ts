@@ -1,5 +1,5 @@
-import type { Episode, EpisodePart, Span } from '@/types/detection';
-import type { RecordingDetail } from '@/types/recordings';
+import type { Episode, EpisodePart, Measurements, Span } from '@/types/detection';
+import type { StoredClip } from '@/types/recordings';
 import { sumOf } from '@/utils/numbers';
 import { endOf, overlaps } from '@/utils/spans';
 
@@ -7,7 +7,7 @@ import { endOf, overlaps } from '@/utils/spans';
 export const MAX_SOUND_BYTES = 500e3;
 // Rounding may carry the last gap a moment past the automatic stop.
 export const MAX_ELAPSED_SEC = 14 * 3600 + 60;
-export const MAX_CLIP_BYTES = 2e6;
+const MAX_CLIP_BYTES = 2e6;
 export const MAX_CLIPS = 20;
 export const VOICEPRINT = { maxLength: 64, maxSize: 127 };
 const MAX_CLIP_SEC = 30;
@@ -53,8 +53,7 @@ function holdSnoring(clips: Span[], episodes: Span[]): boolean {
   });
 }
 
-/** Whether the app could have recorded this. */
-export function isPossible({ measurements, clips }: RecordingDetail): boolean {
+export function couldBeMeasured(measurements: Measurements): boolean {
   const { elapsedSec, listenedSec, episodes, gaps, voiceprints } = measurements;
   return (
     isUpTo(MAX_ELAPSED_SEC, elapsedSec) &&
@@ -64,12 +63,21 @@ export function isPossible({ measurements, clips }: RecordingDetail): boolean {
         levels.length <= Math.ceil(elapsedSec / 60) &&
         levels.every((db) => isUpTo(MAX_DB, db ?? 0)),
     ) &&
-    [episodes, gaps, clips].every((spans) => areInOrder(spans, elapsedSec)) &&
+    [episodes, gaps].every((spans) => areInOrder(spans, elapsedSec)) &&
     episodes.every(isEpisode) &&
     voiceprints.length <= MAX_VOICES &&
-    voiceprints.every(isVoiceprint) &&
+    voiceprints.every(isVoiceprint)
+  );
+}
+
+export function couldBeClipsOf(
+  { elapsedSec, episodes }: Measurements,
+  clips: StoredClip[],
+): boolean {
+  return (
     clips.length <= MAX_CLIPS &&
     clips.every((clip) => clip.durationSec <= MAX_CLIP_SEC && clip.sizeBytes <= MAX_CLIP_BYTES) &&
+    areInOrder(clips, elapsedSec) &&
     holdSnoring(clips, episodes)
   );
 }

@@ -10,9 +10,11 @@ const CENTURY_MIN = 100 * 366 * 24 * 60;
 // Ranges stand in for the pickers' choices, so that a new choice needs no new version.
 const delayMin = z.int().min(0).max(600);
 const moment = z.number().min(0).max(MAX_ELAPSED_SEC);
-const voiceprints = z.array(
-  z.array(z.int().min(-VOICEPRINT.maxSize).max(VOICEPRINT.maxSize)).max(VOICEPRINT.maxLength),
-);
+const voiceprints = z
+  .array(
+    z.array(z.int().min(-VOICEPRINT.maxSize).max(VOICEPRINT.maxSize)).max(VOICEPRINT.maxLength),
+  )
+  .max(100);
 
 const settings = z.object({
   delayMin,
@@ -43,7 +45,7 @@ const trial = z.object({
   endedAt: fields.instant.nullable(),
   stoppedEarly: z.boolean(),
   extensions: z.int().nonnegative(),
-  plan: z.array(z.boolean()),
+  plan: z.array(z.boolean()).max(366),
   nights: z.array(
     z.object({
       recordingId: fields.recordingId,
