@@ -38,8 +38,9 @@ export class ZeroFilter {
       return;
     }
     while (to - SLICE > from && isZeros(samples, to - SLICE, to)) to -= SLICE;
-    const sound = samples.subarray(this.isPaused ? from : 0, to);
-    this.held = samples.subarray(to);
+    const isWhole = to === samples.length && !this.isPaused;
+    const sound = isWhole ? samples : samples.subarray(this.isPaused ? from : 0, to);
+    this.held = isWhole ? NONE : samples.subarray(to);
     this.isPaused = false;
     return this.listener.onAudio(sound);
   }
