@@ -1,50 +1,20 @@
 """Turns moments of dry sounds into frames that a phone might hear across some bedroom."""
 
 import numpy as np
-from scipy import fft
+from scipy import fft, signal
 
 from frontend import band_weights
-from shaping import echo, roll_off
-from sound import RATE, TICK, Array, Label, Random, Sound, excerpt, log_uniform, unit_rms
+from rooms import HZ, SPAN, random_colour, random_drone, random_echo, random_room_tone
+from sound import RATE, TICK, Array, Label, Random, Sound, excerpt, log_uniform
+from teacher import TALK, Lesson
 
-# A frame and the sound before it, whose echo reaches into the frame.
-SPAN = 20_480
-HZ = np.maximum(np.fft.rfftfreq(SPAN, 1 / RATE), 20)
-OCTAVES = np.log2(HZ / 500)
-BANK_SIZE = 1024
+BANK_SIZE, OVERLAYS = 1024, 3072
+FRAMES_PER_SPEED = 32
 TIMBRE_STARTS = np.round(np.geomspace(900, len(HZ) + 900, 21) - 900).astype(int)
 TIMBRE_WEIGHTS = band_weights(np.arange(len(HZ)), (TIMBRE_STARTS[:-1] + TIMBRE_STARTS[1:]) / 2).T
+BANGS = ("clock-tick", "door-wood-knock", "dog", "barking", "footsteps", "mouse-click", "water-drops")
 
-
-def random_gain(rng: Random, spread_db: float, tilt_db: float) -> Array:
-    knots = np.linspace(OCTAVES[0], OCTAVES[-1], rng.integers(4, 24))
-    decibels = np.interp(OCTAVES, knots, rng.normal(0, spread_db, len(knots))) + tilt_db * OCTAVES
-    return np.asarray(10 ** (decibels / 20))
-
-
-def random_colour(rng: Random) -> Array:
-    """Bedding, distance and the microphone."""
-    gain = random_gain(rng, rng.uniform(0, 6), rng.normal(0, 2))
-    if rng.random() < 0.3:
-        gain *= roll_off(HZ / log_uniform(rng, 1500, 7000), log_uniform(rng, 2, 16))
-    if rng.random() < 0.45:
-        gain *= roll_off(log_uniform(rng, 50, 400) / HZ, rng.uniform(1, 4))
-    return gain.astype(np.float32)
-
-
-def random_echo(rng: Random) -> Array:
-    response = echo(rng, rng.uniform(0.15, 0.6), rng.triangular(-5, 2, 26))
-    return np.asarray(fft.rfft(response[: SPAN - RATE], SPAN), np.complex64)
-
-
-def random_room_tone(rng: Random) -> Array:
-    gain = random_gain(rng, rng.choice([0.5, 2.5, 5]), rng.normal(-3, 1.3))
-    gain *= roll_off(log_uniform(rng, 25, 130) / HZ, log_uniform(rng, 1, 12))
-    if rng.random() < 0.35:
-        hum = rng.choice([50, 60, log_uniform(rng, 30, 300)])
-        for harmonic in range(1, rng.integers(2, 8)):
-            gain[round(hum * harmonic * SPAN / RATE)] *= log_uniform(rng, 1, 15)
-    return unit_rms(fft.irfft(fft.rfft(rng.standard_normal(SPAN)) * gain))
+Moment = tuple[Sound, int]
 
 
 def unit_peak(frames: Array) -> Array:
@@ -65,7 +35,7 @@ def borrow_timbre(spectra: Array, rng: Random) -> Array:
 def around(rng: Random, sound: Sound, tick: int, length: int) -> Array:
     """`length` samples that will be squeezed into one span, with `tick` somewhere in its frame."""
     samples, moment, second = sound.samples, int((tick + 0.5) * TICK), RATE * length / SPAN
-    if rng.random() < 0.12:
+    if rng.random() < 0.08:
         samples, moment = samples[::-1], len(samples) - moment
     after = int((0.05 + 0.9 * rng.beta(1.6, 1.6)) * second)
     dry = excerpt(samples, moment + after, length)
@@ -79,41 +49,72 @@ def around(rng: Random, sound: Sound, tick: int, length: int) -> Array:
     return dry
 
 
-class Bedrooms:
-    """Banks of filters and room tones, so that a frame costs only two FFTs."""
+def bang(rng: Random, samples: Array) -> Array:
+    """The fraction of a second around a sound's peak."""
+    length = int(log_uniform(rng, 0.06, 0.35) * RATE)
+    cut = excerpt(samples, int(np.abs(samples).argmax()) + length * 4 // 5, length)
+    return np.asarray(cut * signal.windows.tukey(length, 0.3), np.float32)
 
-    def __init__(self, rng: Random) -> None:
+
+class Bedrooms:
+    """Banks of filters, noises and sounds to lay on top, so that a frame costs only two FFTs."""
+
+    def __init__(self, rng: Random, lessons: list[Lesson]) -> None:
         self.rng = rng
         self.colours = [random_colour(rng) for _ in range(BANK_SIZE)]
         self.echoes = [random_echo(rng) for _ in range(BANK_SIZE)]
         self.tones = [random_room_tone(rng) for _ in range(BANK_SIZE)]
+        self.drones = [random_drone(rng) for _ in range(BANK_SIZE // 4)]
+        self.talk = self.overlays([each for each in lessons if each.sound.kind in TALK])
+        bangs = [each for each in lessons if each.sound.kind in BANGS] * 4
+        self.bangs = self.overlays(
+            [Lesson(s._replace(samples=bang(rng, s.samples)), np.zeros(1), notes) for s, _, notes in bangs]
+        )
+
+    def overlays(self, lessons: list[Lesson]) -> list[Array]:
+        odds = np.sqrt([len(lesson.ticks) for lesson in lessons])
+        drawn = self.rng.choice(len(lessons), OVERLAYS, p=odds / odds.sum()).reshape(-1, FRAMES_PER_SPEED)
+        runs = ([(lessons[i].sound, int(self.rng.choice(lessons[i].ticks))) for i in run] for run in drawn)
+        return [frame for run in runs for frame in self.carry(run, log_uniform(self.rng, 0.78, 1.25))]
 
     def pick(self, bank: list[Array]) -> Array:
-        return bank[self.rng.integers(BANK_SIZE)]
+        return bank[self.rng.integers(len(bank))]
 
-    def play(self, moments: list[tuple[Sound, int]]) -> list[Array]:
-        """A level-normalised frame for each (sound, tick). They share a speed, and so their FFTs."""
+    def second_of(self, bank: list[Array], decibels: float) -> Array:
+        sound = self.pick(bank)
+        return np.asarray(sound[self.rng.integers(len(sound) - RATE + 1) :][:RATE] * 10 ** (decibels / 20))
+
+    def carry(self, moments: list[Moment], speed: float) -> Array:
+        """Each moment from across a room, with its peak at 0 dB. They share a speed, and so their FFTs."""
         rng, labels = self.rng, np.array([sound.label for sound, _ in moments])
-        speed = np.exp(rng.triangular(*np.log([0.62, 1.03, 1.9])))
         length = fft.next_fast_len(int(SPAN * speed), real=True)
         dry = fft.rfft(np.stack([around(rng, sound, tick, length) for sound, tick in moments]))
         spectra = np.zeros((len(moments), len(HZ)), np.complex64)
         spectra[:, : dry.shape[1]] = dry[:, : len(HZ)]
         for label in Label:
-            if label in labels and rng.random() < (0.35 if label == Label.SNORE else 0.15):
+            if label in labels and rng.random() < (0.25 if label == Label.SNORE else 0.12):
                 spectra[labels == label] = borrow_timbre(spectra[labels == label], rng)
         for spectrum in spectra:
             spectrum *= self.pick(self.colours)
             spectrum *= self.pick(self.echoes)
-        heard = unit_peak(fft.irfft(spectra)[:, -RATE:])
+        return unit_peak(fft.irfft(spectra)[:, -RATE:])
 
-        frames = []
-        for index, label in enumerate(labels):
-            tone = self.pick(self.tones)[rng.integers(SPAN - RATE) :][:RATE]
-            frame = heard[index] + tone * 10 ** (-rng.triangular(4, 13, 44) / 20)
-            # A second sound joins only where it leaves the label true.
-            if labels[index - 1] >= label and rng.random() < 0.25:
-                under_db = rng.uniform(0 if labels[index - 1] == label else 8, 22)
-                frame += heard[index - 1] * 10 ** (-under_db / 20)
-            frames.append(unit_rms(frame - frame.mean()))
-        return frames
+    def play(self, moments: list[Moment]) -> tuple[Array, Array]:
+        """A frame for each moment, and whether talk was laid over it."""
+        rng, sounds = self.rng, [sound for sound, _ in moments]
+        alone = self.carry(moments, np.exp(rng.triangular(*np.log([0.66, 1.02, 1.7]))))
+        frames, has_talk = alone.copy(), np.zeros(len(moments), bool)
+        for index, (frame, sound) in enumerate(zip(frames, sounds, strict=True)):
+            room_db, other, luck = -rng.triangular(3, 14, 46), sounds[index - 1], rng.random()
+            frame += self.second_of(self.tones, room_db)
+            if rng.random() < 0.1:
+                frame += self.second_of(self.drones, rng.uniform(-18, 6))
+            if luck < 0.1:
+                frame += self.second_of(self.bangs, rng.uniform(-8, 22))
+            elif luck < (0.3 if sound.label == Label.SNORE else 0.22):
+                frame += self.second_of(self.talk, rng.uniform(max(room_db - 1, -34), 2))
+                has_talk[index] = True
+            # A second sound joins only where it leaves the labels true.
+            elif luck > 0.8 and other.label >= sound.label and other.kind not in TALK:
+                frame += alone[index - 1] * 10 ** (-rng.uniform(4 * (other.label != sound.label), 22) / 20)
+        return frames, has_talk

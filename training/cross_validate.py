@@ -1,37 +1,41 @@
-"""Trains a network without each fold, and stores what it hears in that fold's scenes."""
+"""Trains a network without each fold, and records how it reads that fold's scenes."""
 
 import argparse
-import pickle
+import subprocess
 from concurrent.futures import ProcessPoolExecutor
 from functools import partial
 from multiprocessing import get_context
 from pathlib import Path
 
-import numpy as np
-from scipy import special
-
 from corpus import FOLDS
 from dataset import read_frames
-from fitting import fit
-from network import views_from_bytes
+from export import write_snore_network
+from fitting import Course, fit, untrained_network
+from scenes import LENGTH
+from sound import RATE
 
-ROUNDS = 55
+COURSE = Course(rounds=42, speech_weight=0.6, imitation_weight=1, hard_negative_power=0.35)
 
 
 def hold_out(work: Path, fold: int) -> None:
-    network = fit([read_frames(work / str(part)) for part in range(FOLDS + 1) if part != fold], ROUNDS)
-    folder = work / str(fold)
-    scenes = pickle.loads((folder / "scenes.pickle").read_bytes())
-    batches = np.array_split(np.concatenate([scene.features for scene in scenes]), 500)
-    logits = np.concatenate([network.predict_on_batch(views_from_bytes(batch)) for batch in batches])
-    np.save(folder / "held-out.npy", special.softmax(logits, 1))
+    folder, network = work / str(fold), untrained_network()
+    fit(network, [read_frames(work / str(part)) for part in range(FOLDS) if part != fold], COURSE)
+    network.save_weights(folder / "held-out.weights.h5")
+    write_snore_network(network, folder / "held-out.tflite")
+    options = [
+        f"--model={folder}/held-out.tflite",
+        f"--readings={folder}/readings",
+        f"--seconds={LENGTH / RATE}",
+    ]
+    command = ["npm", "run", "-s", "evaluate", "--", str(folder / "scenes"), *options]
+    subprocess.run(command, cwd=Path(__file__).parent, check=True)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("work", type=Path, help="the folder that prepare.py filled")
     with ProcessPoolExecutor(FOLDS, get_context("spawn")) as pool:
-        list(pool.map(partial(hold_out, parser.parse_args().work), range(FOLDS)))
+        list(pool.map(partial(hold_out, parser.parse_args().work.resolve()), range(FOLDS)))
 
 
 if __name__ == "__main__":

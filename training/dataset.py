@@ -4,61 +4,93 @@ from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
+import tensorflow as tf
 
-from augment import Bedrooms
+from augment import FRAMES_PER_SPEED, Bedrooms
 from frontend import FEATURE_BYTES, feature_bytes
-from sound import Array, Random
-from teacher import HOP_TICKS, Lesson
+from hearing import HOP_TICKS
+from sound import Array, Label, Random, Sound
+from teacher import TALK, Lesson, Notes
 
 SHARES = {
-    "snoring": 0.32,
-    "breathing": 0.17,
-    "speech": 0.07,
-    "vowel": 0.02,
-    "any other": 0.42,
-    "made-graft": 0.25,
-    "made-snore": 0.58,
-    "made-breath": 0.11,
-    "made-speech": 0.09,
-    "made-other": 0.22,
+    # Filmed snorers are three times as many, but noisy, and must not crowd out the rest.
+    "filmed snoring": 0.185,
+    "recorded snoring": 0.125,
+    "made-graft": 0.05,
+    "made-snore": 0.045,
+    "breathing": 0.14,
+    "made-breath": 0.012,
+    "speech": 0.035,
+    "vowel": 0.012,
+    "made-speech": 0.02,
+    "outdoors": 0.035,
+    "between-snores": 0.025,
+    "made-drone": 0.025,
+    "made-other": 0.02,
+    "any other": 0.27,
 }
-FRAMES_PER_SPEED = 16
 
 
 class Frames(NamedTuple):
     features: Array
     labels: Array
-    # Which sound each frame is of, and which row of `teacher_scores` describes it.
-    sounds: Array
-    teacher_rows: Array
-    teacher_scores: Array
+    # Which lesson each frame is of.
+    lessons: Array
+    # The teacher's notes on it.
+    snore: Array
+    speech: Array
+    summary: Array
+
+
+def share_of(sound: Sound) -> str:
+    if sound.kind.startswith("snoring"):
+        return "filmed snoring" if sound.source == "audioset" else "recorded snoring"
+    return sound.kind if sound.kind in SHARES else "any other"
+
+
+def notes_at(lesson: Lesson, ticks: Array) -> Notes:
+    hops = np.minimum(np.round((ticks + 0.5) / HOP_TICKS).astype(int), len(lesson.notes.snore) - 1)
+    return Notes(*(note[hops] for note in lesson.notes))
+
+
+def trust_in(lesson: Lesson) -> Array:
+    """For each labelled tick. A snore that the teacher doubts may be some other sound."""
+    is_snore = lesson.sound.label == Label.SNORE
+    return np.sqrt(notes_at(lesson, lesson.ticks).snore * 1.0) if is_snore else np.ones(len(lesson.ticks))
 
 
 def odds_of(lessons: list[Lesson]) -> Array:
     """Each kind gets its share, and a long recording only a little more of it than a short one."""
-    kinds = np.array([sound.kind if sound.kind in SHARES else "any other" for sound, _, _ in lessons])
-    odds = np.array([len(lesson.ticks) for lesson in lessons]) ** 0.4
-    for kind in np.unique(kinds):
-        odds[kinds == kind] *= SHARES[kind] / odds[kinds == kind].sum()
+    shares = np.array([share_of(lesson.sound) for lesson in lessons])
+    odds = np.array([len(lesson.ticks) ** 0.4 * trust_in(lesson).mean() for lesson in lessons])
+    for share in np.unique(shares):
+        odds[shares == share] *= SHARES[share] / odds[shares == share].sum()
     return np.asarray(odds / odds.sum())
 
 
 def write_frames(folder: Path, lessons: list[Lesson], count: int, rng: Random) -> None:
-    bedrooms = Bedrooms(rng)
-    sounds = rng.choice(len(lessons), count, p=odds_of(lessons))
-    moments = [(lessons[index].sound, int(rng.choice(lessons[index].ticks))) for index in sounds]
-    features = np.empty((count, FEATURE_BYTES), np.uint8)
-    for start in range(0, count, FRAMES_PER_SPEED):
-        rows = slice(start, start + FRAMES_PER_SPEED)
-        features[rows] = [feature_bytes(frame) for frame in bedrooms.play(moments[rows])]
-    np.save(folder / "features.npy", features)
-    first_rows = np.cumsum([0, *(len(lesson.scores) for lesson in lessons)])
+    counts, trusts = rng.multinomial(count, odds_of(lessons)), map(trust_in, lessons)
+    ticks = [
+        rng.choice(each.ticks, n, p=p / p.sum()) for each, n, p in zip(lessons, counts, trusts, strict=True)
+    ]
+    snore, speech, summary = map(np.concatenate, zip(*map(notes_at, lessons, ticks), strict=True))
+    moments = [(each.sound, tick) for each, own in zip(lessons, ticks, strict=True) for tick in own.tolist()]
+
+    bedrooms, to_bytes = Bedrooms(rng, lessons), tf.function(feature_bytes)
+    features = np.lib.format.open_memmap(folder / "features.npy", "w+", np.uint8, (count, FEATURE_BYTES))
+    has_talk = np.array([sound.kind in TALK for sound, _ in moments])
+    for rows in rng.permutation(count).reshape(-1, FRAMES_PER_SPEED):
+        frames, talk_added = bedrooms.play([moments[row] for row in rows])
+        features[rows] = to_bytes(frames)
+        has_talk[rows] |= talk_added
     np.savez(
         folder / "targets.npz",
         labels=[sound.label for sound, _ in moments],
-        sounds=sounds,
-        teacher_rows=first_rows[sounds] + [round(tick / HOP_TICKS) for _, tick in moments],
-        teacher_scores=np.concatenate([lesson.scores for lesson in lessons]),
+        lessons=np.repeat(np.arange(len(lessons)), counts),
+        snore=snore,
+        # YAMNet hears a little speech in most things.
+        speech=np.maximum(has_talk, np.interp(speech, [0.25, 0.9], [0, 1])),
+        summary=summary.astype(np.float16),
     )
 
 

@@ -7,10 +7,10 @@ from scipy import ndimage, signal
 
 from airway import chop, flutter_cycles, rattle
 from shaping import band_pass, swell
-from sound import RATE, TICK, Array, Label, Random, Sound, excerpt, log_uniform, unit_rms
+from sound import MADE, RATE, TICK, Array, Label, Random, Sound, excerpt, log_uniform, unit_rms
 from teacher import Lesson
 
-GRAFTS_PER_FOLD = 5000
+GRAFTS_PER_FOLD = 1500
 
 
 def any_moment(rng: Random, lessons: list[Lesson], length: int) -> Array:
@@ -33,8 +33,9 @@ def made_flutter(rng: Random, air: Array, flow: Array) -> tuple[Array, Array]:
 
 
 def graft_snores(rng: Random, lessons: list[Lesson]) -> Iterator[Sound]:
-    snores = [lesson for lesson in lessons if lesson.sound.label == Label.SNORE]
-    breaths = [lesson for lesson in lessons if lesson.sound.label == Label.BREATHING]
+    recorded = [lesson for lesson in lessons if lesson.sound.source != MADE]
+    snores = [lesson for lesson in recorded if lesson.sound.label == Label.SNORE]
+    breaths = [lesson for lesson in recorded if lesson.sound.label == Label.BREATHING]
     for _ in range(GRAFTS_PER_FOLD):
         flow = swell(rng, int(log_uniform(rng, 0.6, 2) * RATE))
         air = any_moment(rng, breaths, len(flow))
@@ -44,4 +45,4 @@ def graft_snores(rng: Random, lessons: list[Lesson]) -> Iterator[Sound]:
         vibration = np.maximum(flow - rng.uniform(0, 0.5), 0) ** rng.uniform(0.5, 1.2)
         snore = unit_rms((voice * log_uniform(rng, 0.5, 5) + chopped) * vibration)
         snore += log_uniform(rng, 0.05, 0.6) * unit_rms(air * flow)
-        yield Sound(unit_rms(snore), Label.SNORE, "made-graft", "grafts")
+        yield Sound(unit_rms(snore), Label.SNORE, "made-graft", "grafts", MADE)

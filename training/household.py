@@ -35,6 +35,30 @@ def vibrating_phone(rng: Random) -> Array:
     return unit_rms(motor(rng, hz * (1 + 0.004 * wander(rng, len(hz), 10))) * running)
 
 
+def rattling_phone(rng: Random) -> Array:
+    """On a hard table it hops, and not at every turn of its motor, which makes it flutter."""
+    running = switched(int(rng.uniform(0.4, 1.8) * RATE), log_uniform(rng, 0.01, 0.2))
+    hz = rng.uniform(110, 240) * (1 + 0.003 * rng.random() * wander(rng, len(running), 10))
+    phase = 2 * np.pi * np.cumsum(hz) / RATE
+    swing = np.sin(phase) + rng.uniform(0.1, 0.8) * np.sin(phase / rng.integers(2, 6) + rng.uniform(0, 7))
+    taps = np.maximum(0, swing - rng.uniform(0.2, 0.95)) * rng.normal(1, rng.uniform(0, 0.9), len(hz))
+    if rng.random() < 0.5:
+        taps = resonate(rng, taps, log_uniform(rng, 150, 900), log_uniform(rng, 1, 6), rng.uniform(2, 10))
+    return unit_rms(band_pass(taps, log_uniform(rng, 50, 200), log_uniform(rng, 600, 5000)) * running)
+
+
+def bass_note(rng: Random) -> Array:
+    """Music through a wall: as low as a snore, but true to its pitch."""
+    held = switched(int(rng.uniform(0.3, 2) * RATE), log_uniform(rng, 0.005, 0.25))
+    time = np.arange(len(held)) / RATE
+    vibrato = rng.choice([0, 0.006]) * np.sin(2 * np.pi * rng.uniform(4, 7) * time)
+    hz = log_uniform(rng, 32, 130) * (1 + vibrato)
+    cycle = np.cumsum(hz) / RATE % 1
+    wave = (cycle - 0.5, np.sign(cycle - rng.uniform(0.15, 0.5)), motor(rng, hz))[rng.integers(3)]
+    plucked = np.exp(-time * rng.choice([0, rng.uniform(0.5, 4)]))
+    return unit_rms(band_pass(wave, 30, log_uniform(rng, 120, 1200)) * held * plucked)
+
+
 def appliance(rng: Random) -> Array:
     """A fan, a fridge or mains hum, starting and stopping."""
     running = switched(int(rng.uniform(2, 3.5) * RATE), log_uniform(rng, 0.02, 1))

@@ -1,51 +1,62 @@
-"""The trainable part of the model, from the front end's two views to three logits."""
+"""The trainable part of the model, from the front end's two views to its scores."""
 
-import math
 from typing import Any
 
 import keras
+import tensorflow as tf
 from keras import layers, ops
 
-from frontend import BYTE_STEP, BYTE_ZERO, ENVELOPES_SHAPE, SPECTRUM_SHAPE
-from sound import Array, Label
+from frontend import ENVELOPES_SHAPE, SPECTRUM_SHAPE
+from sound import Label
+from teacher import IMITATED
 
-TEACHER_OUTPUTS = 32
 Size = int | tuple[int, int]
 
 
-def views_from_bytes(features: Array) -> list[Any]:
-    values = ops.cast(features, "float32") * BYTE_STEP + BYTE_ZERO
-    spectrum, envelopes = ops.split(values, [math.prod(SPECTRUM_SHAPE)], 1)
-    return [
-        ops.reshape(spectrum, (-1, *SPECTRUM_SHAPE, 1)),
-        ops.reshape(envelopes, (-1, *ENVELOPES_SHAPE, 1)),
-    ]
+class Normalisation(layers.BatchNormalization):
+    """Keras's own takes a dozen passes over the data, where TensorFlow's fused operator takes two."""
+
+    def call(self, x: tf.Tensor, training: bool = False) -> tf.Tensor:
+        if not training:
+            return super().call(x)
+        x, mean, variance = tf.compat.v1.nn.fused_batch_norm(x, self.gamma, self.beta, epsilon=self.epsilon)
+        for moving, now in ((self.moving_mean, mean), (self.moving_variance, variance)):
+            moving.assign(self.momentum * moving + (1 - self.momentum) * now)
+        return x
 
 
 def block(x: Any, channels: int, kernel: Size, stride: Size = 1) -> Any:
     x = layers.Conv2D(channels, kernel, stride, "same", use_bias=False)(x)
-    return layers.ReLU()(layers.BatchNormalization(momentum=0.98)(x))
+    return layers.ReLU()(Normalisation(momentum=0.98)(x))
 
 
 def timbre(spectrum: Any) -> Any:
+    steady = ops.mean(spectrum, 1, keepdims=True)
+    # A mean of logs, unlike the frame's level, hardly moves with a knock or a hum.
+    shape = spectrum - ops.mean(steady, 2, keepdims=True)
     # Each band's change about its own mean is the same in any room and on any microphone.
-    change = spectrum - ops.mean(spectrum, 1, keepdims=True)
-    x = block(layers.Concatenate()([0.3 * spectrum + 2, 0.6 * change]), 16, 5, 2)
-    return block(block(block(x, 32, 3, 2), 32, 3), 64, 3, 2)
+    x = block(layers.Concatenate()([0.3 * shape, 0.6 * (spectrum - steady)]), 16, 4, 2)
+    x = block(block(x, 32, 3, 2), 48, 3, 2)
+    return x + block(x, 48, 3)
 
 
 def flutter(envelopes: Any) -> Any:
-    ripple = envelopes - layers.AveragePooling2D((15, 1), 1, "same")(envelopes)
-    x = block(block(ripple, 16, (6, 3), 2), 32, (8, 1), (2, 1))
-    return block(layers.AveragePooling2D((5, 1))(x), 32, 3, 2)
+    by_band = layers.Reshape((-1, 1, ENVELOPES_SHAPE[1]))(envelopes)
+    ripple = by_band - layers.AveragePooling2D((15, 1), 1, "same")(by_band)
+    x = block(layers.Reshape((*ENVELOPES_SHAPE, 1))(ripple), 16, (6, 2), 2)
+    x = block(x, 24, (8, 1), (3, 1))
+    return block(layers.AveragePooling2D((7, 1), padding="same")(x), 32, (1, 3), (1, 2))
 
 
 def build_network() -> keras.Model:
-    """The second output imitates the teacher, and serves only in training."""
+    """Gives the labels' logits, the log odds of speech, and what it takes the teachers to hear."""
     spectrum, envelopes = keras.Input((*SPECTRUM_SHAPE, 1)), keras.Input((*ENVELOPES_SHAPE, 1))
     x = layers.Concatenate()(
         [layers.Reshape((6, 1, -1))(view) for view in (timbre(spectrum), flutter(envelopes))]
     )
-    x = block(x, 112, 1)
-    x = layers.Dropout(0.15)(layers.GlobalAveragePooling2D()(x + block(x, 112, (3, 1))))
-    return keras.Model([spectrum, envelopes], [layers.Dense(len(Label))(x), layers.Dense(TEACHER_OUTPUTS)(x)])
+    x = block(x, 128, 1)
+    x = x + block(x, 128, (3, 1))
+    # The mean hears what lasts, and the maximum a snore's edge or a single syllable.
+    x = layers.Concatenate()([layers.AveragePooling2D((6, 1))(x), layers.MaxPooling2D((6, 1))(x)])
+    x = layers.Flatten()(block(layers.Dropout(0.1)(x), 128, 1))
+    return keras.Model([spectrum, envelopes], [layers.Dense(size)(x) for size in (len(Label), 1, IMITATED)])

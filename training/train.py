@@ -1,23 +1,31 @@
-"""Trains the model on the prepared frames and writes it as one TensorFlow Lite file."""
+"""Trains the network on every fold, going on from a cross-validation network."""
 
 import argparse
 from pathlib import Path
 
+import numpy as np
+
 from corpus import FOLDS
 from dataset import read_frames
-from export import to_tflite
-from fitting import fit
+from export import write_snore_network
+from fitting import Course, fit, untrained_network
+from relabel import trust_in_frames
 
-ROUNDS = 130
+COURSE = Course(rounds=90, speech_weight=0.8, imitation_weight=3, hard_negative_power=0.5)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("work", type=Path, help="the folder that prepare.py filled")
+    parser.add_argument("work", type=Path, help="the folder that cross_validate.py filled")
     parser.add_argument("output", type=Path)
     args = parser.parse_args()
-    network = fit([read_frames(args.work / str(part)) for part in range(FOLDS + 1)], ROUNDS)
-    args.output.write_bytes(to_tflite(network))
+    parts = [read_frames(args.work / str(fold)) for fold in range(FOLDS)]
+    held_out = [args.work / f"{fold}/held-out.weights.h5" for fold in range(FOLDS)]
+    trust = np.concatenate(list(map(trust_in_frames, parts, held_out)))
+    network = untrained_network()
+    network.load_weights(held_out[0])
+    fit(network, parts, COURSE, trust)
+    write_snore_network(network, args.output)
 
 
 if __name__ == "__main__":

@@ -16,6 +16,8 @@ export interface Frame {
 
 export interface Verdict extends Confidences {
   startSec: number;
+  /** How like a snore the frame is by itself, without the breaths around it. */
+  snoreAlone?: number;
   /** The frame may be a snore only for the company it keeps, and hold some other sound too. */
   isDoubtful?: boolean;
   /** Talk, a podcast or television can be heard in the frame, if only faintly or under a snore. */

@@ -1,64 +1,65 @@
-import { clamp } from '@/utils/numbers';
-
 import { HOP_TICKS, toTicks } from '../ticks';
+import { CERTAIN, type HeardFrame } from './heardFrame';
 
-const MIN_BREATH_TICKS = toTicks(2.5);
-/** No frame further away than this is evidence. */
-export const MAX_BREATH_TICKS = toTicks(9);
-/** The model is never trained to be surer than this, in log odds. */
-const CERTAIN = 5;
-/** What a breath counts for when nothing like a snore is heard in it. */
-const NO_SNORE = -2;
+/** No frame further away is evidence. Many people snore only on every other breath. */
+export const PAST_TICKS = toTicks(15);
+export const FUTURE_TICKS = toTicks(10);
+/** Under this, no rhythm makes a frame a snore, so talk between snores is never raised to one. */
+export const MIN_OWN_PROBABILITY = 0.3;
+const BREATH_TICKS = toTicks(2.5);
+/** This long before and after a snore, the sleeper is breathing out or resting. */
+const REST_FROM_TICKS = toTicks(1.5);
+const REST_UNTIL_TICKS = toTicks(2);
+/** Each mean counts this many frames of doubt too, which only a sound that comes again outweighs. */
+const DOUBT = 2;
 
-export interface HeardFrame {
-  tick: number;
-  power: number;
-  /** The model's own log odds of a snore. */
-  logOdds: number;
-}
-
-export const toLogOdds = (probability: number) =>
-  clamp(Math.log(probability / (1 - probability)), -CERTAIN, CERTAIN);
-
-const ticksApart = (a: HeardFrame, b: HeardFrame) => Math.abs(a.tick - b.tick);
-
-function likeliest(frames: HeardFrame[]): HeardFrame | undefined {
-  return frames.reduce(
-    (best, each) => (best && best.logOdds >= each.logOdds ? best : each),
-    frames[0],
-  );
-}
+export type Evidence = ReturnType<typeof evidenceFor>;
+export type Weights = Evidence & { bias: number };
 
 /**
  * What speaks for `frame` being a snore, among the frames `heard`, which include it. One second of
- * a saw or a purr can pass for a snore, but snores are short, come again and are the loudest sound.
+ * a saw or a purr can pass for a snore, but snores are short, pause and come again.
  */
 export function evidenceFor(frame: HeardFrame, heard: HeardFrame[]) {
-  const otherBreaths: HeardFrame[] = [];
   let overlapping = -CERTAIN;
-  let weights = 0;
-  let weightedLogOdds = 0;
-  let closeWeights = 0;
-  for (const each of heard) {
-    const apart = ticksApart(each, frame);
-    if (apart > MAX_BREATH_TICKS) continue;
-    // Quieter sounds, such as the breath out or a television, say little about this one.
-    const weight = Math.min(1, each.power / frame.power);
-    weights += weight;
-    weightedLogOdds += weight * each.logOdds;
-    if (apart <= MIN_BREATH_TICKS) closeWeights += weight;
-    if (apart >= MIN_BREATH_TICKS) otherBreaths.push(each);
-    if (apart === HOP_TICKS) overlapping = Math.max(overlapping, each.logOdds);
+  let likely = 0;
+  let likelyLogOdds = 0;
+  let inOtherBreaths = 0;
+  let inThisBreath = 0;
+  let inTheRests = 0;
+  for (let index = 0; index < heard.length; index++) {
+    const each = heard[index]!;
+    const later = each.tick - frame.tick;
+    if (later > FUTURE_TICKS || later < -PAST_TICKS) continue;
+    const apart = later < 0 ? -later : later;
+    // Quieter sounds say little about this one, and so does what is plainly a knock or a word.
+    const weight = each.loudness < frame.loudness ? each.loudness / frame.loudness : 1;
+    const snoring = weight * each.snore;
+    likely += snoring;
+    likelyLogOdds += snoring * each.logOdds;
+    if (apart >= BREATH_TICKS) inOtherBreaths += snoring;
+    if (apart === 0 || apart > BREATH_TICKS) continue;
+    inThisBreath += weight * (1 - each.speech);
+    if (apart >= REST_FROM_TICKS && apart <= REST_UNTIL_TICKS) inTheRests += snoring;
+    if (apart <= HOP_TICKS) overlapping = Math.max(overlapping, each.logOdds);
   }
-  const second = likeliest(otherBreaths);
-  const third =
-    second &&
-    likeliest(otherBreaths.filter((each) => ticksApart(each, second) >= MIN_BREATH_TICKS));
   return {
     thisSound: (frame.logOdds + overlapping) / 2,
-    secondSnore: Math.max(NO_SNORE, second?.logOdds ?? NO_SNORE),
-    thirdSnore: Math.max(NO_SNORE, third?.logOdds ?? NO_SNORE),
-    surroundings: weightedLogOdds / weights,
-    length: Math.log(closeWeights),
+    likelySounds: likelyLogOdds / (likely + DOUBT),
+    comesAgain: (4 * inOtherBreaths) / (inOtherBreaths + DOUBT),
+    length: Math.log(1 + inThisBreath),
+    noRest: Math.log(1 + 3 * inTheRests),
   };
+}
+
+/** The log odds of a snore. */
+export function weigh(evidence: Evidence, weights: Weights): number {
+  return (
+    weights.bias +
+    weights.thisSound * evidence.thisSound +
+    weights.likelySounds * evidence.likelySounds +
+    weights.comesAgain * evidence.comesAgain +
+    weights.length * evidence.length +
+    weights.noRest * evidence.noRest
+  );
 }

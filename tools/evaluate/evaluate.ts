@@ -17,7 +17,7 @@ const USAGE = `Usage: npm run -s evaluate -- CORPUS_FOLDER [options]
   --wrong          list every mistake
   --voices         instead, pair off the snorers and test telling them apart
   --seconds N      how long each recording goes on (40)
-  --model FILE     a frame network to try in place of the shipped one
+  --model FILE     a network to try in place of the shipped one
   --readings FILE  write each trial and its frames' readings as a line of JSON`;
 /** A shorter cut holds no whole breath, so repeating it would make up a rhythm. */
 const MIN_RECORDING_SEC = 2;

@@ -28,19 +28,25 @@ export function isWrong(outcome: Outcome): boolean {
   return outcome.label === 'snore' ? recallOf([outcome]) < 0.5 : outcome.episodes.length > 0;
 }
 
-export function summaryOf(outcomes: Outcome[]): Figure[] {
+export function mistakesOf(outcomes: Outcome[]): Figure[] {
   const wrong = (label: SoundLabel) => {
     const labelled = outcomes.filter((each) => each.label === label);
     return percent(shareOf(labelled, isWrong));
   };
+  return [
+    ['Snorers missed', wrong('snore')],
+    ['Breathers accused', wrong('breathing')],
+    ['Other sounds accused', wrong('other')],
+  ];
+}
+
+export function summaryOf(outcomes: Outcome[]): Figure[] {
   const others = outcomes.filter(({ label }) => label !== 'snore');
   const hours = sumOf(others, ({ seconds }) => seconds) / 3600;
   const falseEpisodes = sumOf(others, ({ episodes }) => episodes.length);
   return [
-    ['Snorers missed', wrong('snore')],
+    ...mistakesOf(outcomes),
     ['Snores found', percent(recallOf(outcomes))],
-    ['Breathers accused', wrong('breathing')],
-    ['Other sounds accused', wrong('other')],
     ['False episodes an hour of sound', hours > 0 ? (falseEpisodes / hours).toFixed(1) : '-'],
   ];
 }

@@ -1,30 +1,50 @@
 import { createClassifier } from '@/detection/classifier';
-import { toTicks } from '@/detection/ticks';
+import { createRhythmClassifier } from '@/detection/classifier/rhythmClassifier';
+import type { Weights } from '@/detection/classifier/rhythmEvidence';
+import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
 import { loadNetwork } from '@/tools/cli/networks';
 import type { Classifier, Network } from '@/types/classifier';
 
 import { LEAD_SEC } from './bedrooms';
+import type { Outcome, Trial } from './trials';
 
-/** A frame's tick, counted from the start of the recording, and the frame network's output for it. */
-export type Reading = [tick: number, ...output: number[]];
+/** A frame's start within the recording, and the network's output for it. */
+export type Reading = [startSec: number, ...output: number[]];
 
-/** The shipped classifier, around another frame network. */
-export const classifierWith = (frameNetwork: Network) =>
-  createClassifier(async (name) => (name === 'snore' ? frameNetwork : loadNetwork(name)));
+export type NotedTrial = Trial & { readings: Reading[] };
 
-/** Notes each reading, for the context network to be trained on the frames that the real gate passes. */
-export async function notingReadings(frameNetwork: Network, into: Reading[]): Promise<Classifier> {
-  let tick = 0;
+const rounded = (value: number) => Math.round(1000 * value) / 1000;
+
+/** The shipped classifier, around another network. */
+export const classifierWith = (network: Network) =>
+  createClassifier(async (name) => (name === 'snore' ? network : loadNetwork(name)));
+
+/** Notes each reading, for the rhythm rule to be fitted to the frames that the real gate passes. */
+export async function notingReadings(network: Network, into: Reading[]): Promise<Classifier> {
+  let startSec = 0;
   const classifier = await classifierWith(async (samples) => {
-    const output = await frameNetwork(samples);
-    into.push([tick, ...Array.from(output, (value) => Math.round(1000 * value) / 1000)]);
+    const output = await network(samples);
+    into.push([rounded(startSec), ...Array.from(output, rounded)]);
     return output;
   });
   return {
     ...classifier,
     classify(frame) {
-      tick = toTicks(frame.startSec - LEAD_SEC);
+      startSec = frame.startSec - LEAD_SEC;
       return classifier.classify(frame);
     },
   };
+}
+
+/** The classifier's outcome on noted readings, with each snore frame as an episode. */
+export async function replay(trial: NotedTrial, weights: Weights): Promise<NotedTrial & Outcome> {
+  const classifier = createRhythmClassifier((noted) => noted, weights);
+  const verdicts = [];
+  for (const [startSec, ...output] of trial.readings) {
+    verdicts.push(...(await classifier.classify({ startSec, samples: Float32Array.from(output) })));
+  }
+  const snores = [...verdicts, ...classifier.flush()].filter(
+    ({ snore }) => snore >= SNORE_CONFIDENCE,
+  );
+  return { ...trial, episodes: snores.map(({ startSec }) => ({ startSec, durationSec: 1 })) };
 }

@@ -17,6 +17,8 @@ import { SAMPLE_RATE } from '@/types/detection';
 import { readAudio, type CorpusFile } from './corpus';
 
 const SPEECH_KINDS = ['speech', 'whispering', 'tv-over-breathing'];
+const OUTDOOR_KINDS =
+  /outdoors|bird|crow|rooster|dog|engine|traffic|horn|airplane|helicopter|train/;
 const LONG_SNORING_SEC = 25;
 const STRETCH_SEC = 180;
 const PAUSE_SEC = 90;
@@ -61,6 +63,20 @@ export async function nightWithoutSnoring(corpus: CorpusFile[], seed: number) {
     sounds.push({ file, atSec, samples: setLevel(await readAudio(path), db) });
   }
   return { seconds, seed, cues: [...fan, ...sounds], sounds };
+}
+
+/** Eight hours by an open window: birds, dogs, engines and voices, 10 to 25 dB over the room. */
+export async function nightByOpenWindow(corpus: CorpusFile[], seed: number) {
+  const random = seededRandom(seed);
+  const seconds = 8 * 3600;
+  const outside = corpus.filter(({ kind }) => OUTDOOR_KINDS.test(kind) || kind === 'speech');
+  const sounds: (Cue & { file: string })[] = [];
+  for (const [index, { file, path }] of shuffled(random, outside).entries()) {
+    const atSec = ((index + random.between(0.2, 0.7)) * seconds) / outside.length;
+    const samples = setLevel(await readAudio(path), ROOM_DB + random.between(10, 25));
+    sounds.push({ file, atSec, samples });
+  }
+  return { seconds, seed, cues: sounds, sounds };
 }
 
 /** About three minutes of each long snoring recording, peaking 20 to 30 dB over the room. */
