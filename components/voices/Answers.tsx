@@ -22,7 +22,7 @@ export function Answers({ answers }: { answers: Answer[] }) {
           icon={isCurrent ? 'checkmark-circle' : undefined}
           label={label}
           aria-label={spoken}
-          aria-selected={isCurrent}
+          accessibilityState={{ selected: isCurrent }}
           onPress={onPress}
           style={{ flexGrow: 1, minWidth: '40%', maxWidth: '100%' }}
         />

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
-import { Button, useSave } from '@/components/ui';
+import { Button, Overline, useSave } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 import { claimableSec, reclaimedSec, uncountedSec } from '@/services/voices/heardVoices';
@@ -22,7 +22,7 @@ interface NotMySnoreProps {
 }
 
 function Choosing({ report, atSec, onClaim }: NotMySnoreProps & { onClaim(claim: Claim): void }) {
-  const { t } = useTranslation('voices', { keyPrefix: 'claim' });
+  const { t } = useTranslation('voices');
   const stretches = useMemo(() => stretchesOf(report), [report]);
   const [chosen, setChosen] = useState<Span>(() => nearest(stretches.bouts, atSec));
   // The night can be trimmed while this is open.
@@ -33,6 +33,9 @@ function Choosing({ report, atSec, onClaim }: NotMySnoreProps & { onClaim(claim:
 
   return (
     <>
+      <Overline role="heading" aria-level={2}>
+        {t('stretch.title')}
+      </Overline>
       <StretchPicker report={report} stretches={stretches} stretch={stretch} onChange={setChosen} />
       {claims
         .filter((claim) => claimableSec(report, claim) > 0)
@@ -41,7 +44,7 @@ function Choosing({ report, atSec, onClaim }: NotMySnoreProps & { onClaim(claim:
             key={String(claim.isOwn)}
             compact
             variant={claim.isOwn ? 'secondary' : 'danger'}
-            label={t(claim.isOwn ? 'own.action' : 'notOwn.action')}
+            label={t(claim.isOwn ? 'claim.own.action' : 'claim.notOwn.action')}
             onPress={() => onClaim(claim)}
           />
         ))}

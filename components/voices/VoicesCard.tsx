@@ -11,6 +11,7 @@ import { maxBy } from '@/utils/numbers';
 
 import { Answers } from './Answers';
 import { OthersClipsSwitch } from './OthersClipsSwitch';
+import { unbroken } from './unbroken';
 import { WhichIsYou } from './WhichIsYou';
 
 function RoomQuestion({ onAnswer }: { onAnswer(sharesRoom: boolean): void }) {
@@ -42,14 +43,17 @@ function Outcome({ report, voiced, onChange }: VoicedProps & { onChange(id: stri
   const formats = useFormats();
   const othersSec = uncountedSec(report, 'otherVoice') + uncountedSec(report, 'disowned');
   const whose = othersSec === 0 ? 'onlyYou' : report.episodes.length > 0 ? 'both' : 'onlyOthers';
+  const { score } = report.night;
   const byUser = voiced.every(({ voiceChoice }) => voiceChoice?.byUser);
   const startOf = ({ startSec }: ReportedRecording) => formats.nightTime(report.night, startSec);
 
   return (
     <>
       <YStack gap={2}>
-        <Subheading>{t(whose, { time: formats.duration(othersSec) })}</Subheading>
-        <Caption>{t(byUser ? 'answered' : 'recognised')}</Caption>
+        <Subheading>{t(whose, { time: unbroken(formats.duration(othersSec)) })}</Subheading>
+        <Caption>
+          {t(byUser ? 'answered' : 'recognised')} {score !== null && t('score', { score })}
+        </Caption>
       </YStack>
       <YStack marginHorizontal={-16} marginBottom={-12}>
         <RowDivider />

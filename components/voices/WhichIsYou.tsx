@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
-import { Caption, haptics, Strong, Subheading, useSave, useToast } from '@/components/ui';
+import { Caption, haptics, Strong, Subheading, useSave } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 import { voicesIn, type HeardVoice } from '@/services/voices/heardVoices';
@@ -12,6 +12,7 @@ import { endOf } from '@/utils/spans';
 
 import { Answers, type Answer } from './Answers';
 import { Sample } from './Sample';
+import { unbroken } from './unbroken';
 
 function VoiceSample({ night, heard, name }: { night: Night; heard: HeardVoice; name: string }) {
   const { t } = useTranslation('voices', { keyPrefix: 'which' });
@@ -19,7 +20,7 @@ function VoiceSample({ night, heard, name }: { night: Night; heard: HeardVoice; 
   const detail = t('detail', {
     time: formats.duration(heard.snoreSec),
     level: formats.decibels(heard.meanDb),
-    from: formats.nightTime(night, heard.firstSec),
+    from: unbroken(formats.nightTime(night, heard.firstSec)),
   });
   if (heard.sample) return <Sample clip={heard.sample} name={name} detail={detail} />;
   return (
@@ -40,10 +41,9 @@ interface WhichIsYouProps {
 /** Plays each voice of one recording, and takes the user's word on whose they are. */
 export function WhichIsYou({ report, recording, onAnswered }: WhichIsYouProps) {
   const { t } = useTranslation('voices', { keyPrefix: 'which' });
-  const { voices, nights, playback } = useServices();
+  const { voices, playback } = useServices();
   const formats = useFormats();
   const save = useSave();
-  const toast = useToast();
   const { night } = report;
   const heard = useMemo(() => voicesIn(report, recording), [report, recording]);
   const kind = heard.length > 1 ? 'two' : 'one';
@@ -53,9 +53,6 @@ export function WhichIsYou({ report, recording, onAnswered }: WhichIsYouProps) {
     await voices.answer(recording.id, own);
     haptics.success();
     onAnswered();
-    // The score has scrolled out of view by now.
-    const score = (await nights.report(night.id))?.night.score ?? null;
-    if (score !== null && score !== night.score) toast(t('newScore', { score }));
   }
 
   const answer = (label: string, own: Voice[], spoken?: string): Answer => ({

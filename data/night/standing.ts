@@ -20,10 +20,9 @@ function standingOf(
   const middle = piece.startSec + piece.durationSec / 2;
   if (middle < (asleepSec ?? 0) || middle > (wokeSec ?? Infinity)) return 'awake';
   const claim = claims.find((span) => span.startSec <= middle && middle < endOf(span));
-  if (claim) return claim.isOwn ? 'own' : 'disowned';
-  return voiceChoice && piece.voice && !voiceChoice.own.includes(piece.voice)
-    ? 'otherVoice'
-    : 'own';
+  if (claim?.isOwn) return 'own';
+  if (voiceChoice && piece.voice && !voiceChoice.own.includes(piece.voice)) return 'otherVoice';
+  return claim ? 'disowned' : 'own';
 }
 
 /** A piece that is cut off cannot be louder than the minutes that it lies in. */

@@ -1,18 +1,19 @@
 import type { Network } from '@/types/classifier';
 import type { Episode, Measurements } from '@/types/detection';
-import type { Voice } from '@/types/voices';
-import { endOf } from '@/utils/spans';
+import type { Voice, Voiceprint } from '@/types/voices';
 
 import { TICK_SAMPLES, toTicks } from '../ticks';
 import { findVoices, type Passage, SAME_SLEEPER } from './findVoices';
-import { withParts } from './parts';
-import { followTurn, type HeardSnore, type MeasuredSnore } from './turns';
+import { followTurn, type HeardSnore, type MeasuredSnore, voiceAt } from './turns';
+import { VoicedEpisodes } from './VoicedEpisodes';
 import { contrastOf, lengthOf, likeness, sumOfPrints, toVoiceprint } from './voiceprint';
 
 const WINDOW_TICKS = toTicks(0.8);
 /** A quieter sound this soon after a snore is the rest of the same breath. */
 const BREATH_TICKS = toTicks(2.5);
-const PASSAGE = { snores: 8, pauseTicks: toTicks(30) };
+/** To save battery, a night with this many passages listens to steady snoring only so often. */
+const STEADY = { passages: 16, ticks: toTicks(7), db: 6 };
+const PASSAGE = { snores: 4, pauseTicks: toTicks(15) };
 /** Voices are sought anew each time the night has grown by this much, so the work stays linear. */
 const GROWTH = 1.25;
 
@@ -28,11 +29,11 @@ export class Voices {
   private readonly passages: Passage[] = [];
   private openPassage: HeardSnore[] = [];
   private passagesAtSearch = 0;
-  private prints: Float32Array[] = [];
+  private voiceprints: Voiceprint[] = [];
+  private contrast: Float32Array | undefined;
   /** How many snores have their voice. */
   private followed = 0;
-  /** The episodes so far that nothing has changed since they were described. */
-  private readonly described: Episode[] = [];
+  private readonly voiced = new VoicedEpisodes(this.snores);
 
   /** Without a network, episodes get parts but no voices. */
   constructor(
@@ -46,11 +47,9 @@ export class Voices {
     if (start >= measured.end) return;
     const snore = { ...measured, start, evidence: 0, lean: 0 };
     this.snores.push(snore);
+    if (!this.network || !this.isNews(snore)) return;
 
-    const { end, peakTick, peakDb } = snore;
-    const last = this.lastListenedTo;
-    const isSameBreath = last && peakTick - last.peakTick < BREATH_TICKS && peakDb <= last.peakDb;
-    if (!this.network || isSameBreath) return;
+    const { end, peakTick } = snore;
     const samples = new Float32Array(WINDOW_TICKS * TICK_SAMPLES);
     const from = Math.max(start, Math.min(peakTick - WINDOW_TICKS / 2, end - WINDOW_TICKS));
     // What follows a short snore may not have been recorded yet.
@@ -73,34 +72,21 @@ export class Voices {
 
   voiceAt(tick: number): Voice {
     this.follow();
-    return (this.snores[this.indexAfter(tick)] ?? this.snores.at(-1))?.voice ?? 1;
+    return voiceAt(this.snores, tick) ?? 1;
   }
 
-  /** Takes all the episodes so far, of which only the last may have changed since the last call. */
   describe(episodes: Episode[]): Pick<Measurements, 'episodes' | 'voiceprints'> {
     this.follow();
-    const { described } = this;
-    described.pop();
-    for (const episode of episodes.slice(described.length)) described.push(this.withVoice(episode));
-    return { episodes: described.slice(), voiceprints: this.prints.map(toVoiceprint) };
+    return { episodes: this.voiced.of(episodes), voiceprints: this.voiceprints };
   }
 
-  private withVoice(episode: Episode): Episode {
-    const [start, end] = [toTicks(episode.startSec), toTicks(endOf(episode))];
-    const snores = this.snores.slice(this.indexAfter(start), this.indexAfter(end));
-    if (snores.length > 0) return withParts(episode, snores);
-    return this.prints.length > 0 ? { ...episode, voice: this.voiceAt(start) } : episode;
-  }
-
-  /** Of the first snore that ends after `tick`. */
-  private indexAfter(tick: number): number {
-    let [low, high] = [0, this.snores.length];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.snores[middle]!.end > tick) high = middle;
-      else low = middle + 1;
-    }
-    return low;
+  private isNews({ peakTick, peakDb }: HeardSnore): boolean {
+    const last = this.lastListenedTo;
+    if (!last) return true;
+    const [ticks, riseDb] = [peakTick - last.peakTick, peakDb - last.peakDb];
+    if (ticks < BREATH_TICKS && riseDb <= 0) return false;
+    const isSteady = ticks < STEADY.ticks && Math.abs(riseDb) < STEADY.db;
+    return !isSteady || this.passages.length < STEADY.passages;
   }
 
   private async takePrint(snore: HeardSnore, samples: Float32Array): Promise<void> {
@@ -115,7 +101,7 @@ export class Voices {
     const before = this.openPassage.at(-1);
     if (before && snore.start - before.end > PASSAGE.pauseTicks) this.closePassage();
     this.openPassage.push(snore);
-    if (this.prints.length === 0) this.adopt([snore.print]);
+    if (this.voiceprints.length === 0) this.adopt([snore.print]);
     if (this.openPassage.length === PASSAGE.snores) this.closePassage();
   }
 
@@ -125,7 +111,9 @@ export class Voices {
     this.passages.push({ print, snores: this.openPassage.length });
     this.openPassage = [];
     // A second sleeper must be noticed before their clips have pushed out those of the first.
-    const isStranger = this.prints.length === 1 && likeness(print, this.prints[0]!) < SAME_SLEEPER;
+    const lately = sumOfPrints(this.passages.slice(-2).map((passage) => passage.print));
+    const isStranger =
+      this.voiceprints.length === 1 && likeness(lately, this.voiceprints[0]!) < SAME_SLEEPER;
     if (isStranger || this.passages.length >= GROWTH * this.passagesAtSearch) this.search();
   }
 
@@ -135,20 +123,18 @@ export class Voices {
   }
 
   private adopt(prints: Float32Array[]): void {
-    if (prints.length !== 1 || this.prints.length !== 1) this.followed = 0;
-    this.prints = prints;
+    if (prints.length !== 1 || this.voiceprints.length !== 1) this.followed = 0;
+    this.voiceprints = prints.map(toVoiceprint);
+    this.contrast = contrastOf(prints[0]!, prints.at(-1)!);
   }
 
   private follow(): void {
-    const { snores, described, followed } = this;
-    const [first, second] = this.prints;
-    if (!first || followed === snores.length) return;
-    const contrast = contrastOf(first, second ?? first);
+    const { snores, contrast, followed } = this;
+    if (!contrast || followed === snores.length) return;
     let changedFrom = followed;
     for (; this.followed < snores.length; this.followed++) {
       changedFrom = Math.min(changedFrom, followTurn(snores, this.followed, contrast));
     }
-    const since = snores[changedFrom - 1]?.end ?? 0;
-    while (described.length > 0 && toTicks(endOf(described.at(-1)!)) > since) described.pop();
+    this.voiced.voicesChangedSince(snores[changedFrom]!.start);
   }
 }

@@ -3,7 +3,9 @@ import { maxBy, sumOf } from '@/utils/numbers';
 import { contrastOf, dot, lengthOf, likeness, sumOfPrints } from './voiceprint';
 
 /** Two groups of snores at least this alike are one sleeper who turned over. */
-export const SAME_SLEEPER = 0.55;
+export const SAME_SLEEPER = 0.52;
+/** A few snores, or a small share, differ from the rest by chance too, so they must differ more. */
+const FEW = { snores: 12, share: 0.03, sameSleeper: 0.42 };
 /** Fewer could be a snort or two. */
 const MIN_SNORES_OF_A_VOICE = 6;
 const SEEDS = 3;
@@ -37,8 +39,8 @@ function splitInTwo(passages: Passage[], pair: Pair): Pair {
 
 function areTwoSleepers([a, b]: Pair): boolean {
   const fewest = Math.min(a.snores, b.snores);
-  // A few snores differ from the rest by chance too, so they must differ more.
-  const limit = SAME_SLEEPER - 1 / fewest;
+  const isFew = fewest < Math.max(FEW.snores, FEW.share * (a.snores + b.snores));
+  const limit = isFew ? FEW.sameSleeper : SAME_SLEEPER;
   return fewest >= MIN_SNORES_OF_A_VOICE && likeness(a.print, b.print) < limit;
 }
 

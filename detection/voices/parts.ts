@@ -5,7 +5,7 @@ import { endOf } from '@/utils/spans';
 
 import { roundDb, toDb, toPower } from '../decibels';
 import { toSec, toTicks } from '../ticks';
-import { fitsItsTurn, type HeardSnore } from './turns';
+import { fitsItsTurn, type HeardSnore, indexAfter } from './turns';
 
 const PART_TICKS = toTicks(60);
 /** A snore this much louder than all its neighbours on one side begins or ends louder snoring. */
@@ -26,6 +26,7 @@ export function joinParts(parts: EpisodePart[]): Omit<EpisodePart, 'durationSec'
 
 function isLevelStep(snores: HeardSnore[], index: number): boolean {
   if (index < NEIGHBOURS || index + NEIGHBOURS > snores.length) return false;
+  if (Math.abs(snores[index]!.meanDb - snores[index - 1]!.meanDb) < LEVEL_STEP_DB) return false;
   const standsOver = (loud: number, from: number) =>
     snores
       .slice(from, from + NEIGHBOURS)
@@ -33,39 +34,43 @@ function isLevelStep(snores: HeardSnore[], index: number): boolean {
   return standsOver(index, index - NEIGHBOURS) || standsOver(index - 1, index);
 }
 
-function groupIntoParts(snores: HeardSnore[]): HeardSnore[][] {
+function groupIntoParts(snores: HeardSnore[], from: number): HeardSnore[][] {
   const groups: HeardSnore[][] = [];
   const lastCut = snores.at(-1)!.end - PART_TICKS / 2;
-  snores.forEach((snore, index) => {
+  for (let index = from; index < snores.length; index++) {
+    const snore = snores[index]!;
     const first = groups.at(-1)?.[0];
     const isDue = first && snore.start - first.start >= PART_TICKS && snore.start < lastCut;
     if (!first || isDue || snore.voice !== first.voice || isLevelStep(snores, index)) {
       groups.push([]);
     }
     groups.at(-1)!.push(snore);
-  });
+  }
   return groups;
 }
 
 /**
  * Gives an episode its voice, and parts at each change of voice, step in level and minute. So
- * whatever is cut out of it later, the rest has its own loudness.
+ * whatever is cut out of it later, the rest has its own loudness. It begins with the `settled` parts.
  */
-export function withParts(episode: Episode, snores: HeardSnore[]): Episode {
-  const groups = groupIntoParts(snores);
-  let start = toTicks(episode.startSec);
-  const parts = groups.map((group, index) => {
+export function withParts(episode: Episode, snores: HeardSnore[], settled: EpisodePart[]): Episode {
+  let start = toTicks(episode.startSec + sumOf(settled, ({ durationSec }) => durationSec));
+  const groups = groupIntoParts(snores, indexAfter(snores, start));
+  const rest = groups.map((group, index) => {
     const next = groups[index + 1]?.[0];
     const end = next ? Math.floor((group.at(-1)!.end + next.start) / 2) : toTicks(endOf(episode));
     const durationSec = toSec(end - start);
     start = end;
     const own = group.some(fitsItsTurn) ? group.filter(fitsItsTurn) : group;
-    const sounds = own.map((snore) => ({
-      ...snore,
-      durationSec: toSec(snore.end - snore.start),
+    const sounds = own.map(({ start, end, meanDb, peakDb, voice }) => ({
+      durationSec: toSec(end - start),
+      meanDb,
+      peakDb,
+      voice,
     }));
     return { durationSec, ...joinParts(sounds) };
   });
+  const parts = settled.concat(rest);
   const { voice } = joinParts(parts);
   return { ...episode, ...(voice && { voice }), ...(parts.length > 1 && { parts }) };
 }

@@ -22,10 +22,25 @@ export interface MeasuredSnore extends Stretch {
 export interface HeardSnore extends MeasuredSnore {
   print?: Float32Array;
   voice?: Voice;
-  /** How much its print speaks for voice 1 over voice 2. */
+  /** How much its print, or else the latest one, speaks for voice 1 over voice 2. */
   evidence: number;
   /** The same, with that of the snores before it. */
   lean: number;
+}
+
+/** Of the first snore that ends after `tick`. */
+export function indexAfter(snores: Stretch[], tick: number): number {
+  let [low, high] = [0, snores.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (snores[middle]!.end > tick) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+export function voiceAt(snores: HeardSnore[], tick: number): Voice | undefined {
+  return (snores[indexAfter(snores, tick)] ?? snores.at(-1))?.voice;
 }
 
 /** False for a snore that plainly is the other sleeper's, within this one's turn. */
@@ -46,8 +61,8 @@ function changeCost(before: HeardSnore, after: HeardSnore): number {
 export function followTurn(snores: HeardSnore[], index: number, contrast: Float32Array): number {
   const [before, snore] = [snores[index - 1], snores[index]!];
   const cost = before ? changeCost(before, snore) : 0;
-  snore.evidence = snore.print ? dot(snore.print, contrast) : 0;
-  snore.lean = clamp(before?.lean ?? 0, -cost, cost) + snore.evidence;
+  snore.evidence = snore.print ? dot(snore.print, contrast) : (before?.evidence ?? 0);
+  snore.lean = clamp(before?.lean ?? 0, -cost, cost) + (snore.print ? snore.evidence : 0);
   snore.voice = snore.lean < 0 ? 2 : 1;
 
   for (let at = index - 1; at >= 0; at--) {

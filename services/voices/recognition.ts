@@ -31,9 +31,8 @@ export function recognise(prints: Voiceprint[], remembered: RememberedVoices): V
   if (leans.every((lean) => Math.abs(lean) >= SURE_MARGIN)) {
     return VOICES.filter((voice) => leans[voice - 1]! > 0);
   }
-  // Of a known couple, one voice that is sure settles a second that does not lean the same way.
-  const isCouple = remembered.own.length > 0 && remembered.others.length > 0;
-  if (!isCouple || second === undefined || first * second > 0) return null;
+  // Two voices that lean opposite ways bear each other out.
+  if (second === undefined || first * second >= 0) return null;
   return Math.abs(first - second) >= SURE_MARGIN ? [first > second ? 1 : 2] : null;
 }
 

@@ -36,14 +36,16 @@ function runsOf<T>(items: T[], continues: (run: T[], item: T) => boolean): T[][]
   return runs;
 }
 
-function isSameBout(before: JudgedPart, part: JudgedPart, pauseSec: number): boolean {
-  const apartSec = part.startSec - endOf(before);
-  const areSteady = apartSec === 0 || Math.min(before.durationSec, part.durationSec) >= STEADY_SEC;
+const isSteady = ({ durationSec }: Span) => durationSec >= STEADY_SEC;
+
+function continuesBout(bout: JudgedPart[], part: JudgedPart, pauseSec: number): boolean {
+  const before = bout.at(-1)!;
+  const { meanDb } = (isSteady(part) && bout.findLast(isSteady)) || part;
   return (
     before.voice === part.voice &&
     before.standing === part.standing &&
-    apartSec < pauseSec &&
-    !(areSteady && Math.abs(before.meanDb - part.meanDb) >= LEVEL_STEP_DB)
+    part.startSec - endOf(before) < pauseSec &&
+    Math.abs(meanDb - part.meanDb) < LEVEL_STEP_DB
   );
 }
 
@@ -52,7 +54,7 @@ export function stretchesOf(report: NightReport): Stretches {
   const pauseSec = clamp(report.elapsedSec * share, minSec, maxSec);
   const stepSec = Math.min(MAX_STEP_SEC, pauseSec);
   const parts = allPartsOf(report).filter(({ standing }) => standing !== 'awake');
-  const bouts = runsOf(parts, (run, part) => isSameBout(run.at(-1)!, part, pauseSec));
+  const bouts = runsOf(parts, (run, part) => continuesBout(run, part, pauseSec));
   const steps = bouts.flatMap((bout) =>
     runsOf(bout, (run, part) => endOf(part) - run[0]!.startSec <= stepSec),
   );

@@ -103,6 +103,16 @@ test('an episode can be taken from the other voice', async () => {
   expect([report.night.snoreMin, reclaimedSec(report)]).toEqual([31, 60]);
 });
 
+test('removing a stretch with both voices touches only the user’s snoring and clips', async () => {
+  const { app, id } = await sharedRoom(nightOf([MINE, THEIRS]));
+  await app.voices.answer(id, [1]);
+  await app.nights.correct(id, { kind: 'claim', stretch: spanBetween(0, 600), isOwn: false });
+  await app.voices.dropUnwantedClips(id);
+  expect([uncountedSec(await lastReport(app), 'disowned'), await fileCount(app, id)]).toEqual([
+    60, 3,
+  ]);
+});
+
 test('disowned clips go only on leaving the Report, and the figures come back even then', async () => {
   const { app, id } = await sharedRoom(nightOf([]));
   const claim = (isOwn: boolean | null) =>

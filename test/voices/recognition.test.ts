@@ -13,7 +13,7 @@ test.each([
   ['the user alone', [moved(MINE)], [1]],
   ['the partner alone', [moved(THEIRS)], []],
   ['the user split in two', [moved(MINE), moved(MINE, 1)], [1, 2]],
-  ['the user and a stranger', [STRANGER, moved(MINE)], [2]],
+  ['the user and a stranger', [STRANGER, moved(MINE)], null],
   ['a stranger alone', [STRANGER], null],
   ['a voice like both', [BETWEEN], null],
   ['a print of another length', [MINE.slice(1)], null],

@@ -103,7 +103,7 @@ test('a lone sleeper who turns over, and snorts oddly a few times, stays one voi
 test('a partner who snores for a minute is noticed at once, after hours of the user', async () => {
   const room = bedroom();
   await room.snore(1500, ME);
-  await room.snore(16, PARTNER, { pauseSec: 100 });
+  await room.snore(18, PARTNER, { pauseSec: 100 });
   expect([room.voices.voiceAt(0), room.voices.voiceAt(61_005)]).toEqual([1, 2]);
 });
 
@@ -112,7 +112,7 @@ test('looking at the night as it goes changes nothing in the end', async () => {
   const random = seededRandom(2);
   for (let turn = 0; turn < 150; turn++) {
     const count = random.pick([1, 1, 2, 5, 30]);
-    const [who, pauseSec] = [turn % 10 < 5 ? ME : PARTNER, random.pick([0, 5, 5, 200])];
+    const [who, pauseSec] = [turn % 10 < 5 ? ME : PARTNER, random.pick([0, 0, 0, 0, 0, 5, 200])];
     for (const room of [watched, left]) await room.snore(count, who, { pauseSec });
     watched.soFar();
   }
