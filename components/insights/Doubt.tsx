@@ -10,6 +10,10 @@ export function Doubt({ row }: { row: TriedInsight }) {
   const { factor, tagged, effect, sure, tangledWith, companions, tried } = row;
   const { t, i18n } = useTranslation(['insights', 'trials']);
   if (tried === 'running') return <Notice icon="flask" message={t('doubt.underTrial')} />;
+  if (tried) {
+    const verdict = t(`trials:verdict.${tried}`);
+    return <Notice icon="flask" message={t('doubt.tried', { verdict })} />;
+  }
 
   function reason(): string {
     if (tangledWith) return t(`doubt.${tangledWith}`);
@@ -36,12 +40,6 @@ export function Doubt({ row }: { row: TriedInsight }) {
       )}
       {tangledWith && factor.id === NUDGE.id && (
         <Notice icon="shuffle" message={t('doubt.tryNudge')} />
-      )}
-      {tried && (
-        <Notice
-          icon="flask"
-          message={t('doubt.tried', { verdict: t(`trials:verdict.${tried}`) })}
-        />
       )}
     </>
   );

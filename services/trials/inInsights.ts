@@ -33,8 +33,8 @@ export function withTrials(rows: FactorInsight[], trials: TrialStatus[]): TriedI
     return {
       ...row,
       tried,
-      // A row that turned sure during the trial would be an early look by another door.
-      sure: row.sure && tried !== 'running',
+      // Also while it runs: a row that turned sure then would be an early look by another door.
+      sure: row.sure && (!tried || tried === row.mark),
       offersTrial: canStart && !tried && row.tangledWith !== null && mayBeRemedy(row.factor),
     };
   });
