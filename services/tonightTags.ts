@@ -8,7 +8,7 @@ import { findUnendedRecording } from '@/data/recordingQueries';
 import { tagUnendedRecording } from '@/data/recordingWrites';
 import type { Sql } from '@/data/schema';
 import { loadSettings, saveSettings } from '@/data/settings';
-import type { Factor } from '@/types/records';
+import type { Factor, Night } from '@/types/records';
 import type { PlannedTags } from '@/types/settings';
 
 import type { ServiceContext } from './context';
@@ -47,14 +47,25 @@ export async function loadTagsAtStart(db: Sql, now: Date): Promise<string[]> {
     .map(({ id }) => id);
 }
 
+function leftOf(plan: PlannedTags, { isNap, score, startedAt }: Night): PlannedTags | null {
+  // Tags that were chosen during a nap are the nap's.
+  if (isNap) return plan.plannedAt > startedAt ? null : plan;
+  if (score === null) return plan;
+  // What was taken off stays off for a sleeper who gets up and starts again.
+  return plan.off.length > 0 ? { ...plan, on: [] } : null;
+}
+
 /**
  * Planned tags are used up by a night with a score, so a false start or a nap leaves them for the
  * real one. Resolves with what is left of the plan.
  */
 export async function spendPlannedTags(db: Sql, recordingId: string): Promise<PlannedTags | null> {
   const night = await findNight(db, recordingId);
-  if (night && night.score !== null && !night.isNap) await saveSettings(db, { plannedTags: null });
-  return (await loadSettings(db)).plannedTags;
+  const plan = (await loadSettings(db)).plannedTags;
+  if (!night || !plan) return plan;
+  const plannedTags = leftOf(plan, night);
+  await saveSettings(db, { plannedTags });
+  return plannedTags;
 }
 
 /** The tags of the night that is running, or else of the one to come. */

@@ -53,3 +53,26 @@ test('a factor that is planned and then hidden is not put on the night', async (
   await setup.app.factors.setHidden('alcohol', true);
   expect(await tagsOfRecording(setup)).toEqual([]);
 });
+
+test('an every-night factor that was taken off stays off after a restart, for that night only', async () => {
+  const setup = await appWith();
+  await setup.app.factors.setEveryNight('mouthTape', true);
+  await setup.app.tonightTags.set([]);
+  await tagsOfRecording(setup, 1801);
+  expect(await tagsOfRecording(setup)).toEqual([]);
+  setup.phone.nowMs = january(8, 23);
+  expect(await tagsOfRecording(setup)).toEqual(['mouthTape']);
+});
+
+test('tags put on a running nap do not reach that evening’s night', async () => {
+  const { phone, app } = await appWith(recordingAt(23, 480));
+  phone.nowMs = january(6, 14);
+  await app.session.start();
+  await phone.hear(QUIET, 5);
+  await app.tonightTags.set(['backSleeping']);
+  expect((await stopAndReport(app)).night).toMatchObject({
+    isNap: true,
+    factorIds: ['backSleeping'],
+  });
+  expect(await app.tonightTags.get()).toEqual([]);
+});
