@@ -36,6 +36,11 @@ export function usualOf(earlier: Night[]): Usual | null {
   return { score, spread: clamp(DEVIATION_SCALE * deviation, SPREAD.least, SPREAD.most) };
 }
 
+/** A detector that hears more must not read as a worse night. */
+export function usualFor({ isNap, detectorVersion }: Night, earlier: Night[]): Usual | null {
+  return isNap ? null : usualOf(earlier.filter((each) => each.detectorVersion === detectorVersion));
+}
+
 export function comparedWith(usual: Usual, score: number) {
   const points = Math.abs(score - usual.score);
   const side = score < usual.score ? 'lower' : 'higher';

@@ -1,5 +1,5 @@
 import { countStoppingNudges } from '@/services/statistics/nudgeOutcomes';
-import { comparedWith, likelyWaking, usualOf } from '@/services/statistics/usual';
+import { comparedWith, likelyWaking, usualFor, usualOf } from '@/services/statistics/usual';
 import { loudRoomOf, silenceOf, verdictOf } from '@/services/statistics/verdict';
 
 import { episode, FALL_BACK, report } from './reports';
@@ -113,4 +113,10 @@ describe('snoring stopped after a nudge', () => {
     const claims = [{ startSec: 0, durationSec: 3600, isOwn: false }];
     expect(count([episode(700, 5)], { corrections: { claims } })).toBe(0);
   });
+});
+
+test('nights from an older detector are no part of the usual', () => {
+  const earlier = [20, 20, 20].map((score) => ({ score, detectorVersion: 1 }));
+  expect(usualFor({ detectorVersion: 1 }, earlier).score).toBe(20);
+  expect(usualFor({ detectorVersion: 2 }, earlier)).toBeNull();
 });

@@ -6,7 +6,7 @@ import { Body, Caption, Card, Display, Heading, Icon, IconButton, Overline } fro
 import { VoiceCaveat } from '@/components/voices';
 import { useLargeText } from '@/hooks/useLargeText';
 import { loudestFirst } from '@/services/statistics/loudestClips';
-import { usualOf } from '@/services/statistics/usual';
+import { usualFor } from '@/services/statistics/usual';
 import { loudRoomOf } from '@/services/statistics/verdict';
 import type { Night, NightReport } from '@/types/records';
 
@@ -44,7 +44,7 @@ function TooShort() {
 function Scored({ report, score, earlier }: ScoreCardProps & { score: number }) {
   const { t } = useTranslation(['report', 'common']);
   const { night } = report;
-  const usual = night.isNap ? null : usualOf(earlier);
+  const usual = usualFor(night, earlier);
   return (
     <>
       <ScoreDial score={score} usualScore={usual?.score} label={t('score.spoken', { score })}>
