@@ -88,6 +88,7 @@ export async function regroupNights(db: Sql, startedAt?: string): Promise<void> 
     .from(nights)
     .where(isInReach?.(nights.startedAt));
   const unseen = new Map(rows.map((row) => [row.id, row]));
+  const changed = [];
   const outlines = await listOutlines(db, isInReach?.(recordings.startedAt));
   for (const { id, members, isNap } of groupIntoNights(outlines)) {
     const before = unseen.get(id);
@@ -96,8 +97,10 @@ export async function regroupNights(db: Sql, startedAt?: string): Promise<void> 
     if (movedIds.length > 0) {
       await db.update(recordings).set({ nightId: id }).where(inArray(recordings.id, movedIds));
     } else if (before?.isNap === isNap && before.recordingCount === members.length) continue;
-    await refreshNight(db, id, isNap);
+    changed.push({ id, isNap });
   }
+  // Only now is every recording in its new night.
+  for (const { id, isNap } of changed) await refreshNight(db, id, isNap);
   for (const id of unseen.keys()) await db.delete(nights).where(eq(nights.id, id));
 }
 

@@ -1,34 +1,16 @@
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Recording } from '@/types/recordings';
-import { momentIn } from '@/utils/bedroomClock';
-import { sumOf } from '@/utils/numbers';
 
 import { nightOf, placeRecordings, sortedSet } from './night/assemble';
-import { clipCreatedAt } from './night/clips';
 import { withErasures } from './night/erasures';
 import { findNight } from './nightQueries';
 import { refreshNight, regroupNights } from './nightRows';
 import { packDetail } from './packing';
+import { progressOf, saveProgress } from './recordingProgress';
 import { isUnread, listRecordingsOfNight } from './recordingQueries';
 import { nights, recordingDetails, recordings, type Sql } from './schema';
 import { markUntidy } from './untidyFolders';
-
-/** The columns that change while a recording runs. */
-function progressOf({ facts, measurements, clips, isDamaged }: Recording) {
-  const { state, clockShifts, nudgesOn } = facts;
-  const hasEnded = state === 'finished' || state === 'interrupted';
-  const oldest = clips.find(({ starred }) => !starred);
-  return {
-    state,
-    clockShifts,
-    nudgesOn,
-    endedAt: hasEnded ? momentIn(facts, measurements.elapsedSec).toISOString() : null,
-    oldestClipAt: isDamaged ? sql`oldest_clip_at` : oldest ? clipCreatedAt(facts, oldest) : null,
-    listenedMin: isDamaged ? sql`listened_min` : Math.floor(measurements.listenedSec / 60),
-    clipBytes: isDamaged ? sql`clip_bytes` : sumOf(clips, (clip) => clip.sizeBytes),
-  };
-}
 
 /** Follow any number of ended ones with one `regroupNights`. */
 export async function insertRecording(db: Sql, recording: Recording): Promise<void> {
@@ -62,26 +44,22 @@ export async function beginRecording(db: Sql, recording: Recording): Promise<voi
   await insertRecording(db, recording);
 }
 
-/** Saves what was measured, and leaves tags, note and corrections as they are stored. */
-export async function saveProgress(db: Sql, recording: Recording): Promise<void> {
-  const { id } = recording.facts;
-  await db.update(recordings).set(progressOf(recording)).where(eq(recordings.id, id));
-  if (recording.isDamaged) return;
-  await db
-    .update(recordingDetails)
-    .set({ packed: packDetail(recording) })
-    .where(eq(recordingDetails.recordingId, id));
-}
-
 export async function endRecording(db: Sql, recording: Recording): Promise<void> {
-  await saveProgress(db, recording);
+  if (recording.isDamaged) {
+    // With no listened time it is set aside: no sound recording joins it.
+    const { state, endedAt, listenedMin } = progressOf(recording);
+    await db
+      .update(recordings)
+      .set({ state, endedAt, listenedMin })
+      .where(eq(recordings.id, recording.facts.id));
+  } else await saveProgress(db, recording);
   await regroupNights(db, recording.facts.startedAt);
 }
 
 /** Saves all of an ended recording. Follow a change of its corrections with `regroupNights`. */
 export async function updateRecording(db: Sql, recording: Recording): Promise<void> {
   const { facts, corrections } = recording;
-  await saveProgress(db, recording);
+  if (!recording.isDamaged) await saveProgress(db, recording);
   await db
     .update(recordings)
     .set({ note: facts.note, factorIds: sortedSet(facts.factorIds), corrections })
@@ -94,6 +72,7 @@ export async function forgetClipsOfDamaged(db: Sql, id: string): Promise<void> {
     .update(recordings)
     .set({ clipBytes: 0, oldestClipAt: null })
     .where(eq(recordings.id, id));
+  await markUntidy(db, [id]);
   await refreshNight(db, id);
 }
 
@@ -139,3 +118,5 @@ export async function deleteAllNights(db: Sql): Promise<void> {
   await db.delete(nights);
   await deleteRecordings(db);
 }
+
+export { saveProgress };

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { isFullError, type Database } from '@/data/database';
 import { clipPath } from '@/data/night/clips';
-import { findRecording } from '@/data/recordingQueries';
+import { findRecording, listIdsWithClips } from '@/data/recordingQueries';
 import type { Sql } from '@/data/schema';
 import { clearUntidy, listUntidy, markUntidy } from '@/data/untidyFolders';
 import type { Adapters } from '@/types/adapters';
@@ -25,7 +25,7 @@ export function createClipFolders(
 
   async function removeStrayFiles(id: string): Promise<void> {
     const recording = await database.read((db) => findRecording(db, id));
-    if (recording?.isDamaged) return;
+    if (recording?.isDamaged && (await database.read(listIdsWithClips)).includes(id)) return;
     const wanted = recording?.clips.map((clip) => clipPath(id, clip)) ?? [];
     if (wanted.length === 0) return clipStore.remove(id);
     for (const name of await clipStore.list(id)) {

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Body, EmptyState, TitledCard } from '@/components/ui';
-import type { Night } from '@/types/records';
+import type { NightReport } from '@/types/records';
 
-export function DamagedNight({ night: { score, note } }: { night: Night }) {
+import { Adjustments } from './adjust/Adjustments';
+
+export function DamagedNight({ report }: { report: NightReport }) {
+  const { score, note, recordingCount } = report.night;
   const { t } = useTranslation('report');
   const known = score === null ? '' : ` ${t('damaged.score', { score })}`;
   return (
@@ -18,6 +21,8 @@ export function DamagedNight({ night: { score, note } }: { night: Night }) {
           <Body userSelect="text">{note}</Body>
         </TitledCard>
       ) : null}
+      {/* A split saves the recordings that can still be read. */}
+      {recordingCount > 1 && <Adjustments report={report} canRejoin={false} />}
     </>
   );
 }

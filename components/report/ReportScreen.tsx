@@ -68,7 +68,7 @@ export function ReportScreen({ id }: { id: string }) {
       {page ? (
         <>
           {page.report.night.isDamaged ? (
-            <DamagedNight night={page.report.night} />
+            <DamagedNight report={page.report} />
           ) : (
             <ReportBody {...page} />
           )}

@@ -78,7 +78,7 @@ export function holdsSleep({ corrections, measurements }: Recording): boolean {
   return (corrections.asleepSec ?? 0) < (corrections.wokeSec ?? measurements.elapsedSec);
 }
 
-function trimOf(placed: PlacedRecording[]): Pick<Night, 'asleepSec' | 'wokeSec'> {
+export function trimOf(placed: PlacedRecording[]): Pick<Night, 'asleepSec' | 'wokeSec'> {
   const slept = placed.filter(holdsSleep);
   const [first, last] = [slept[0], slept.at(-1)];
   if (!first || !last) return { asleepSec: null, wokeSec: null };

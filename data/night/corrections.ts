@@ -4,7 +4,7 @@ import type { VoiceChoice } from '@/types/voices';
 import { clamp } from '@/utils/numbers';
 import { endOf, spanBetween, toTenths, without } from '@/utils/spans';
 
-import { holdsSleep, placeRecordings, type PlacedRecording } from './assemble';
+import { holdsSleep, placeRecordings, trimOf, type PlacedRecording } from './assemble';
 
 /** Something that the user says about a night. Times count from its first Start. */
 export type Correction =
@@ -25,16 +25,26 @@ function claimed(claims: Claim[], stretch: Span, isOwn: boolean | null): Claim[]
   return [...rest, { ...stretch, isOwn }].sort((a, b) => a.startSec - b.startSec);
 }
 
-function changeOf(recording: PlacedRecording, correction: Correction): Partial<Corrections> {
+function changeOf(
+  recording: PlacedRecording,
+  night: PlacedRecording[],
+  correction: Correction,
+): Partial<Corrections> {
   const { facts, startSec, durationSec, corrections } = recording;
   const within = (sec: number) => clamp(toTenths(sec - startSec) / 10, 0, durationSec);
   switch (correction.kind) {
     case 'trim': {
       const asleepSec = within(correction.asleepSec ?? 0);
       const wokeSec = within(correction.wokeSec ?? Infinity);
+      // An end that is not being moved keeps what was said of it before a later recording joined.
+      const before = trimOf(night);
       return {
-        asleepSec: asleepSec > 0 ? asleepSec : null,
-        wokeSec: wokeSec < durationSec ? wokeSec : null,
+        ...(correction.asleepSec !== before.asleepSec && {
+          asleepSec: asleepSec > 0 ? asleepSec : null,
+        }),
+        ...(correction.wokeSec !== before.wokeSec && {
+          wokeSec: wokeSec < durationSec ? wokeSec : null,
+        }),
       };
     }
     case 'claim': {
@@ -44,8 +54,14 @@ function changeOf(recording: PlacedRecording, correction: Correction): Partial<C
     }
     case 'voices':
       return facts.id === correction.recordingId ? { voiceChoice: correction.choice } : {};
-    case 'split':
-      return facts.id === correction.recordingId ? { standsApart: true } : {};
+    case 'split': {
+      const at = night.findIndex((each) => each.facts.id === correction.recordingId);
+      const side = night.indexOf(recording) < at ? night.slice(0, at) : night.slice(at);
+      return {
+        ...(recording === night[at] && { standsApart: true }),
+        ...(!side.some(holdsSleep) && { asleepSec: null, wokeSec: null }),
+      };
+    }
     case 'label':
       return { isNap: correction.isNap };
     case 'leaveOut':
@@ -58,7 +74,7 @@ export function corrected(recordings: Recording[], correction: Correction): Reco
   const placed = placeRecordings(recordings);
   const changed = recordings.map((recording, index) => ({
     ...recording,
-    corrections: { ...recording.corrections, ...changeOf(placed[index]!, correction) },
+    corrections: { ...recording.corrections, ...changeOf(placed[index]!, placed, correction) },
   }));
   if (correction.kind === 'trim' && !changed.some(holdsSleep)) {
     throw new RangeError('Some of a recording must lie between falling asleep and waking.');

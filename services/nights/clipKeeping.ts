@@ -27,7 +27,7 @@ async function changeClips(
 
 /** Which clips stay: stars, Keep clips, and deleting some by hand. The numbers always stay. */
 export function createClipKeeping(context: ServiceContext, playback: Playback) {
-  const { database, stores, clipFolders, clipStore, clock, nightsChanged } = context;
+  const { database, stores, clipFolders, clock, nightsChanged } = context;
   const daysAgo = (days: number) => new Date(clock.now() - days * millisecondsInDay).toISOString();
 
   async function dropClips(clips: ClipFile[]): Promise<void> {
@@ -46,9 +46,9 @@ export function createClipKeeping(context: ServiceContext, playback: Playback) {
 
   /** Its list of clips is lost, and with it any stars, so none of them could be played again. */
   async function dropClipsOfDamaged(id: string): Promise<void> {
-    await clipStore.remove(id);
-    await database.write((db) => forgetClipsOfDamaged(db, id));
+    await clipFolders.erase([id], (db) => forgetClipsOfDamaged(db, id));
     nightsChanged.call();
+    await clipFolders.tidy();
   }
 
   return {

@@ -96,3 +96,12 @@ describe.each([
     expect(await app.nights.list(10)).toHaveLength(left + 1);
   });
 });
+
+test('a damaged unfinished recording does not take the next one with it', async () => {
+  const { phone, app: before } = await freshApp();
+  await addNights(before, [nightRecord({ minutes: 200, state: 'listening' })]);
+  phone.storage.rows('DELETE FROM recording_details');
+  const app = await phone.launch();
+  await addNights(app, [nightRecord({ start: new Date(2027, 0, 6, 3) })]);
+  expect(await app.nights.list(10)).toMatchObject([{ isDamaged: false }, { isDamaged: true }]);
+});

@@ -67,3 +67,18 @@ test('a nap does not join a night that the user woke from hours before', async (
   await addNights(app, [recordingAt(36.25, 35)]);
   expect(await nights.list(10)).toMatchObject([{ isNap: true }, { score: 69 }]);
 });
+
+test('a waking time outlives a doze that joins, and a change to the other end', async () => {
+  const { app, nights, ids } = await appWith(recordingAt(23, 480));
+  await nights.correct(ids[0], trim(null, 7));
+  await addNights(app, [recordingAt(31.5, 60)]);
+  await nights.correct(ids[0], trim(1, null));
+  expect(await nights.list(10)).toMatchObject([{ listenedMin: 420 }]);
+});
+
+test('a part that was trimmed away is whole again when it is split off', async () => {
+  const { nights, ids } = await appWith(recordingAt(22, 480), recordingAt(31, 60));
+  await nights.correct(ids[0], trim(null, 5));
+  await nights.correct(ids[0], { kind: 'split', recordingId: ids[1] });
+  expect(await nights.list(10)).toMatchObject([{ listenedMin: 60 }, { listenedMin: 300 }]);
+});

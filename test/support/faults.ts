@@ -8,6 +8,7 @@ import { allReports } from './app';
 export async function expectConsistentStorage(phone: FakePhone, app: OpenApp) {
   const reports = await allReports(app);
   for (const report of reports) expect(report.night).toMatchObject(totalsOf(report));
+  expect(await app.nights.list(10_000)).toEqual(reports.map(({ night }) => night));
   const referenced = reports
     .flatMap(({ clips, uncountedClips }) => [...clips, ...uncountedClips])
     .map((c) => [c.filePath, c.sizeBytes]);

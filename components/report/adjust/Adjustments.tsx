@@ -39,7 +39,8 @@ export function Adjustments({ report, canRejoin }: { report: NightReport; canRej
   return (
     <>
       <Group title={t('adjust.title')} footnote={t('adjust.footnote')}>
-        {elapsedSec >= SHORTEST_TRIMMED_SEC &&
+        {!night.isDamaged &&
+          elapsedSec >= SHORTEST_TRIMMED_SEC &&
           (['asleepSec', 'wokeSec'] as const).map((edge) => (
             <SleepTimeRow key={edge} report={report} edge={edge} />
           ))}
