@@ -49,7 +49,7 @@ export async function loadTagsAtStart(db: Sql, now: Date): Promise<string[]> {
 
 function leftOf(plan: PlannedTags, { isNap, score, startedAt }: Night): PlannedTags | null {
   // Tags that were chosen during a nap are the nap's.
-  if (isNap) return plan.plannedAt > startedAt ? null : plan;
+  if (isNap) return plan.plannedAt === startedAt ? null : plan;
   if (score === null) return plan;
   // What was taken off stays off for a sleeper who gets up and starts again.
   return plan.off.length > 0 ? { ...plan, on: [] } : null;
@@ -79,13 +79,15 @@ export function createTonightTags({ database, stores, clock }: ServiceContext) {
       const nightly = (await loadFactorsForTonight(db, now))
         .filter((each) => each.everyNight)
         .map(({ id }) => id);
+      const running = isRunning() ? await findUnendedRecording(db) : null;
       const plannedTags = {
-        plannedAt: now.toISOString(),
+        // A tap in the morning is still about the evening before.
+        plannedAt: running?.facts.startedAt ?? now.toISOString(),
         on: ids.filter((id) => !nightly.includes(id)),
         off: nightly.filter((id) => !ids.includes(id)),
       };
       await saveSettings(db, { plannedTags });
-      if (isRunning()) await tagUnendedRecording(db, ids);
+      if (running) await tagUnendedRecording(db, ids);
       return { plannedTags };
     });
     stores.settings.setState(change);

@@ -5,6 +5,7 @@ import { XStack } from 'tamagui';
 
 import { Card, IconButton, Segments, Strong } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
+import { unbroken } from '@/i18n/formats';
 import {
   monthOfBar,
   TREND_METRICS,
@@ -17,9 +18,6 @@ import {
 
 import { TrendChart } from './TrendChart';
 import { TrendChange } from './TrendFigure';
-
-/** A range then wraps between its dates, not within one. */
-const unbroken = (date: string) => date.replaceAll(' ', '\u00a0');
 
 interface TrendCardProps {
   trend: Trend;

@@ -35,7 +35,9 @@ export function ClipList({ report }: { report: NightReport }) {
   const [saved, setSaved] = useState<Clip | null>(null);
   const [disowned, setDisowned] = useState<Clip | null>(null);
   const currentId = useAppStore('playback', (playback) => playback.clipId);
-  const { night, episodes, clips } = report;
+  const { night, episodes } = report;
+  // A star keeps any clip, so it must always be within reach.
+  const clips = [...report.clips, ...report.uncountedClips.filter(({ starred }) => starred)];
 
   // A clip that was started elsewhere shows its progress here too.
   const loudest = loudestFirst(clips).slice(0, SHOWN_AT_FIRST);
@@ -45,7 +47,7 @@ export function ClipList({ report }: { report: NightReport }) {
 
   return (
     <>
-      {episodes.length > 0 && (
+      {episodes.length + clips.length > 0 && (
         <TitledCard title={t(shown.length < clips.length ? 'loudest' : 'title')}>
           {clips.length > 1 && <PlayAll clips={clips} />}
           {clips.length > 0 && (

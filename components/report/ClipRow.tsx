@@ -64,10 +64,12 @@ export function ClipRow({ night, clip, onSave, onDisown }: ClipRowProps) {
             icon="person-remove-outline"
             color="textMuted"
             label={t('clips.disown', { time })}
+            disabled={clip.standing !== 'own'}
             onPress={onDisown}
           />
         </XStack>
       </XStack>
+      {clip.standing !== 'own' && <Caption marginLeft={56}>{t('clips.uncounted')}</Caption>}
       {clip.starred && (
         <Button
           compact

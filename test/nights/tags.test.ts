@@ -13,6 +13,7 @@ async function plannedAt(nowMs, ...recordings) {
   const setup = await appWith(...recordings);
   setup.phone.nowMs = nowMs;
   await setup.app.tonightTags.set(['alcohol']);
+  setup.phone.advance(1);
   return setup;
 }
 
@@ -57,6 +58,8 @@ test('a factor that is planned and then hidden is not put on the night', async (
 test('an every-night factor that was taken off stays off after a restart, for that night only', async () => {
   const setup = await appWith();
   await setup.app.factors.setEveryNight('mouthTape', true);
+  await setup.app.session.start();
+  await setup.phone.wait(7.5 * 3600, 1800);
   await setup.app.tonightTags.set([]);
   await tagsOfRecording(setup, 1801);
   expect(await tagsOfRecording(setup)).toEqual([]);
