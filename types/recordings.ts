@@ -56,6 +56,8 @@ export interface Jottings {
   factorIds: string[];
   noteLines: number[];
   stars: number[];
+  /** A fingerprint of each. */
+  corrections: number[];
 }
 
 /** Kept beside what was measured, never over it, so that each can be undone. */
@@ -86,7 +88,7 @@ export const NO_CORRECTIONS: Corrections = {
   isNap: null,
   leftOut: false,
   changedAt: null,
-  erased: { factorIds: [], noteLines: [], stars: [] },
+  erased: { factorIds: [], noteLines: [], stars: [], corrections: [] },
 };
 
 /** The larger part of a recording, which is stored packed. */

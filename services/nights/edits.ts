@@ -21,13 +21,15 @@ export function createNightEdits({ database, clock, nightsChanged }: ServiceCont
     nightsChanged.call();
   }
 
-  async function saveCorrected(db: Sql, recordings: Recording[]): Promise<void> {
+  async function saveCorrected(
+    db: Sql,
+    recordings: Recording[],
+    changed: Recording[],
+  ): Promise<void> {
     const changedAt = new Date(clock.now()).toISOString();
-    for (const recording of recordings) {
-      await updateRecording(db, {
-        ...recording,
-        corrections: { ...recording.corrections, changedAt },
-      });
+    for (const [index, recording] of recordings.entries()) {
+      const corrections = { ...changed[index]!.corrections, changedAt };
+      await updateRecording(db, withErasures(recording, { ...recording, corrections }));
     }
     await regroupNights(db, recordings[0]?.facts.startedAt);
   }
@@ -50,9 +52,10 @@ export function createNightEdits({ database, clock, nightsChanged }: ServiceCont
       }),
 
     correct: (id: string, correction: Correction) =>
-      save(async (db) =>
-        saveCorrected(db, corrected(await listRecordingsOfNight(db, id), correction)),
-      ),
+      save(async (db) => {
+        const recordings = await listRecordingsOfNight(db, id);
+        await saveCorrected(db, recordings, corrected(recordings, correction));
+      }),
 
     /** The Report as it would be after a trim, a claim or a choice of voices. */
     async preview({ id, isNap }: Night, correction: Correction): Promise<NightReport> {
@@ -66,15 +69,14 @@ export function createNightEdits({ database, clock, nightsChanged }: ServiceCont
     /** Undoes a split, from either side of it. */
     rejoin: (night: Night) =>
       save(async (db) => {
-        const mended: Recording[] = [];
-        for (const id of await listSplitsAround(db, night)) {
-          const recording = (await findRecording(db, id))!;
-          mended.push({
-            ...recording,
-            corrections: { ...recording.corrections, standsApart: false },
-          });
-        }
-        await saveCorrected(db, mended);
+        const split: Recording[] = [];
+        for (const id of await listSplitsAround(db, night))
+          split.push((await findRecording(db, id))!);
+        const mended = split.map((each) => ({
+          ...each,
+          corrections: { ...each.corrections, standsApart: false },
+        }));
+        await saveCorrected(db, split, mended);
       }),
   };
 }

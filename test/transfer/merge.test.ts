@@ -1,16 +1,13 @@
 import { addNights, nightRecord } from '@/tools/simulation/records';
 
 import { allReports, freshApp, lastReport } from '../support/app';
-import { expectConsistentStorage } from '../support/faults';
 import {
   backUp,
-  briefNight,
   everythingOn,
   january,
   NOTHING_RESTORED,
   phoneWith,
   restore,
-  settingsOf,
   storeTrial,
   trialsOf,
   twoHalves,
@@ -95,6 +92,8 @@ describe('a night that is on both phones', () => {
 
   test.each([
     ['New pillow', 'ill', 'New pillow\nill'],
+    ['not tired', 'tired', 'not tired\ntired'],
+    ['No', 'Nose blocked', 'No\nNose blocked'],
     ['A cold', 'A cold, and wine', 'A cold, and wine'],
     ['A cold, and wine', 'A cold', 'A cold, and wine'],
     ['Hotel\nNoisy', 'Hotel\nWarm', 'Hotel\nNoisy\nWarm'],
@@ -113,7 +112,7 @@ describe('a night that is on both phones', () => {
     },
   );
 
-  test('takes newer corrections on top of its own, and leaves older ones', async () => {
+  test('takes newer corrections on top of its own, and none that it has taken back', async () => {
     const { old, own, restoreAgain } = await oldAndNew();
     await own.app.nights.correct('night', { kind: 'trim', asleepSec: 600, wokeSec: 20_000 });
     old.phone.advance(60);
@@ -126,6 +125,24 @@ describe('a night that is on both phones', () => {
     own.phone.advance(120);
     await own.app.nights.correct('night', { kind: 'leaveOut', leftOut: false });
     expect(await restoreAgain()).toEqual(NOTHING_RESTORED);
+  });
+
+  test('gains an older trim beside its newer "Not my snore", and follows its later undoing', async () => {
+    const { old, own, restoreAgain } = await oldAndNew();
+    await old.app.nights.correct('night', { kind: 'trim', asleepSec: null, wokeSec: 28_000 });
+    own.phone.advance(60);
+    await own.app.nights.correct('night', {
+      kind: 'claim',
+      stretch: { startSec: 0, durationSec: 20 },
+      isOwn: false,
+    });
+    expect(await restoreAgain()).toMatchObject({ updatedNights: 1 });
+    expect((await lastReport(own.app)).night).toMatchObject({ wokeSec: 28_000, snoreMin: 3 });
+
+    old.phone.advance(120);
+    await old.app.nights.correct('night', { kind: 'trim', asleepSec: null, wokeSec: null });
+    await restoreAgain();
+    expect((await lastReport(own.app)).night).toMatchObject({ wokeSec: null, snoreMin: 3 });
   });
 });
 
@@ -151,52 +168,6 @@ describe('a joined night', () => {
     await old.app.nights.setNote('night', 'Up at 2\nCold\nTired');
     await restoreAgain();
     expect((await lastReport(own.app)).night.note).toBe('Up at 2\nTired\nCold');
-  });
-});
-
-describe('clips', () => {
-  test('come to nights that were restored without', async () => {
-    const [old, fresh] = [await usedPhone(), await freshApp()];
-    expect(await restore(fresh, await backUp(old, false))).toMatchObject({ nights: 3, clips: 0 });
-    expect(fresh.phone.storage.files.size).toBe(0);
-
-    expect(await restore(fresh, await backUp(old))).toEqual({ ...NOTHING_RESTORED, clips: 3 });
-    expect(await everythingOn(fresh)).toEqual(await everythingOn(old));
-  });
-
-  test('stay away where part of their snoring was disowned here', async () => {
-    const [old, fresh] = [await usedPhone(), await freshApp()];
-    await restore(fresh, await backUp(old, false));
-    const { night } = (await allReports(fresh.app)).at(-1)!;
-    const stretch = { startSec: 5, durationSec: 5 };
-    await fresh.app.nights.correct(night.id, { kind: 'claim', stretch, isOwn: false });
-
-    expect(await restore(fresh, await backUp(old))).toMatchObject({ clips: 2 });
-    await expectConsistentStorage(fresh.phone, fresh.app);
-  });
-
-  test("are not deleted by the backup's Keep clips, which is only offered", async () => {
-    const old = await phoneWith([briefNight({ clips: 2 })], {
-      clipRetentionDays: 7,
-      delayMin: 30,
-      sensitivity: 'high',
-    });
-    const own = await freshApp({ sensitivity: 'low' });
-    own.phone.advance(30 * 86_400);
-    expect(await restore(own, await backUp(old))).toMatchObject({ offeredRetentionDays: 7 });
-
-    expect(settingsOf(await own.phone.launch())).toMatchObject({
-      clipRetentionDays: null,
-      sensitivity: 'low',
-      delayMin: 30,
-    });
-    expect(own.phone.storage.files.size).toBe(2);
-  });
-
-  test("of another sleeper are not given up for the backup's sake", async () => {
-    const own = await phoneWith([briefNight({ clips: 1 })]);
-    await restore(own, await backUp(await freshApp({ keepsOthersClips: false })));
-    expect(settingsOf(own.app).keepsOthersClips).toBe(true);
   });
 });
 

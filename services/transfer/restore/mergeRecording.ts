@@ -1,10 +1,12 @@
 import { sortedSet } from '@/data/night/assemble';
-import { linesOf } from '@/data/night/erasures';
+import { holdsLine, linesOf, marksOf, withErasures, withoutErased } from '@/data/night/erasures';
 import { reportOf } from '@/data/night/report';
 import type { Corrections, Recording } from '@/types/recordings';
+import type { Standing } from '@/types/records';
 import { fingerprintOf } from '@/utils/fingerprint';
 import { overlaps, without } from '@/utils/spans';
 
+import { clipsToDrop } from '../../voices';
 import type { BackupClip, BackupRecording } from '../backup/reader';
 import type { LocalIdOf } from './mergeFactors';
 
@@ -26,17 +28,16 @@ export interface Merged {
 }
 
 function mergedNote(own: Recording, theirNote: string, nightNote: string): string {
-  const known = ['', ...linesOf(nightNote)].join(' ');
+  const known = linesOf(nightNote);
   const theirLines = linesOf(theirNote);
   const arriving = theirLines.filter(
     (line) =>
-      !known.includes(` ${line}`) &&
-      !own.corrections.erased.noteLines.includes(fingerprintOf(line)),
+      !holdsLine(known, line) && !own.corrections.erased.noteLines.includes(fingerprintOf(line)),
   );
   if (arriving.length === 0) return own.facts.note;
   // A line that the other phone wrote on from gives way to its longer self.
   const isOutgrown = (line: string) =>
-    line !== '' && !theirLines.includes(line) && arriving.some((each) => each.startsWith(line));
+    line !== '' && !theirLines.includes(line) && holdsLine(arriving, line);
   const kept = own.facts.note.split('\n').filter((line) => !isOutgrown(line.trim()));
   const added = arriving.length === theirLines.length ? [theirNote] : arriving;
   return [...kept, ...added].join('\n').trim();
@@ -52,43 +53,49 @@ function arrivingTags(own: Recording, theirIds: string[], localIdOf: LocalIdOf):
   });
 }
 
-/** The newer copy's corrections go on top of the older's. */
+/** The newer copy's corrections go on top of those of the older that it has not taken back. */
 function mergedCorrections(own: Corrections, theirs: Corrections): Corrections {
-  if ((theirs.changedAt ?? '') <= (own.changedAt ?? '')) return own;
-  const asleepSec = theirs.asleepSec ?? own.asleepSec;
-  const wokeSec = theirs.wokeSec ?? own.wokeSec;
-  const ownClaims = theirs.claims.reduce(
+  const newer = (theirs.changedAt ?? '') > (own.changedAt ?? '') ? theirs : own;
+  const older = withoutErased(newer === own ? theirs : own, newer.erased);
+  const asleepSec = newer.asleepSec ?? older.asleepSec;
+  const wokeSec = newer.wokeSec ?? older.wokeSec;
+  const olderClaims = newer.claims.reduce(
     (rest, claim) => rest.flatMap((each) => without(each, claim)),
-    own.claims,
+    older.claims,
   );
-  const choices = [theirs.voiceChoice, own.voiceChoice];
+  const choices = [newer.voiceChoice, older.voiceChoice];
   return {
-    ...theirs,
-    ...((asleepSec ?? 0) < (wokeSec ?? Infinity) && { asleepSec, wokeSec }),
-    claims: [...ownClaims, ...theirs.claims].sort((a, b) => a.startSec - b.startSec),
+    ...newer,
+    ...((asleepSec ?? 0) <= (wokeSec ?? Infinity) && { asleepSec, wokeSec }),
+    claims: [...olderClaims, ...newer.claims].sort((a, b) => a.startSec - b.startSec),
     voiceChoice: choices.find((choice) => choice?.byUser) ?? choices.find(Boolean) ?? null,
-    standsApart: theirs.standsApart || own.standsApart,
-    isNap: theirs.isNap ?? own.isNap,
-    leftOut: theirs.leftOut || own.leftOut,
-    erased: own.erased,
+    standsApart: newer.standsApart || older.standsApart,
+    isNap: newer.isNap ?? older.isNap,
+    leftOut: newer.leftOut || older.leftOut,
   };
+}
+
+/** These clips of a recording, less those that the app deletes for standing like this. */
+function withoutClipsOf(standing: Standing, recording: Recording, clips: BackupClip[]) {
+  if (clips.length === 0) return clips;
+  const dropped = clipsToDrop(reportOf([{ ...recording, clips }]), standing);
+  return clips.filter((clip) => !dropped.some(({ startSec }) => startSec === clip.startSec));
+}
+
+export function keptClips(recording: Recording, clips: BackupClip[], keepsOthersClips: boolean) {
+  return keepsOthersClips ? clips : withoutClipsOf('otherVoice', recording, clips);
 }
 
 /** A clip comes only if its snoring is still here and wanted, so no deletion of one is undone. */
 function arrivingClips(own: Recording, theirs: BackupClip[], keepsOthersClips: boolean) {
-  const missing = theirs.filter((clip) => !own.clips.some((kept) => overlaps(kept, clip)));
-  if (missing.length === 0) return [];
-  const { clips, uncountedClips } = reportOf([{ ...own, clips: missing }]);
-  const wantedStarts = [...clips, ...uncountedClips]
-    .filter(({ standing }) =>
-      standing === 'otherVoice' ? keepsOthersClips : standing !== 'disowned',
-    )
-    .map(({ startSec }) => startSec);
   // Version 1 cut disowned snoring out of what was measured.
   const isUncut = (clip: BackupClip) =>
     own.facts.detectorVersion > 1 ||
     own.measurements.episodes.some((episode) => without(clip, episode).length === 0);
-  return missing.filter((clip) => wantedStarts.includes(clip.startSec) && isUncut(clip));
+  const missing = theirs.filter(
+    (clip) => !own.clips.some((kept) => overlaps(kept, clip)) && isUncut(clip),
+  );
+  return keptClips(own, withoutClipsOf('disowned', own, missing), keepsOthersClips);
 }
 
 export function withLocalTags(theirs: Recording, localIdOf: LocalIdOf): Recording {
@@ -115,24 +122,25 @@ export function mergeRecording(
     measurements: own.isDamaged ? theirs.measurements : own.measurements,
     clips: own.clips,
   };
-  const newClips = arrivingClips(withOwnClips, theirs.clips, keepsOthersClips);
+  const theirClips = theirs.clips.map((clip) =>
+    own.corrections.erased.stars.includes(clip.startSec) ? { ...clip, starred: false } : clip,
+  );
+  const newClips = arrivingClips(withOwnClips, theirClips, keepsOthersClips);
   const newlyStarred = own.clips.filter(
     ({ startSec, starred }) =>
-      !starred &&
-      !own.corrections.erased.stars.includes(startSec) &&
-      theirs.clips.some((clip) => clip.starred && clip.startSec === startSec),
+      !starred && theirClips.some((clip) => clip.starred && clip.startSec === startSec),
   );
   const clips = own.clips
     .map((clip) => (newlyStarred.includes(clip) ? { ...clip, starred: true } : clip))
     .concat(newClips)
     .sort((a, b) => a.startSec - b.startSec);
   return {
-    recording: { ...withOwnClips, clips },
+    recording: withErasures(own, { ...withOwnClips, clips }),
     newClips,
     isUpdated:
       own.isDamaged ||
       note !== own.facts.note ||
-      withOwnClips.corrections !== own.corrections ||
+      marksOf(withOwnClips.corrections).join() !== marksOf(own.corrections).join() ||
       tags.length + newlyStarred.length > 0,
   };
 }

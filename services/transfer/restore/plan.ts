@@ -8,7 +8,7 @@ import type { ServiceContext } from '../../context';
 import type { Backup, BackupRecording } from '../backup/reader';
 import { TransferError } from '../problems';
 import { mergeFactors } from './mergeFactors';
-import { mergeRecording, type Merged, type Surroundings } from './mergeRecording';
+import { keptClips, mergeRecording, type Merged, type Surroundings } from './mergeRecording';
 
 /** A recording that is new here, or brings something new. */
 interface Change extends Omit<Merged, 'recording'> {
@@ -59,7 +59,8 @@ export async function planRestore(
       offset,
     } = theirs;
     if (!ownIds.has(id)) {
-      plan.changes.push({ id, offset, isNew: true, isUpdated: false, newClips: theirs.clips });
+      const newClips = keptClips(theirs, theirs.clips, keepsOthersClips);
+      plan.changes.push({ id, offset, isNew: true, isUpdated: false, newClips });
       return;
     }
     plan.firstTime = false;

@@ -38,11 +38,11 @@ async function saveRecordings(
   checkpoint: Checkpoint,
 ): Promise<string[]> {
   const factorIds: string[] = [];
-  for (const [index, { id, offset, isNew }] of changes.entries()) {
+  for (const [index, { id, offset, isNew, newClips }] of changes.entries()) {
     checkpoint(index / changes.length);
     const theirs = await backup.readRecording(offset);
     const recording = isNew
-      ? withLocalTags(theirs, localIdOf)
+      ? withLocalTags({ ...theirs, clips: newClips }, localIdOf)
       : (await mergeWithStored(db, theirs, { localIdOf, keepsOthersClips })).recording;
     if (!isNew) await ensureDetailRow(db, id);
     await (isNew ? insertRecording : updateRecording)(db, recording);

@@ -86,6 +86,7 @@ const corrections = z.object({
     factorIds: z.array(fields.factorId),
     noteLines: z.array(z.uint32()),
     stars: z.array(moment).max(MAX_CLIPS),
+    corrections: z.array(z.uint32()),
   }),
 });
 
