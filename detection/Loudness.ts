@@ -1,4 +1,4 @@
-import { medianOf, sumOf } from '@/utils/numbers';
+import { clamp, medianOf, sumOf } from '@/utils/numbers';
 
 import type { Backdrop } from './Backdrop';
 import { toDb, toPower } from './decibels';
@@ -8,6 +8,8 @@ import { likeness } from './voices/voiceprint';
 
 /** A knock or a bark is over sooner than this. */
 const HELD_TICKS = toTicks(0.5);
+/** Nine snores in ten have a smaller crest. */
+const MAX_CREST_DB = 10;
 /** A tick or two that stand this far over those around them are a click, as of a clock. */
 const CLICK_DB = 7;
 const REMEMBERED_SNORES = 8;
@@ -17,10 +19,8 @@ const BELIEVED_DB = 5;
 const KEPT_DB = 2;
 /** A snore this much louder than usual must also be about as even as the others, and sound alike. */
 const LEAP = { db: 10, crestDb: 3, likeness: 0.96 };
-/** Nine snores in ten have a smaller crest. */
-const MAX_REPEATED_CREST_DB = 10;
 /** The night's first snores have only their own body to go by, and only if they are long. */
-const FIRST = { snores: 2, ticks: toTicks(0.8), crestDb: 3, believedDb: 12 };
+const FIRST = { snores: 2, ticks: toTicks(0.8), crestDb: 3 };
 
 interface Profile {
   peakDb: number;
@@ -33,8 +33,8 @@ interface Profile {
 export interface Measurement extends MeasuredSnore {
   /** A louder sound lay on top of it, and was left out of its levels. */
   isOverlaid: boolean;
-  /** Of all that was heard. */
-  profile: Profile;
+  /** With whatever lay on top. */
+  heard: Profile;
 }
 
 /** Measures a snore's own level: without the room, and without a click, knock or bark on top. */
@@ -42,18 +42,21 @@ export class Loudness {
   private readonly recent: Measurement[] = [];
 
   measure({ start, end }: Stretch, room: Backdrop): Measurement {
-    const heard: number[] = [];
-    for (let tick = start; tick < end; tick++) heard.push(room.ownDbAt(tick));
-    const levels = withoutClicks(heard);
+    const levels: number[] = [];
+    for (let tick = start; tick < end; tick++) levels.push(room.ownDbAt(tick));
     const topDb = Math.max(...levels);
-    const profile = {
+    const heard = {
       peakDb: topDb,
       crestDb: topDb - heldLevel(levels),
       timbre: room.bandPowersAt(start + levels.indexOf(topDb)).map(Math.sqrt),
     };
 
-    const limitDb = this.limitFor(profile, levels.length);
-    const own = levels.filter((db) => db <= limitDb);
+    const limitDb = this.limitFor(heard, levels.length);
+    // The ticks on either side of another sound hold its beginning and its echo.
+    const isOver = (at: number) => levels[at]! > limitDb;
+    const own = withoutClicks(
+      levels.filter((_, at) => !(isOver(at - 1) || isOver(at) || isOver(at + 1))),
+    );
     if (own.length === 0) own.push(limitDb - KEPT_DB);
     const peakDb = Math.max(...own);
     return {
@@ -63,7 +66,7 @@ export class Loudness {
       peakDb,
       meanDb: toDb(sumOf(own, toPower) / own.length),
       isOverlaid: limitDb < topDb,
-      profile,
+      heard,
     };
   }
 
@@ -77,38 +80,45 @@ export class Loudness {
     const { recent } = this;
     const heldDb = peakDb - crestDb;
     if (recent.length < FIRST.snores) {
-      const isBelieved = ticks < FIRST.ticks || crestDb <= FIRST.crestDb + FIRST.believedDb;
+      const isBelieved = ticks < FIRST.ticks || crestDb <= MAX_CREST_DB + BELIEVED_DB;
       return isBelieved ? peakDb : heldDb + FIRST.crestDb + KEPT_DB;
     }
-    // Not the median, since many sleepers make a quieter sound as they breathe out.
-    const peaks = recent.map((each) => each.peakDb).sort((a, b) => a - b);
-    const usualDb = peaks[Math.floor((2 * peaks.length) / 3)]!;
+    const { usualDb } = this;
     if (peakDb <= usualDb + BELIEVED_DB) return peakDb;
     // Louder snoring, or a louder sleeper, is held and comes again with the next breath.
-    const isRepeated = recent
-      .slice(-2)
-      .some(({ profile }) => peakDb <= profile.peakDb + BELIEVED_DB);
-    if (isRepeated && crestDb <= MAX_REPEATED_CREST_DB) return peakDb;
+    const isRepeated = recent.slice(-2).some(({ heard }) => peakDb <= heard.peakDb + BELIEVED_DB);
+    if (isRepeated && crestDb <= MAX_CREST_DB) return peakDb;
 
-    const usualCrestDb = medianOf(recent.map((each) => each.profile.crestDb))!;
-    const isAlike =
-      crestDb <= usualCrestDb + LEAP.crestDb &&
-      recent.some(
-        (each) => !each.isOverlaid && likeness(each.profile.timbre, timbre) >= LEAP.likeness,
-      );
-    if (peakDb > usualDb + LEAP.db && !isAlike) return usualDb + KEPT_DB;
-    const expectedDb = Math.max(usualDb, heldDb + usualCrestDb);
-    return peakDb <= expectedDb + BELIEVED_DB ? peakDb : expectedDb + KEPT_DB;
+    const usualCrestDb = Math.min(
+      MAX_CREST_DB,
+      medianOf(recent.map(({ heard }) => heard.crestDb))!,
+    );
+    if (peakDb > usualDb + LEAP.db) {
+      const isAlike = ({ isOverlaid, heard }: Measurement) =>
+        !isOverlaid && likeness(heard.timbre, timbre) >= LEAP.likeness;
+      const isBelieved = crestDb <= usualCrestDb + LEAP.crestDb && recent.some(isAlike);
+      return isBelieved ? peakDb : usualDb + KEPT_DB;
+    }
+    const isBelieved = crestDb <= usualCrestDb + BELIEVED_DB;
+    return isBelieved ? peakDb : Math.max(usualDb, heldDb + usualCrestDb) + KEPT_DB;
+  }
+
+  private get usualDb(): number {
+    // Not the median, since many sleepers make a quieter sound as they breathe out.
+    const peaks = this.recent.map(({ peakDb }) => peakDb).sort((a, b) => a - b);
+    // What comes with most snores is part of them.
+    const mostlyHeardDb = medianOf(this.recent.map(({ heard }) => heard.peakDb))!;
+    return Math.max(peaks[Math.floor((2 * peaks.length) / 3)]!, mostlyHeardDb);
   }
 }
 
 function withoutClicks(levels: number[]): number[] {
   if (levels.length <= HELD_TICKS) return levels;
-  return levels.map((db, at) => {
-    const from = Math.min(Math.max(0, at - (HELD_TICKS >> 1)), levels.length - HELD_TICKS);
-    const around = levels.slice(from, from + HELD_TICKS);
-    const farUnder = around.filter((each) => each < db - CLICK_DB);
-    return farUnder.length > HELD_TICKS / 2 ? medianOf(around)! : db;
+  return levels.filter((db, at) => {
+    const from = clamp(at - (HELD_TICKS >> 1), 0, levels.length - HELD_TICKS);
+    let farUnder = 0;
+    for (let i = from; i < from + HELD_TICKS; i++) if (levels[i]! < db - CLICK_DB) farUnder++;
+    return farUnder < HELD_TICKS / 2;
   });
 }
 
@@ -116,7 +126,9 @@ function withoutClicks(levels: number[]): number[] {
 function heldLevel(levels: number[]): number {
   let held = Math.min(...levels);
   for (let from = 0; from + HELD_TICKS <= levels.length; from++) {
-    held = Math.max(held, Math.min(...levels.slice(from, from + HELD_TICKS)));
+    let lowest = Infinity;
+    for (let i = from; i < from + HELD_TICKS; i++) if (levels[i]! < lowest) lowest = levels[i]!;
+    if (lowest > held) held = lowest;
   }
   return held;
 }
