@@ -10,17 +10,20 @@ from pathlib import Path
 from corpus import FOLDS
 from dataset import read_frames
 from export import write_snore_network
-from fitting import Course, fit, untrained_network
+from fitting import FINAL_COURSE, FIRST_COURSE, fit, untrained_network
 from scenes import LENGTH
 from sound import RATE
 
-COURSE = Course(rounds=42, speech_weight=0.6, imitation_weight=1, hard_negative_power=0.35)
+# The final course shifts a network's odds, so those that calibrate it take a little of it too.
+FINAL_ROUNDS = 14
 
 
 def hold_out(work: Path, fold: int) -> None:
     folder, network = work / str(fold), untrained_network()
-    fit(network, [read_frames(work / str(part)) for part in range(FOLDS) if part != fold], COURSE)
-    network.save_weights(folder / "held-out.weights.h5")
+    others = [read_frames(work / str(part)) for part in range(FOLDS) if part != fold]
+    fit(network, others, FIRST_COURSE)
+    network.save_weights(folder / "first-course.weights.h5")
+    fit(network, others, FINAL_COURSE._replace(rounds=FINAL_ROUNDS))
     write_snore_network(network, folder / "held-out.tflite")
     options = [
         f"--model={folder}/held-out.tflite",

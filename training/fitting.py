@@ -28,6 +28,10 @@ class Course(NamedTuple):
     hard_negative_power: float
 
 
+FIRST_COURSE = Course(rounds=42, speech_weight=0.6, imitation_weight=1, hard_negative_power=0.35)
+FINAL_COURSE = Course(rounds=90, speech_weight=0.8, imitation_weight=3, hard_negative_power=0.5)
+
+
 class Targets(NamedTuple):
     labels: Array
     speech: Array

@@ -8,10 +8,8 @@ import numpy as np
 from corpus import FOLDS
 from dataset import read_frames
 from export import write_snore_network
-from fitting import Course, fit, untrained_network
+from fitting import FINAL_COURSE, fit, untrained_network
 from relabel import trust_in_frames
-
-COURSE = Course(rounds=90, speech_weight=0.8, imitation_weight=3, hard_negative_power=0.5)
 
 
 def main() -> None:
@@ -20,11 +18,11 @@ def main() -> None:
     parser.add_argument("output", type=Path)
     args = parser.parse_args()
     parts = [read_frames(args.work / str(fold)) for fold in range(FOLDS)]
-    held_out = [args.work / f"{fold}/held-out.weights.h5" for fold in range(FOLDS)]
+    held_out = [args.work / f"{fold}/first-course.weights.h5" for fold in range(FOLDS)]
     trust = np.concatenate(list(map(trust_in_frames, parts, held_out)))
     network = untrained_network()
     network.load_weights(held_out[0])
-    fit(network, parts, COURSE, trust)
+    fit(network, parts, FINAL_COURSE, trust)
     write_snore_network(network, args.output)
 
 

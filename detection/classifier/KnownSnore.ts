@@ -3,8 +3,8 @@ import { clamp } from '@/utils/numbers';
 /** It is fully known after about ten snores, so that one false alarm cannot invite the next. */
 const FRAMES_TO_KNOW = 30;
 /** Distances between spectra: from one breath to the next, and from one snorer to another. */
-const ALIKE = 0.4;
-const UNLIKE = 0.8;
+const ALIKE = 0.5;
+const UNLIKE = 1;
 
 /** What tonight's confirmed snores have lately sounded like. */
 export class KnownSnore {

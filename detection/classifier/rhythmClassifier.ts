@@ -20,8 +20,7 @@ const MIN_EDGE_PROBABILITY = 0.1;
 /** Under this, what a snore frame holds may be a word next to the snore. */
 const MIN_CLEAR_PROBABILITY = 0.7;
 /** How much less evidence is needed while snoring is under way, and for a sound like tonight's snores. */
-const UNDER_WAY_LOG_ODDS = 3;
-const KNOWN_SNORE_LOG_ODDS = 2;
+const EXPECTED_LOG_ODDS = 3;
 const SPEECH_PROBABILITY = 0.5;
 /** Talk that a snore drowns is heard in the frames around it, if at least this much on average. */
 const SPEECH_AROUND_PROBABILITY = 0.27;
@@ -58,8 +57,8 @@ export function createRhythmClassifier(network: Network, weights = WEIGHTS): Cla
       logOdds = Math.max(logOdds, each.rhythmLogOdds);
     }
     const isUnderWay = frame.tick - lastSnoreTick <= PAST_TICKS;
-    logOdds += isUnderWay ? UNDER_WAY_LOG_ODDS : KNOWN_SNORE_LOG_ODDS * known.likeness(frame.bands);
-    return toProbability(logOdds);
+    const expected = isUnderWay ? 1 : known.likeness(frame.bands);
+    return toProbability(logOdds + expected * EXPECTED_LOG_ODDS);
   }
 
   function settleNext(): Verdict {

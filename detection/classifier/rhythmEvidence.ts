@@ -5,7 +5,7 @@ import { CERTAIN, type HeardFrame } from './heardFrame';
 export const PAST_TICKS = toTicks(15);
 export const FUTURE_TICKS = toTicks(10);
 /** Under this, no rhythm makes a frame a snore, so talk between snores is never raised to one. */
-export const MIN_OWN_PROBABILITY = 0.3;
+export const MIN_OWN_PROBABILITY = 0.4;
 const BREATH_TICKS = toTicks(2.5);
 /** This long before and after a snore, the sleeper is breathing out or resting. */
 const REST_FROM_TICKS = toTicks(1.5);
