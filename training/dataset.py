@@ -77,12 +77,13 @@ def write_frames(folder: Path, lessons: list[Lesson], count: int, rng: Random) -
     moments = [(each.sound, tick) for each, own in zip(lessons, ticks, strict=True) for tick in own.tolist()]
 
     bedrooms, to_bytes = Bedrooms(rng, lessons), tf.function(feature_bytes)
-    features = np.lib.format.open_memmap(folder / "features.npy", "w+", np.uint8, (count, FEATURE_BYTES))
+    features = np.empty((count, FEATURE_BYTES), np.uint8)
     has_talk = np.array([sound.kind in TALK for sound, _ in moments])
     for rows in rng.permutation(count).reshape(-1, FRAMES_PER_SPEED):
         frames, talk_added = bedrooms.play([moments[row] for row in rows])
         features[rows] = to_bytes(frames)
         has_talk[rows] |= talk_added
+    np.save(folder / "features.npy", features)
     np.savez(
         folder / "targets.npz",
         labels=[sound.label for sound, _ in moments],

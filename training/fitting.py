@@ -93,7 +93,7 @@ def fit(network: keras.Model, parts: list[Frames], course: Course, trust: Array 
     negative = np.concatenate([part.labels for part in parts]) != Label.SNORE
     # How much like snoring each sound has lately seemed. Those that fool the network come more often.
     snore_sums, counts = np.full(lessons.max() + 1, 0.4), np.full(lessons.max() + 1, 2.0)
-    progress = np.linspace(0, 1, course.rounds * ROUND_STEPS).reshape(rounds, -1)
+    progress = np.linspace(0, 1, course.rounds * ROUND_STEPS).reshape(-1, ROUND_STEPS)
 
     for done, paces in enumerate(np.interp(progress, [0, 0.005, 0.25, 1], [0, 1, 1, 0])):
         odds = (snore_sums / counts + 0.01)[lessons] ** course.hard_negative_power

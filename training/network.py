@@ -13,7 +13,7 @@ from teacher import IMITATED
 Size = int | tuple[int, int]
 
 
-class Normalisation(layers.BatchNormalization):
+class Normalisation(layers.BatchNormalization):  # type: ignore[misc]
     """Keras's own takes a dozen passes over the data, where TensorFlow's fused operator takes two."""
 
     def call(self, x: tf.Tensor, training: bool = False) -> tf.Tensor:

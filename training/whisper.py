@@ -68,4 +68,4 @@ class Whisper:
         ticks = samples[: len(samples) // TICK * TICK].reshape(-1, TICK)
         excerpts = np.array_split(ticks, -(-len(ticks) // EXCERPT_TICKS))
         states = [self.compiled(part.ravel() * 0.5 / (np.abs(part).max() + 1e-9)) for part in excerpts]
-        return np.concatenate(states).astype(np.float16)
+        return np.asarray(np.concatenate(states), np.float16)

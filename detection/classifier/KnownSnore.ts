@@ -1,7 +1,7 @@
 import { clamp } from '@/utils/numbers';
 
-/** It is fully known after about ten snores, so that one false alarm cannot invite the next. */
-const FRAMES_TO_KNOW = 30;
+/** It is fully known after about six snores, so that one false alarm cannot invite the next. */
+const FRAMES_TO_KNOW = 20;
 /** Distances between spectra: from one breath to the next, and from one snorer to another. */
 const ALIKE = 0.5;
 const UNLIKE = 1;

@@ -21,6 +21,8 @@ const MIN_EDGE_PROBABILITY = 0.1;
 const MIN_CLEAR_PROBABILITY = 0.7;
 /** How much less evidence is needed while snoring is under way, and for a sound like tonight's snores. */
 const EXPECTED_LOG_ODDS = 3;
+/** Snoring must prove itself unaided this often, or one false alarm could feed itself all night. */
+const PROOF_LASTS_TICKS = toTicks(60);
 const SPEECH_PROBABILITY = 0.5;
 /** Talk that a snore drowns is heard in the frames around it, if at least this much on average. */
 const SPEECH_AROUND_PROBABILITY = 0.27;
@@ -28,6 +30,16 @@ const SPEECH_AROUND_PROBABILITY = 0.27;
 interface JudgedFrame extends HeardFrame {
   rhythmLogOdds?: number;
 }
+
+const verdictOn = (frame: HeardFrame, snore: number): Verdict => ({
+  startSec: frame.startSec,
+  snore,
+  breathing: (1 - snore) * frame.breathing,
+  other: (1 - snore) * (1 - frame.breathing),
+  snoreAlone: frame.snore,
+  isDoubtful: false,
+  hasSpeech: frame.speech >= SPEECH_PROBABILITY,
+});
 
 function isAmidTalk(frame: HeardFrame, heard: HeardFrame[]): boolean {
   let excess = 0;
@@ -47,45 +59,48 @@ export function createRhythmClassifier(network: Network, weights = WEIGHTS): Cla
   /** How many of the frames heard have their verdict. */
   let settled = 0;
   let lastSnoreTick = -Infinity;
+  let lastProofTick = -Infinity;
 
   /** A snore's first and last frames hold too little of it to be sure of, so the best one speaks. */
-  function confidenceIn(frame: HeardFrame, overlapping: JudgedFrame[]): number {
+  function bestLogOdds(overlapping: JudgedFrame[]): number {
     let logOdds = -Infinity;
     for (const each of overlapping) {
       if (each.snore < MIN_OWN_PROBABILITY) continue;
       each.rhythmLogOdds ??= weigh(evidenceFor(each, heard), weights);
       logOdds = Math.max(logOdds, each.rhythmLogOdds);
     }
-    const isUnderWay = frame.tick - lastSnoreTick <= PAST_TICKS;
-    const expected = isUnderWay ? 1 : known.likeness(frame.bands);
-    return toProbability(logOdds + expected * EXPECTED_LOG_ODDS);
+    return logOdds;
+  }
+
+  function allowanceFor({ tick, bands }: HeardFrame): number {
+    const isUnderWay =
+      tick - lastSnoreTick <= PAST_TICKS && tick - lastProofTick <= PROOF_LASTS_TICKS;
+    return EXPECTED_LOG_ODDS * (isUnderWay ? 1 : known.likeness(bands));
   }
 
   function settleNext(): Verdict {
     const frame = heard[settled++]!;
+    if (frame.snore < MIN_EDGE_PROBABILITY) return verdictOn(frame, frame.snore);
     const overlapping = heard
       .slice(Math.max(0, settled - 2), settled + 1)
       .filter(({ tick }) => Math.abs(tick - frame.tick) <= HOP_TICKS);
-    const snore =
-      frame.snore < MIN_EDGE_PROBABILITY ? frame.snore : confidenceIn(frame, overlapping);
-    const isSnore = snore >= SNORE_CONFIDENCE;
+    const logOdds = bestLogOdds(overlapping);
+    const verdict = verdictOn(frame, toProbability(logOdds + allowanceFor(frame)));
+    if (verdict.snore < SNORE_CONFIDENCE) return verdict;
+
+    verdict.hasSpeech ||= isAmidTalk(frame, heard);
     // The tail of a word can pass for a snore, but not in the frame that holds more of the word.
-    const isDoubtful =
+    verdict.isDoubtful =
       frame.snore < MIN_CLEAR_PROBABILITY ||
       overlapping.some(
         (each) => each.loudness > frame.loudness && each.snore < MIN_EDGE_PROBABILITY,
       );
-    if (isSnore) lastSnoreTick = frame.tick;
-    if (isSnore && !isDoubtful) known.learn(frame.bands);
-    return {
-      startSec: frame.startSec,
-      snore,
-      breathing: (1 - snore) * frame.breathing,
-      other: (1 - snore) * (1 - frame.breathing),
-      snoreAlone: frame.snore,
-      isDoubtful,
-      hasSpeech: frame.speech >= SPEECH_PROBABILITY || (isSnore && isAmidTalk(frame, heard)),
-    };
+    lastSnoreTick = frame.tick;
+    if (toProbability(logOdds) >= SNORE_CONFIDENCE) {
+      lastProofTick = frame.tick;
+      if (!verdict.isDoubtful) known.learn(frame.bands);
+    }
+    return verdict;
   }
 
   function settleBefore(tick: number): Verdict[] {

@@ -78,6 +78,14 @@ describe('rhythm', () => {
     expect(await snoresAmong([...frames, ...afterPause])).toEqual(startsOf(frames));
   });
 
+  it('lets one false alarm carry unclear sounds for a minute at most', async () => {
+    const frames = [
+      ...breaths([0, 4], SURE),
+      ...breaths(paced(8, 100), UNCLEAR, { bands: [-1, 1] }),
+    ];
+    expect((await snoresAmong(frames)).at(-1)).toBeLessThan(90);
+  });
+
   it.each([
     ['takes an unclear sound like the snores of hours ago', 12, [1, -1], 8],
     ['leaves out one that is unlike them', 12, [-1, 1], 0],
