@@ -42,6 +42,8 @@ export interface RecordingFacts extends BedroomClock, MeasuredWith {
 
 export interface StoredClip extends Span {
   sizeBytes: number;
+  /** Missing from version 1, where a clip always holds its episode's peak. */
+  peakDb?: number;
   /** Keep clips spares it. */
   starred: boolean;
 }

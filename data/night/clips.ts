@@ -41,7 +41,7 @@ export function clipsOf(recording: PlacedRecording, episodes: SnoreEpisode[]): C
       recordingId: facts.id,
       filePath: clipPath(facts.id, stored),
       createdAt: clipCreatedAt(facts, stored),
-      peakDb,
+      peakDb: stored.peakDb ?? peakDb,
       voice,
       standing: episode.standing,
     };

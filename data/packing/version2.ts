@@ -79,8 +79,9 @@ export function packVersion2({ measurements, clips }: RecordingDetail): number[]
   writeList(measurements.voiceprints, (print) =>
     writeList(print, (value) => writer.write(fold(Math.round(value)), BITS.level)),
   );
-  writeSpans(clips, ({ sizeBytes, starred }) => {
+  writeSpans(clips, ({ sizeBytes, peakDb = 0, starred }) => {
     writer.write(sizeBytes, BITS.bytes);
+    writer.write(peakDb * 2, BITS.level);
     writer.write(starred ? 1 : 0, 0);
   });
   return writer.finish();
@@ -151,6 +152,7 @@ export function unpackVersion2(bytes: Uint8Array): RecordingDetail {
     startSec,
     durationSec,
     sizeBytes: reader.read(BITS.bytes),
+    peakDb: reader.read(BITS.level) / 2 || undefined,
     starred: reader.read(0) === 1,
   }));
   reader.finish();

@@ -42,7 +42,13 @@ test('packing loses nothing', () => {
       episodes: spans(episode),
       gaps: spans(fc.record({ reason: fc.constantFrom(...GAP_REASONS) })),
     }),
-    clips: spans(fc.record({ sizeBytes: fc.nat(2e6), starred: fc.boolean() })),
+    clips: spans(
+      fc.record({
+        sizeBytes: fc.nat(2e6),
+        peakDb: fc.constantFrom(undefined, 41, 88.5),
+        starred: fc.boolean(),
+      }),
+    ),
   });
   fc.assert(
     fc.property(detail, (night) => void expect(unpackDetail(packDetail(night))).toEqual(night)),
