@@ -1,18 +1,17 @@
 import { useEffect, useState } from 'react';
 
+import { isConcluded } from '@/services/soundCheck/answer';
 import type { SoundCheckReading, StartProblem } from '@/types/state';
 
 import { useOnLeave } from './useOnLeave';
 import { useServices } from './useServices';
 
-const LONGEST_SEC = 60;
-
 /**
- * Listens from `start` until `stop`, for a minute at most, or until the screen or the app is left.
+ * Listens from `start` until `stop` or a conclusion, or until the screen or the app is left.
  * The last reading stays, since the phone may lock while the user is lying down.
  */
 export function useSoundCheck() {
-  const { soundCheck, access } = useServices();
+  const { soundCheck, access, stores } = useServices();
   const [listening, setListening] = useState(false);
   const [reading, setReading] = useState<SoundCheckReading | null>(null);
   const [problem, setProblem] = useState<StartProblem | null>(null);
@@ -31,7 +30,7 @@ export function useSoundCheck() {
     function show(latest: SoundCheckReading): void {
       if (!wanted) return;
       setReading(latest);
-      if (latest.triedSec >= LONGEST_SEC) setListening(false);
+      if (isConcluded(latest, stores.settings.getState().sensitivity)) setListening(false);
     }
 
     void soundCheck.start(show).then((refusal) => {
@@ -44,7 +43,7 @@ export function useSoundCheck() {
       wanted = false;
       void soundCheck.stop();
     };
-  }, [listening, soundCheck]);
+  }, [listening, soundCheck, stores]);
 
   async function start(): Promise<void> {
     setProblem(null);

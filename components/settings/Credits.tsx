@@ -4,6 +4,7 @@ import { Group, Row } from '@/components/ui';
 
 // Names and licences read the same in every language.
 const RECORDINGS = [
+  ['AudioSet', 'Google, its raters and the uploaders · labels CC BY 4.0'],
   ['ESC-50', 'K. J. Piczak, Freesound · CC BY-NC 3.0'],
   ['Pixabay', 'jmj732/ANC_Bed_Speaker · Pixabay Content License'],
   ['Freesound', 'Erik Pritzens, mlsulli, poorenglishjuggler, swapnil_gt · CC0\nDaxter31 · CC BY'],
@@ -15,6 +16,7 @@ const RECORDINGS = [
   ['Moodist', 'remvze · Pixabay Content License, CC0'],
   ['MATA', 'Shinkareva lab · CC BY-NC 4.0'],
   ['librosa/data', 'LibriSpeech, Kevin MacLeod et al. · CC BY, public domain'],
+  ['Piper', 'Rhasspy · MIT'],
 ] as const;
 
 export function Credits() {
@@ -24,7 +26,8 @@ export function Credits() {
       <Group title={t('credits')}>
         <Row label={t('font')} hint="The Manrope Project Authors · SIL OFL 1.1" />
         <Row label={t('icons')} hint="Ionic · MIT" />
-        <Row label={t('teacher')} hint="Google · Apache 2.0" />
+        <Row label={t('teacher', { name: 'Whisper' })} hint="OpenAI · Apache 2.0" />
+        <Row label={t('teacher', { name: 'YAMNet' })} hint="Google · Apache 2.0" />
         <Row label={t('translation')} hint={t('translationNote')} />
       </Group>
       <Group title={t('recordings')} footnote={t('recordingsNote')}>

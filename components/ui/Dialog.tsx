@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { palette } from '@/theme/palette';
 
 import { ErrorText } from './ErrorText';
 import { ScrollArea } from './ScrollArea';
-import { TapShield } from './TapShield';
+import { shieldLastTap, TapShield } from './TapShield';
 import { Body, Heading } from './Text';
 
 export interface DialogProps {
@@ -67,6 +67,10 @@ export function Dialog({ visible, title, message, onClose, onHidden, children }:
   // A number pad has no key that puts it away, so people tap beside it.
   const tapOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   const parts = Children.toArray(children);
+
+  useLayoutEffect(() => {
+    if (visible) shieldLastTap();
+  }, [visible]);
 
   return (
     <ReactNativeModal

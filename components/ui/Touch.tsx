@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { TOUCH_TARGET } from '@/theme/metrics';
 
 import { haptics } from './haptics';
-import { isShielded, shieldSpot } from './TapShield';
+import { isShielded, noteTap } from './TapShield';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
@@ -21,7 +21,7 @@ export function Touch(touch: TouchProps) {
       role={role}
       onPress={({ nativeEvent }) => {
         if (isShielded(nativeEvent)) return;
-        if (!repeats) shieldSpot(nativeEvent);
+        noteTap(nativeEvent, !repeats);
         if (haptic) haptics[haptic]();
         onPress();
       }}

@@ -1,4 +1,5 @@
-import { beginRecording, saveProgress } from '@/data/recordingWrites';
+import { saveProgress } from '@/data/recordingProgress';
+import { beginRecording } from '@/data/recordingWrites';
 import { Detector } from '@/detection/Detector';
 import {
   NO_CORRECTIONS,

@@ -15,9 +15,11 @@ const LEARNING_SEC = 3;
 const LABEL_SHOWN_SEC = 3;
 /** Snores this close are one try, of which the clearest counts. */
 const SAME_TRY_SEC = 8;
+/** One snore must do, though it has none of the rhythm that confirms snoring at night. */
+const LONE_SNORE_CONFIDENCE = 0.7;
 
-function labelOf({ snore, breathing, other }: Verdict): SoundLabel {
-  if (snore >= SNORE_CONFIDENCE) return 'snore';
+function labelOf({ snore, snoreAlone = 0, breathing, other }: Verdict): SoundLabel {
+  if (snore >= SNORE_CONFIDENCE || snoreAlone >= LONE_SNORE_CONFIDENCE) return 'snore';
   return breathing > other ? 'breathing' : 'other';
 }
 

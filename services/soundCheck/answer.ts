@@ -5,6 +5,7 @@ import type { SoundCheckReading } from '@/types/state';
 
 /** Time to lie down and snore before any advice is given. */
 const PATIENCE_SEC = 10;
+const LONGEST_SEC = 60;
 /** A snore that only just passes means that softer ones will not. */
 const HEADROOM_DB = 4;
 
@@ -47,12 +48,19 @@ export function answerOf(
   );
   const isGood = outcome === 'heard';
   const isNoisy = couldHideSnoring(roomDb, isGood ? sensitivity : 'low');
+  const isLoudEnough = outcome === 'notASnore' || (isGood && !isNoisy);
   const quietAdvice = isGood ? null : 'closer';
   return {
     outcome,
     overRoomDb,
     roomDb,
     advice: isNoisy ? 'awayFromNoise' : quietAdvice,
-    betterSensitivity: isGood && !isNoisy ? null : (enough ?? higher.at(-1) ?? null),
+    betterSensitivity: isLoudEnough ? null : (enough ?? higher.at(-1) ?? null),
   };
+}
+
+/** A good answer ends the check, or it would vouch for wherever the phone was moved next. */
+export function isConcluded(reading: SoundCheckReading, sensitivity: Sensitivity): boolean {
+  const isGood = outcomeOf(reading, GATE_MARGIN_DB[sensitivity]) === 'heard';
+  return (isGood && reading.heard !== 'snore') || reading.triedSec >= LONGEST_SEC;
 }

@@ -22,7 +22,12 @@ test('Sound check ends in an answer, saves nothing and stops when left', async (
   await expect.poll(microphoneOpen).toBe(true);
   await app.feedSound('snoring', 3);
   await expect(answer).toContainText(/Snore heardIt stood \d\d dB above the room/);
+  await expect.poll(microphoneOpen).toBe(false);
+  await expect(answer).toContainText('Snore heard');
   await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await expect.poll(microphoneOpen).toBe(true);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect.poll(microphoneOpen).toBe(false);
   expect(await app.listNights()).toEqual([]);

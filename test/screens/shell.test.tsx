@@ -114,6 +114,21 @@ test('of two taps on a setting while storage is slow, the second stands', async 
   });
 });
 
+test('a double tap on a choice does not answer the question that it opens', async () => {
+  const { app } = await freshApp();
+  await addNights(app, [nightRecord({ start: new Date(2026, 11, 1, 23), clips: 2 })]);
+  await show(app);
+  await screen.open('/settings');
+  // However slow this machine is, the second tap comes in time.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  for (const label of ['7 days', 'Delete clips']) {
+    await perform(() => screen.control(label).onClick({ nativeEvent: { pageX: 90, pageY: 400 } }));
+  }
+  await perform(() => jest.advanceTimersByTime(500));
+  jest.useRealTimers();
+  expect(app.stores.settings.getState().clipRetentionDays).toBeNull();
+});
+
 test('Tonight shows a night worker’s joined sleep, and not one from a wrong clock', async () => {
   const { app } = await freshApp();
   await addNights(app, [

@@ -1,4 +1,4 @@
-import { answerOf } from '@/services/soundCheck/answer';
+import { answerOf, isConcluded } from '@/services/soundCheck/answer';
 
 import { scriptedClassifier } from '../fakes/scriptedClassifier';
 import { freshApp, QUIET, sessionOf, tone } from '../support/app';
@@ -24,7 +24,9 @@ test('one snore gives an answer at once, which lasts, and nothing is saved', asy
   await phone.hear(tone(55.5));
   await phone.hear(QUIET, 2);
   expect(answer()).toMatchObject(heard);
-  await phone.hear(QUIET, 20);
+  expect(isConcluded(readings.at(-1), 'medium')).toBe(false);
+  await phone.hear(QUIET, 3);
+  expect(isConcluded(readings.at(-1), 'medium')).toBe(true);
   expect([...new Set(readings.map((each) => each.heard))]).toEqual(['learning', 'quiet', 'snore']);
   await phone.hear(tone(70), 4);
   expect(answer()).toMatchObject(heard);
@@ -32,6 +34,19 @@ test('one snore gives an answer at once, which lasts, and nothing is saved', asy
   await app.soundCheck.stop();
   expect(operations).not.toHaveBeenCalled();
   expect(phone.microphone.listener).toBeNull();
+});
+
+test('a lone snore is heard, though a night would wait for more', async () => {
+  const { phone, app } = await freshApp();
+  const classify = async ({ startSec }) => [
+    { startSec, snore: 0.2, snoreAlone: 0.9, breathing: 0, other: 0.8 },
+  ];
+  phone.createClassifier = async () => ({ ...scriptedClassifier(() => 'other'), classify });
+  const onReading = jest.fn();
+  await app.soundCheck.start(onReading);
+  await phone.hear(QUIET, 4);
+  await phone.hear(tone(55));
+  expect(answerOf(onReading.mock.lastCall[0], 'medium', false).outcome).toBe('heard');
 });
 
 test.each([
@@ -54,14 +69,14 @@ test('a check that is stopped early answers too, unless a call had the microphon
   const { phone, answer } = await startedCheck(30, () => 'other');
   await phone.hear(tone(60));
   expect(answer()).toBeNull();
-  expect(answer('medium', true).outcome).toBe('notASnore');
+  expect(answer('medium', true)).toMatchObject({ outcome: 'notASnore', betterSensitivity: null });
   phone.microphone.listener.onBusy();
   expect(answer('medium', true)).toBeNull();
 });
 
 test('a try from a new spot replaces the answer', async () => {
   const { phone, answer } = await startedCheck();
-  await phone.hear(tone(60));
+  await phone.hear(tone(40));
   await phone.hear(QUIET, 10);
   await phone.hear(tone(36.5));
   await phone.hear(QUIET, 2);
