@@ -9,8 +9,9 @@ import { useQueryInView } from './useQueryInView';
 export function useSummaryQuery(period: SummaryPeriod) {
   const { transfer } = useServices();
   const factors = useAppStore('factors', (state) => state.factors);
+  const sharesRoom = useAppStore('settings', (state) => state.sharesRoom);
   return useQueryInView({
-    queryKey: ['summary', period, factors],
+    queryKey: ['summary', period, factors, sharesRoom],
     queryFn: () => transfer.summary(period),
     placeholderData: keepPreviousData,
     structuralSharing: false,

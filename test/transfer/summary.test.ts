@@ -114,6 +114,16 @@ test('the typical night is the whole one nearest the median, and neither example
   expect(await examples()).toEqual([['A typical night', 'usual']]);
 });
 
+test('two voices are put down to someone else, unless the sleeper has said that they sleep alone', async () => {
+  const night = briefNight();
+  night.measurements.voiceprints = [[1], [2]];
+  const own = await phoneWith([night]);
+  const said = async () => (await pageOf(own)).method.paragraphs.join();
+  expect(await said()).toContain('1 night may include someone else’s snoring');
+  await own.app.settings.update({ sharesRoom: false });
+  expect(await said()).not.toContain('someone else');
+});
+
 test('20 s of snoring reads as that, under headings that explain themselves', async () => {
   const { headings, rows } = (await pageOf(await phoneWith([nightRecord({ episodes: 1 })]))).nights;
   expect(headings.figures).toEqual([

@@ -48,6 +48,7 @@ export interface Summary {
   trials: TrialStatus[];
   /** One for each row of History within the period that is not among `nights`. */
   uncounted: Exclusion[];
+  sharesRoom: boolean | null;
 }
 
 function trendOf(nights: ScoredNight[]): Summary['trend'] {
@@ -137,5 +138,6 @@ export async function loadSummary(
     factors: factorsOf(nights, stores.factors.getState().factors, trials),
     trials,
     uncounted: uncounted.flatMap((night) => exclusionOf(night, now) ?? []),
+    sharesRoom: stores.settings.getState().sharesRoom,
   };
 }

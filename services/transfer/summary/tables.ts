@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import { factorLabel } from '@/i18n/factorNames';
-import type { Formats } from '@/i18n/formats';
+import { unbroken, type Formats } from '@/i18n/formats';
 import type { Night } from '@/types/records';
 
 import { describeRange } from '../../insights';
@@ -36,7 +36,7 @@ export const sentences = (...list: (string | false)[]) => list.filter(Boolean).j
 /** It wraps between its dates, not within one. */
 export function datesOf({ from, to }: { from: string; to: string }, formats: Formats): string {
   return [...new Set([from, to])]
-    .map((date) => formats.date(date, 'withYear').replaceAll(' ', '\u00a0'))
+    .map((date) => unbroken(formats.date(date, 'withYear')))
     .join(' – ');
 }
 

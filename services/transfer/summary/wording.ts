@@ -4,6 +4,7 @@ import { HEAVY_FROM_SCORE, MODERATE_FROM_SCORE, scoreBand, type ScoreBand } from
 import type { Night } from '@/types/records';
 
 import { setUpOf } from '../../insights/effects';
+import { mayIncludeOthers } from '../../voices/heardVoices';
 import { EXCLUSIONS } from '../nightFacts';
 import type { Summary } from './load';
 import {
@@ -26,7 +27,7 @@ const t = i18n.getFixedT(null, 'transfer', 'summary');
 const CAVEATS = {
   partial: isPartial,
   trimmed: ({ asleepSec, wokeSec }: Night) => asleepSec !== null || wokeSec !== null,
-  twoVoices: ({ undecidedVoices }: Night) => undecidedVoices > 1,
+  othersCounted: mayIncludeOthers,
   nudged: ({ nudgesOn }: Night) => nudgesOn,
 };
 
@@ -80,9 +81,9 @@ function exclusionsOf({ uncounted }: Summary): string {
   return list && t('uncounted.sentence', { list });
 }
 
-function caveatsOf({ nights }: Summary): string {
+function caveatsOf({ nights, sharesRoom }: Summary): string {
   const caveats = Object.entries(CAVEATS).map(([name, applies]) => {
-    const count = nights.filter(applies).length;
+    const count = nights.filter((night) => applies(night, sharesRoom)).length;
     return count > 0 && t(`caveats.${name as keyof typeof CAVEATS}`, { count });
   });
   return sentences(...caveats, new Set(nights.map(setUpOf)).size > 1 && t('caveats.setUp'));
