@@ -16,11 +16,13 @@ export class Talk {
   }
 
   mayLieUnder({ start, end }: Stretch): boolean {
-    const isHeard = (from: number, to: number) =>
-      this.frameStarts.some((each) => each < to && from < each + FRAME_TICKS);
-    return (
-      isHeard(start - BREATH_TICKS, end + BREATH_TICKS) ||
-      (isHeard(start - TALK_REACH_TICKS, start) && isHeard(end, end + TALK_REACH_TICKS))
-    );
+    const framesIn = (from: number, to: number) =>
+      this.frameStarts.filter((each) => each < to && from < each + FRAME_TICKS).length;
+    if (framesIn(start, end) > 0) return true;
+    const before = framesIn(start - TALK_REACH_TICKS, start);
+    const after = framesIn(end, end + TALK_REACH_TICKS);
+    // Even one word lies in two frames, so a lone one is rather a sigh.
+    if (before + after < 2) return false;
+    return (before > 0 && after > 0) || framesIn(start - BREATH_TICKS, end + BREATH_TICKS) > 0;
   }
 }

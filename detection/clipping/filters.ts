@@ -4,7 +4,7 @@ import { SAMPLE_RATE } from '@/types/detection';
 
 const BASS_BELOW_HZ = 320;
 /** Leaves the encoder 2 dB of headroom. */
-export const CEILING = 0.8;
+const CEILING = 0.8;
 const BLOCK_SAMPLES = 0.004 * SAMPLE_RATE;
 const FADE_SAMPLES = 0.02 * SAMPLE_RATE;
 

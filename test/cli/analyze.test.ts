@@ -46,6 +46,12 @@ it('prints JSON and nothing else', () => {
     episodes: [{ ...heard, meanDb: number, confidence: number }],
     clips: [heard],
   });
+  expect(stdout).not.toContain('voice');
+});
+
+it('gives each episode a voice in a shared room', () => {
+  const { stdout } = analyze('my night.wav', '--shared-room', '--json');
+  expect(JSON.parse(stdout).episodes).toMatchObject([{ voice: 1 }]);
 });
 
 it('prints a readable report', () => {

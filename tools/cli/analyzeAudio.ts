@@ -1,4 +1,5 @@
-import { Detector, type DetectorOptions } from '@/detection/Detector';
+import { Detector } from '@/detection/Detector';
+import type { DetectorOptions } from '@/detection/options';
 import { totalsOf } from '@/detection/score';
 import type { ClipAudio, Measurements, Sensitivity } from '@/types/detection';
 import type { NightTotals } from '@/types/records';

@@ -1,4 +1,5 @@
-import { Detector, type DetectorOptions } from '@/detection/Detector';
+import { Detector } from '@/detection/Detector';
+import type { DetectorOptions } from '@/detection/options';
 import type { Classifier } from '@/types/classifier';
 import type { ClipAudio } from '@/types/detection';
 
