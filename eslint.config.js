@@ -58,6 +58,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['assets/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
 import type { Recording } from '@/types/recordings';
 
@@ -118,5 +118,3 @@ export async function deleteAllNights(db: Sql): Promise<void> {
   await db.delete(nights);
   await deleteRecordings(db);
 }
-
-export { saveProgress };
