@@ -134,6 +134,7 @@ describe('content that the app could not have written', () => {
     ['a huge number', withSound({ listenedSec: 2 ** 23 / 10 }), {}],
     ['a clip without an episode', withClip({ startSec: 100 }), {}],
     ['too large a clip', withClip({ sizeBytes: 2e6 + 1 }), {}],
+    ['too loud a clip', withClip({ peakDb: 900 }), {}],
     ['too many clips', [nightRecord({ episodes: 21, clips: 21 })], {}],
     ['fewer nights than promised', [night], { recordingCount: 2 }],
     ['more nights than promised', [night], { recordingCount: 0 }],

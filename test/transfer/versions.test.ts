@@ -118,7 +118,7 @@ test('a version 2 backup opens with its voices, corrections, stars, trials and s
         },
         {},
       ],
-      clips: [{ starred: true }, { starred: false }],
+      clips: [{ starred: true, peakDb: 60.5 }, { starred: false }],
       uncountedClips: [{ standing: 'disowned' }],
       nudges: [{ startSec: 100, durationSec: 2.5 }],
     },

@@ -39,6 +39,10 @@ function isEpisode(episode: Episode): boolean {
   );
 }
 
+function isClip({ durationSec, sizeBytes, peakDb = 0 }: StoredClip): boolean {
+  return durationSec <= MAX_CLIP_SEC && sizeBytes <= MAX_CLIP_BYTES && isUpTo(MAX_DB, peakDb);
+}
+
 function isVoiceprint(values: number[]): boolean {
   const { maxLength, maxSize } = VOICEPRINT;
   return values.length <= maxLength && values.every((value) => Math.abs(value) <= maxSize);
@@ -76,7 +80,7 @@ export function couldBeClipsOf(
 ): boolean {
   return (
     clips.length <= MAX_CLIPS &&
-    clips.every((clip) => clip.durationSec <= MAX_CLIP_SEC && clip.sizeBytes <= MAX_CLIP_BYTES) &&
+    clips.every(isClip) &&
     areInOrder(clips, elapsedSec) &&
     holdSnoring(clips, episodes)
   );
