@@ -12,11 +12,16 @@ function isPaused({ status }: ActiveNight): boolean {
   return status !== 'listening' && status !== 'waiting';
 }
 
-/** Changes exactly when the live status needs sending; the system runs the timer itself. */
-function liveKey(night: ActiveNight | null): string | null {
-  if (!night) return null;
-  const period = Math.floor(night.elapsedSec / RENEW_EVERY_SEC);
-  return `${night.id} ${night.state} ${night.snoreCount} ${isPaused(night)} ${period}`;
+/** Otherwise the live status needs sending; the system runs the timer itself. */
+function looksTheSame(a: ActiveNight | null, b: ActiveNight | null): boolean {
+  if (!a || !b) return a === b;
+  return (
+    a.id === b.id &&
+    a.state === b.state &&
+    a.snoreCount === b.snoreCount &&
+    isPaused(a) === isPaused(b) &&
+    Math.floor(a.elapsedSec / RENEW_EVERY_SEC) === Math.floor(b.elapsedSec / RENEW_EVERY_SEC)
+  );
 }
 
 /** Keeps the Lock Screen and the widgets in step with the stores. */
@@ -44,7 +49,7 @@ export function feedSurfaces(context: ServiceContext) {
   let liveStatusSent = sendLiveStatus();
   let snapshotSent = Promise.resolve();
   stores.session.subscribe((now, before) => {
-    if (liveKey(now.night) !== liveKey(before.night)) liveStatusSent = sendLiveStatus();
+    if (!looksTheSame(now.night, before.night)) liveStatusSent = sendLiveStatus();
   });
   context.nightsChanged.add(() => (snapshotSent = sendSnapshot()));
   stores.settings.subscribe((now, before) => {

@@ -15,7 +15,7 @@ export class BitWriter {
   write(value: number, usualBits: number): void {
     const whole = value > 0 ? (value + 0.5) | 0 : 0;
     const code = whole + (1 << usualBits);
-    const bits = 32 - Math.clz32(code);
+    const bits = whole >> usualBits === 0 ? usualBits + 1 : 32 - Math.clz32(code);
     if (bits > MAX_VALUE_BITS) throw new RangeError(`${value} is too large to pack.`);
     if (bits > usualBits + 1) this.put(0, bits - usualBits - 1);
     this.put(code, bits);

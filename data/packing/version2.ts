@@ -34,12 +34,14 @@ export function packVersion2({ measurements, clips }: RecordingDetail): number[]
   }
 
   function writeLevels(levels: (number | null)[], bits: number): void {
-    let last = 0;
-    writeList(levels, (db) => {
-      const code = db === null ? 0 : Math.round(Math.max(0, db) * 2) + 1;
-      writer.write(fold(code - last), bits);
+    writer.write(levels.length, BITS.count);
+    // Every save packs every minute, so this loop calls as little as it can.
+    for (let minute = 0, last = 0; minute < levels.length; minute++) {
+      const db = levels[minute] ?? null;
+      const code = db === null ? 0 : db > 0 ? (db * 2 + 1.5) | 0 : 1;
+      writer.write(code === last ? 0 : fold(code - last), bits);
       last = code;
-    });
+    }
   }
 
   function writeSpans<T extends Span>(spans: T[], writeRest: (span: T) => void): void {

@@ -1,4 +1,4 @@
-import type { DetectorOptions } from '@/detection/Detector';
+import type { DetectorOptions } from '@/detection/options';
 
 import type { ServiceContext } from '../context';
 import { orRefuse } from './startRefused';
