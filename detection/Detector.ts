@@ -5,8 +5,6 @@ import { Pipeline } from './Pipeline';
 import { MAX_WRITE_SAMPLES } from './RecentSound';
 import { toSec, toTicks } from './ticks';
 
-export type { DetectorOptions };
-
 /** Once this much audio waits for the classifier, more is dropped and becomes a gap. */
 const MAX_BACKLOG_SAMPLES = 10 * SAMPLE_RATE;
 const DONE = Promise.resolve();

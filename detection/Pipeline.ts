@@ -14,6 +14,7 @@ import { TimeLedger } from './TimeLedger';
 
 export const SNORE_CONFIDENCE = 0.6;
 const PRE_BUFFER_TICKS = toTicks(5);
+const ADVANCE_EVERY_TICKS = toTicks(1);
 
 /**
  * Takes audio tick by tick through meter, gate and classifier. One call at a time: a method that
@@ -33,6 +34,7 @@ export class Pipeline {
   private readonly marginDb: number;
   private readonly delayTicks: number;
   private snoreFramesUntil = 0;
+  private nextAdvanceTick = 0;
   /** The part of the gaps so far that did not make a whole tick. */
   private gapSamples = 0;
 
@@ -118,6 +120,8 @@ export class Pipeline {
       ledger.addListenedTick(this.levelDb, room);
       const frameStart = gate.step(tick, isLoud);
       if (frameStart !== null) return supervisor.classify(frameStart);
+      if (tick < this.nextAdvanceTick) return null;
+      this.nextAdvanceTick = tick + ADVANCE_EVERY_TICKS;
       return this.findings.advance(supervisor.advance(tick + 1, gate.earliestStart(tick + 1)));
     }
     if (hasFailed) {

@@ -1,4 +1,3 @@
-import { SAMPLE_RATE } from '@/types/detection';
 import { clamp } from '@/utils/numbers';
 import { meanOf, powerOf } from '@/utils/pcm';
 

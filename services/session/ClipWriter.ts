@@ -53,7 +53,7 @@ export class ClipWriter {
 
   private async write(clip: ClipAudio): Promise<void> {
     const { clipStore, device } = this.adapters;
-    const { startSec, durationSec } = clip;
+    const { startSec, durationSec, peakDb } = clip;
     if ((await device.freeBytes()) < RESERVED_BYTES) return;
     // A clip with the same start has the same file, which no row may name while it is rewritten.
     const others = this.stored.filter((other) => other.startSec !== startSec);
@@ -67,7 +67,7 @@ export class ClipWriter {
     // The quieter clip goes only now, so that a failed write costs nothing already kept.
     const evicted = others.find((other) => this.forerunnersOf(clip).includes(other.startSec));
     const kept = others.filter((other) => other !== evicted);
-    await this.save([...kept, { startSec, durationSec, sizeBytes, starred: false }]);
+    await this.save([...kept, { startSec, durationSec, peakDb, sizeBytes, starred: false }]);
     if (evicted && !this.closed) await clipStore.remove(clipPath(this.recordingId, evicted));
   }
 
