@@ -57,7 +57,8 @@ export class Loudness {
     const own = withoutClicks(
       levels.filter((_, at) => !(isOver(at - 1) || isOver(at) || isOver(at + 1))),
     );
-    if (own.length === 0) own.push(limitDb - KEPT_DB);
+    // With nothing of its own to be heard, it is taken to be like the snore before.
+    if (own.length === 0) own.push(Math.min(limitDb, this.recent.at(-1)?.meanDb ?? limitDb));
     const peakDb = Math.max(...own);
     return {
       start,
@@ -113,13 +114,20 @@ export class Loudness {
 }
 
 function withoutClicks(levels: number[]): number[] {
-  if (levels.length <= HELD_TICKS) return levels;
-  return levels.filter((db, at) => {
+  if (levels.length <= HELD_TICKS) {
+    const nearTop = levels.filter((db) => db > Math.max(...levels) - MAX_CREST_DB);
+    return nearTop.length > HELD_TICKS / 2 ? levels : [];
+  }
+  const standsOut = (at: number, byDb: number) => {
     const from = clamp(at - (HELD_TICKS >> 1), 0, levels.length - HELD_TICKS);
     let farUnder = 0;
-    for (let i = from; i < from + HELD_TICKS; i++) if (levels[i]! < db - CLICK_DB) farUnder++;
-    return farUnder < HELD_TICKS / 2;
-  });
+    for (let i = from; i < from + HELD_TICKS; i++) if (levels[i]! < levels[at]! - byDb) farUnder++;
+    return farUnder > HELD_TICKS / 2;
+  };
+  const clicks = levels.map((_, at) => standsOut(at, CLICK_DB));
+  const isRestOfClick = (at: number) =>
+    (clicks[at - 1] || clicks[at + 1]) && standsOut(at, KEPT_DB);
+  return levels.filter((_, at) => !clicks[at] && !isRestOfClick(at));
 }
 
 /** The highest level that the sound keeps up for half a second, or for all of its length. */

@@ -42,7 +42,10 @@ describe('the level of an episode', () => {
   });
 
   it('leaves out a clock that ticks through every snore', async () => {
-    const ticks = Array.from({ length: 30 }, (_, i): Burst => [10.4 + i, 10.5 + i, 60]);
+    const ticks = Array.from({ length: 30 }).flatMap((_, i): Burst[] => [
+      [10.4 + i, 10.5 + i, 60],
+      [10.5 + i, 10.6 + i, 55],
+    ]);
     const { episodes } = await listen(tones(50, ...everyFourSeconds(8, 50), ...ticks));
     expect(episodes).toMatchObject([{ peakDb: 50, meanDb: 50 }]);
   });
