@@ -24,12 +24,15 @@ export const MAX_REMEMBERED_VOICES = 8;
 export interface VoiceSettings {
   /** Null until the user has been asked. */
   sharesRoom: boolean | null;
+  /** Set when a user who slept alone begins to share. The nights before it stay theirs. */
+  sharedSince: string | null;
   keepsOthersClips: boolean;
   rememberedVoices: RememberedVoices;
 }
 
 export const DEFAULT_VOICE_SETTINGS: VoiceSettings = {
   sharesRoom: null,
+  sharedSince: null,
   keepsOthersClips: true,
   rememberedVoices: { own: [], others: [] },
 };

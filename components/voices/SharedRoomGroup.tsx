@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSetting } from '@/components/settings/useSetting';
-import { ConfirmDialog, Group, Row, SwitchRow } from '@/components/ui';
+import { ConfirmDialog, Group, Row, SwitchRow, useSave } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { DEFAULT_VOICE_SETTINGS } from '@/types/voices';
@@ -11,8 +10,9 @@ import { OthersClipsSwitch } from './OthersClipsSwitch';
 
 export function SharedRoomGroup() {
   const { t } = useTranslation('voices', { keyPrefix: 'settings' });
-  const { settings } = useServices();
-  const [sharesRoom, setSharesRoom] = useSetting('sharesRoom');
+  const { settings, voices } = useServices();
+  const save = useSave();
+  const sharesRoom = useAppStore('settings', (state) => state.sharesRoom);
   const { own, others } = useAppStore('settings', (state) => state.rememberedVoices);
   const [forgetting, setForgetting] = useState(false);
   const { rememberedVoices } = DEFAULT_VOICE_SETTINGS;
@@ -25,7 +25,7 @@ export function SharedRoomGroup() {
           label={t('shared')}
           hint={t('sharedHint')}
           value={sharesRoom === true}
-          onChange={setSharesRoom}
+          onChange={(next) => void save(settings.update(voices.sharingChange(next)))}
         />
         {sharesRoom && <OthersClipsSwitch icon="pulse-outline" />}
         {own.length + others.length > 0 && (

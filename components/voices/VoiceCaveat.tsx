@@ -9,8 +9,8 @@ import type { NightReport } from '@/types/records';
 /** One line for beside a score, until it is settled whose snoring that counts. */
 export function VoiceCaveat({ report: { night } }: { report: Pick<NightReport, 'night'> }) {
   const { t } = useTranslation('voices');
-  const sharesRoom = useAppStore('settings', (settings) => settings.sharesRoom);
-  if (!mayIncludeOthers(night, sharesRoom)) return null;
+  const isInDoubt = useAppStore('settings', (settings) => mayIncludeOthers(night, settings));
+  if (!isInDoubt) return null;
   return (
     <XStack alignItems="center" gap={6} maxWidth="100%">
       <Icon name="people-outline" size={16} color="peach" />

@@ -4,14 +4,15 @@ import { YStack } from 'tamagui';
 
 import { useSetting } from '@/components/settings/useSetting';
 import { Button, Caption, Row, RowDivider, Subheading, TitledCard } from '@/components/ui';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useFormats } from '@/hooks/useFormats';
-import { uncountedSec } from '@/services/voices/heardVoices';
+import { unbroken } from '@/i18n/formats';
+import { uncountedSec, wasShared } from '@/services/voices/heardVoices';
 import type { NightReport, ReportedRecording } from '@/types/records';
 import { maxBy } from '@/utils/numbers';
 
 import { Answers } from './Answers';
 import { OthersClipsSwitch } from './OthersClipsSwitch';
-import { unbroken } from './unbroken';
 import { WhichIsYou } from './WhichIsYou';
 
 function RoomQuestion({ onAnswer }: { onAnswer(sharesRoom: boolean): void }) {
@@ -104,9 +105,11 @@ function Voices({ report, voiced }: VoicedProps) {
 export function VoicesCard({ report }: { report: NightReport }) {
   const { t } = useTranslation('voices');
   const [sharesRoom, setSharesRoom] = useSetting('sharesRoom');
+  const sharedSince = useAppStore('settings', (settings) => settings.sharedSince);
+  const isShared = wasShared(report.night, { sharesRoom, sharedSince });
   // What was settled while the room was shared can still be changed once it no longer is.
   const voiced = report.recordings.filter(
-    ({ voiceprints, voiceChoice }) => voiceprints.length > 0 && (sharesRoom || voiceChoice),
+    ({ voiceprints, voiceChoice }) => voiceprints.length > 0 && (isShared || voiceChoice),
   );
   const asksOfRoom = sharesRoom === null && report.episodes.length > 0;
   if (!asksOfRoom && voiced.length === 0) return null;

@@ -5,6 +5,7 @@ import { YStack } from 'tamagui';
 import { Caption, haptics, Strong, Subheading, useSave } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
+import { unbroken } from '@/i18n/formats';
 import { voicesIn, type HeardVoice } from '@/services/voices/heardVoices';
 import type { Night, NightReport, ReportedRecording } from '@/types/records';
 import type { Voice } from '@/types/voices';
@@ -12,7 +13,6 @@ import { endOf } from '@/utils/spans';
 
 import { Answers, type Answer } from './Answers';
 import { Sample } from './Sample';
-import { unbroken } from './unbroken';
 
 function VoiceSample({ night, heard, name }: { night: Night; heard: HeardVoice; name: string }) {
   const { t } = useTranslation('voices', { keyPrefix: 'which' });

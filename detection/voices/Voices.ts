@@ -77,7 +77,8 @@ export class Voices {
 
   describe(episodes: Episode[]): Pick<Measurements, 'episodes' | 'voiceprints'> {
     this.follow();
-    return { episodes: this.voiced.of(episodes), voiceprints: this.voiceprints };
+    const voiceprints = episodes.length > 0 ? this.voiceprints : [];
+    return { episodes: this.voiced.of(episodes), voiceprints };
   }
 
   private isNews({ peakTick, peakDb }: HeardSnore): boolean {

@@ -1,9 +1,9 @@
 import { partsOf } from '@/data/night/slots';
 import { joinParts } from '@/detection/voices/parts';
 import type { EpisodePart, Span } from '@/types/detection';
-import type { Claim } from '@/types/recordings';
+import type { Claim, RecordingFacts } from '@/types/recordings';
 import type { Clip, Night, NightReport, ReportedRecording, Standing } from '@/types/records';
-import { VOICES, type Voice } from '@/types/voices';
+import { VOICES, type Voice, type VoiceSettings } from '@/types/voices';
 import { maxBy, sumOf } from '@/utils/numbers';
 import { overlaps, sharedSec } from '@/utils/spans';
 
@@ -68,8 +68,15 @@ export function reclaimedSec({ episodes, recordings }: NightReport): number {
   });
 }
 
+export type Sharing = Pick<VoiceSettings, 'sharesRoom' | 'sharedSince'>;
+
+export function wasShared({ startedAt }: RecordingFacts, { sharesRoom, sharedSince }: Sharing) {
+  return sharesRoom === true && startedAt >= (sharedSince ?? startedAt);
+}
+
 /** Until the user has said whether they share the room, only a second voice is cause for doubt. */
-export function mayIncludeOthers(night: Night, sharesRoom: boolean | null): boolean {
-  if (sharesRoom === false || !night.score) return false;
-  return night.undecidedVoices >= (sharesRoom ? 1 : 2);
+export function mayIncludeOthers(night: Night, sharing: Sharing): boolean {
+  if (!night.score) return false;
+  if (sharing.sharesRoom === null) return night.undecidedVoices > 1;
+  return night.undecidedVoices > 0 && wasShared(night, sharing);
 }

@@ -1,7 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { reportOf } from '@/data/night/report';
 import { findRecording, listIdsWithClips } from '@/data/recordingQueries';
+import { listLatestCorrectedIds } from '@/data/voiceQueries';
 import type { Clip, NightReport, Standing } from '@/types/records';
-import type { Voice } from '@/types/voices';
+import type { Voice, VoiceSettings } from '@/types/voices';
 import { attempt } from '@/utils/attempt';
 
 import type { ServiceContext } from '../context';
@@ -28,16 +31,25 @@ export function createVoices(context: ServiceContext, nights: Nights) {
     ]);
   }
 
-  // The last Report may never have been opened, and so never left.
+  /** A Report is never left if the app is killed on it, or if it is never opened. */
+  async function dropLeftoverClips(): Promise<void> {
+    for (const id of await database.read(listLatestCorrectedIds)) await dropUnwantedClips(id);
+  }
+
+  void attempt(dropLeftoverClips);
   stores.session.subscribe(({ night }, before) => {
-    if (!night || before.night || stores.settings.getState().keepsOthersClips) return;
-    void attempt(async () => {
-      for (const { id } of await nights.list(1)) await dropUnwantedClips(id);
-    });
+    if (night && !before.night) void attempt(dropLeftoverClips);
   });
 
   return {
     dropUnwantedClips,
+
+    /** The settings to save. Sharing takes in last night, whose Report is often the reason for it. */
+    sharingChange(sharesRoom: boolean): Partial<VoiceSettings> {
+      const sleptAlone = stores.settings.getState().sharesRoom === false;
+      const dayAgo = new Date(clock.now() - millisecondsInDay).toISOString();
+      return { sharesRoom, sharedSince: sleptAlone ? dayAgo : null };
+    },
 
     /** Rejects, changing nothing, if it cannot be saved. */
     async answer(recordingId: string, own: Voice[]): Promise<void> {

@@ -4,7 +4,8 @@ import { recordingDetails } from '@/data/schema';
 import { addNights, nightRecord } from '@/tools/simulation/records';
 
 import { episode, recording } from '../report/reports';
-import { freshApp, sessionOf, snoreOnce, startedNight } from '../support/app';
+import { freshApp, lastReport, sessionOf, snoreOnce, startedNight } from '../support/app';
+import { MINE, nightOf } from '../voices/couple';
 import { mount, perform } from './nativeScreens';
 
 let screen: Awaited<ReturnType<typeof mount>>;
@@ -87,4 +88,25 @@ test('a damaged night says so, and can be deleted', async () => {
   expect(screen.text()).toContain('This night is damaged');
   for (const label of ['Delete Night', 'Delete']) await screen.press(label);
   expect(await app.nights.list(9)).toEqual([]);
+});
+
+test('removing quiet snoring says first that the score will rise, and why', async () => {
+  const app = await showReport(
+    recording(480, { episodes: [episode(600, 600, 44), episode(9000, 60, 66)] }),
+  );
+  await screen.press('Not my snore');
+  await screen.press('Previous bout');
+  await screen.press('Remove this stretch');
+  expect(screen.text()).toMatch(/The score becomes 35.*The score rises.*from 46 to 66 dB/s);
+  expect((await lastReport(app)).night.score).toBe(13);
+  expect(screen.strayText()).toEqual([]);
+});
+
+test('in a shared room, a lone voice that is not the user’s scores 0', async () => {
+  await showReport(nightOf([MINE]));
+  await screen.press('Yes');
+  await screen.press('Not me');
+  expect(screen.text()).toMatch(/Only someone else snored.*Your own snoring scores 0/s);
+  expect(screen.text()).not.toMatch(/no snoring was heard/i);
+  expect(screen.strayText()).toEqual([]);
 });

@@ -33,11 +33,11 @@ test('both voices count, with a caveat and a sample of each, until the user answ
   const { app } = await sharedRoom(nightOf([MINE, THEIRS]));
   const report = await lastReport(app);
   expect(report.night.score).toBe(BOTH);
-  expect([true, null, false].map((shares) => mayIncludeOthers(report.night, shares))).toEqual([
-    true,
-    true,
-    false,
-  ]);
+  expect(
+    [true, null, false].map((sharesRoom) =>
+      mayIncludeOthers(report.night, { sharesRoom, sharedSince: null }),
+    ),
+  ).toEqual([true, true, false]);
   expect(voicesIn(report, report.recordings[0]!)).toMatchObject([
     { voice: 1, snoreSec: 1800, sample: { voice: 1 } },
     { voice: 2, snoreSec: 1800, sample: { voice: 2 } },
@@ -56,7 +56,7 @@ test('the score and the widget follow each answer', async () => {
     const report = await lastReport(app);
     expect([report.night.score, phone.surfaces.widget?.score]).toEqual([score, score]);
     expect(uncountedSec(report, 'otherVoice')).toBe(3600 - 1800 * own.length);
-    expect(mayIncludeOthers(report.night, true)).toBe(false);
+    expect(mayIncludeOthers(report.night, app.stores.settings.getState())).toBe(false);
   }
 });
 
@@ -94,6 +94,40 @@ test.each([
     expect([...(await scores(relaunched)), phone.surfaces.widget?.score]).toEqual([score, score]);
   },
 );
+
+test('once the partner has moved out, correcting an old night leaves later ones alone', async () => {
+  const { app, id } = await sharedRoom(
+    nightOf([THEIRS], { start: on(1) }),
+    nightOf([THEIRS], { start: on(2) }),
+  );
+  await app.settings.update(app.voices.sharingChange(false));
+  await app.voices.answer(id, []);
+  expect(await scores(app)).toEqual([0, BOTH]);
+});
+
+test('a lone sleeper who begins to share is in doubt about last night, but none before', async () => {
+  const { app } = await freshApp({ sharesRoom: false });
+  const hoursAgo = (hours: number) =>
+    nightOf([MINE], { start: new Date(app.clock.now() - hours * 3_600_000) });
+  await addNights(app, [hoursAgo(10), hoursAgo(34)]);
+  await app.settings.update(app.voices.sharingChange(true));
+  const nights = await app.nights.list(2);
+  expect(nights.map((night) => mayIncludeOthers(night, app.stores.settings.getState()))).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('disowned clips go at the next launch if the app was killed on their Report', async () => {
+  const { phone, app, id } = await sharedRoom(
+    nightOf([], { start: on(1) }),
+    nightOf([], { start: on(2) }),
+  );
+  await app.nights.correct(id, { kind: 'claim', stretch: spanBetween(0, 600), isOwn: false });
+  const relaunched = await phone.launch();
+  await idle();
+  expect(await fileCount(relaunched, id)).toBe(2);
+});
 
 test('an episode can be taken from the other voice', async () => {
   const { app, id } = await sharedRoom(nightOf([MINE, THEIRS]));

@@ -5,7 +5,12 @@ import type { Settings } from '@/types/settings';
 import { VERSION_2 } from './formats/version2';
 
 /** The settings that are about one phone or one evening. A backup carries all the others. */
-type Staying = 'onboardingDone' | 'batteryTipDismissed' | 'shortcutsTipDismissed' | 'plannedTags';
+type Staying =
+  | 'onboardingDone'
+  | 'batteryTipDismissed'
+  | 'shortcutsTipDismissed'
+  | 'plannedTags'
+  | 'sharedSince';
 
 export type TravellingSettings = Omit<Settings, Staying>;
 

@@ -6,6 +6,7 @@ import type { ServiceContext } from '../../context';
 import { insightsAmong, MIN_GROUP_NIGHTS } from '../../insights';
 import type { Nights } from '../../nights';
 import { listTrials, withTrials, type TrialStatus, type TriedInsight } from '../../trials';
+import type { Sharing } from '../../voices/heardVoices';
 import { exclusionOf, type Exclusion } from '../nightFacts';
 import { averageOf, monthsOf, type Figures, type Month, type ScoredNight } from './averages';
 
@@ -48,7 +49,7 @@ export interface Summary {
   trials: TrialStatus[];
   /** One for each row of History within the period that is not among `nights`. */
   uncounted: Exclusion[];
-  sharesRoom: boolean | null;
+  sharing: Sharing;
 }
 
 function trendOf(nights: ScoredNight[]): Summary['trend'] {
@@ -138,6 +139,6 @@ export async function loadSummary(
     factors: factorsOf(nights, stores.factors.getState().factors, trials),
     trials,
     uncounted: uncounted.flatMap((night) => exclusionOf(night, now) ?? []),
-    sharesRoom: stores.settings.getState().sharesRoom,
+    sharing: stores.settings.getState(),
   };
 }

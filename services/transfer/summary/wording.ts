@@ -81,9 +81,9 @@ function exclusionsOf({ uncounted }: Summary): string {
   return list && t('uncounted.sentence', { list });
 }
 
-function caveatsOf({ nights, sharesRoom }: Summary): string {
+function caveatsOf({ nights, sharing }: Summary): string {
   const caveats = Object.entries(CAVEATS).map(([name, applies]) => {
-    const count = nights.filter((night) => applies(night, sharesRoom)).length;
+    const count = nights.filter((night) => applies(night, sharing)).length;
     return count > 0 && t(`caveats.${name as keyof typeof CAVEATS}`, { count });
   });
   return sentences(...caveats, new Set(nights.map(setUpOf)).size > 1 && t('caveats.setUp'));

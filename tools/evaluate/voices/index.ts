@@ -4,7 +4,7 @@ import { seededRandom, toSamples } from '@/tools/simulation/sounds';
 import { formatTable } from '../figures';
 import { randomPlace, throughOneMicrophone } from './colouring';
 import { pickOn, secOf, totalSec, voiceFigures, type VoiceOutcomes } from './figures';
-import { type HeardNight, hearNight, turnOf } from './nights';
+import { hearNight, turnOf } from './nights';
 
 /** A long recording is cut in two, so that a later night holds snores that the first did not. */
 const RECORDING_SEC = { least: 8, long: 20, most: 100 };
