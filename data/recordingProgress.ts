@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Recording } from '@/types/recordings';
 import { momentIn } from '@/utils/bedroomClock';
@@ -6,6 +6,7 @@ import { sumOf } from '@/utils/numbers';
 
 import { clipCreatedAt } from './night/clips';
 import { packDetail } from './packing';
+import { builtOnce, placeholdersFor } from './prepared';
 import { recordingDetails, recordings, type Sql } from './schema';
 
 /** The columns that change while a recording runs. */
@@ -24,29 +25,43 @@ export function progressOf({ facts, measurements, clips }: Recording) {
   };
 }
 
-/** Built once: on Hermes, Drizzle takes longer to build these than all the rest of a save. */
-const preparedSaves = new WeakMap<Sql, ReturnType<typeof prepareSave>>();
+const progressUpdate = builtOnce((db) => {
+  const { state, clockShifts, nudgesOn, endedAt, oldestClipAt, listenedMin, clipBytes } =
+    recordings;
+  return db
+    .update(recordings)
+    .set(
+      placeholdersFor({
+        state,
+        clockShifts,
+        nudgesOn,
+        endedAt,
+        oldestClipAt,
+        listenedMin,
+        clipBytes,
+      }) as object,
+    )
+    .where(eq(recordings.id, sql.placeholder('id')))
+    .prepare();
+});
 
-function prepareSave(db: Sql, columns: string[]) {
-  const id = sql.placeholder('id');
-  const progress = Object.fromEntries(columns.map((name) => [name, sql.placeholder(name)]));
-  return [
-    db.update(recordings).set(progress).where(eq(recordings.id, id)).prepare(),
-    db
-      .insert(recordingDetails)
-      .values({ recordingId: id, packed: sql.placeholder('packed') })
-      .onConflictDoUpdate({
-        target: recordingDetails.recordingId,
-        set: { packed: sql`excluded.packed` },
-      })
-      .prepare(),
-  ];
+const detailUpsert = builtOnce((db) =>
+  db
+    .insert(recordingDetails)
+    .values(placeholdersFor(getTableColumns(recordingDetails)))
+    .onConflictDoUpdate({
+      target: recordingDetails.recordingId,
+      set: { packed: sql`excluded.packed` },
+    })
+    .prepare(),
+);
+
+export async function saveDetail(db: Sql, recording: Recording): Promise<void> {
+  await detailUpsert(db).run({ recordingId: recording.facts.id, packed: packDetail(recording) });
 }
 
 /** Saves what was measured, and leaves tags, note and corrections as they are stored. */
 export async function saveProgress(db: Sql, recording: Recording): Promise<void> {
-  const progress = progressOf(recording);
-  if (!preparedSaves.has(db)) preparedSaves.set(db, prepareSave(db, Object.keys(progress)));
-  const values = { ...progress, id: recording.facts.id, packed: packDetail(recording) };
-  for (const statement of preparedSaves.get(db)!) await statement.run(values);
+  await progressUpdate(db).run({ id: recording.facts.id, ...progressOf(recording) });
+  await saveDetail(db, recording);
 }

@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, isNotNull, isNull, lt, sql, type SQL } 
 import type { Recording, RecordingDetail } from '@/types/recordings';
 
 import { unpackDetail } from './packing';
+import { builtOnce } from './prepared';
 import { recordingDetails, recordings, type Sql } from './schema';
 
 const { endedAt, listenedMin, nightId, corrections, clipBytes, oldestClipAt, unread, ...facts } =
@@ -24,13 +25,20 @@ function detailOf(
   }
 }
 
-/** Oldest first. */
-async function recordingsWhere(db: Sql, condition: SQL | undefined): Promise<Recording[]> {
-  const rows = await db
+function selectWhere(db: Sql, condition: SQL | undefined) {
+  return db
     .select({ facts, corrections, endedAt, listenedMin, packed: recordingDetails.packed })
     .from(recordings)
     .leftJoin(recordingDetails, eq(recordingDetails.recordingId, recordings.id))
     .where(condition);
+}
+
+const selectById = builtOnce((db) =>
+  selectWhere(db, eq(recordings.id, sql.placeholder('id'))).prepare(),
+);
+
+/** Oldest first. */
+function recordingsOf(rows: Awaited<ReturnType<typeof selectWhere>>): Recording[] {
   const startOf = (row: (typeof rows)[number]) => Date.parse(row.facts.startedAt);
   return rows
     .sort((a, b) => startOf(a) - startOf(b))
@@ -47,11 +55,11 @@ async function recordingsWhere(db: Sql, condition: SQL | undefined): Promise<Rec
 }
 
 export async function findRecording(db: Sql, id: string): Promise<Recording | null> {
-  return (await recordingsWhere(db, eq(recordings.id, id)))[0] ?? null;
+  return recordingsOf(await selectById(db).all({ id }))[0] ?? null;
 }
 
 export async function findUnendedRecording(db: Sql): Promise<Recording | null> {
-  return (await recordingsWhere(db, isNull(endedAt)))[0] ?? null;
+  return recordingsOf(await selectWhere(db, isNull(endedAt)))[0] ?? null;
 }
 
 /** A night goes by the id of its first recording, and answers to those of the others too. */
@@ -59,7 +67,7 @@ export const nightIdOf = (recordingId: string) =>
   sql`(SELECT night_id FROM recordings WHERE id = ${recordingId})`;
 
 export function listRecordingsOfNight(db: Sql, id: string): Promise<Recording[]> {
-  return recordingsWhere(db, and(eq(nightId, nightIdOf(id)), isNotNull(endedAt)));
+  return selectWhere(db, and(eq(nightId, nightIdOf(id)), isNotNull(endedAt))).then(recordingsOf);
 }
 
 export async function findUnreadNightId(db: Sql): Promise<string | null> {

@@ -1,4 +1,5 @@
-import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Recording } from '@/types/recordings';
 
@@ -6,17 +7,27 @@ import { nightOf, placeRecordings, sortedSet } from './night/assemble';
 import { withErasures } from './night/erasures';
 import { findNight } from './nightQueries';
 import { refreshNight, regroupNights } from './nightRows';
-import { packDetail } from './packing';
-import { progressOf, saveProgress } from './recordingProgress';
+import { builtOnce, placeholdersFor } from './prepared';
+import { progressOf, saveDetail, saveProgress } from './recordingProgress';
 import { isUnread, listRecordingsOfNight } from './recordingQueries';
-import { nights, recordingDetails, recordings, type Sql } from './schema';
+import { nights, recordings, type Sql } from './schema';
 import { markUntidy } from './untidyFolders';
+
+const insertInto = (table: SQLiteTable) =>
+  builtOnce((db) =>
+    db
+      .insert(table)
+      .values(placeholdersFor(getTableColumns(table)))
+      .prepare(),
+  );
+const recordingInsert = insertInto(recordings);
+const nightInsert = insertInto(nights);
 
 /** Follow any number of ended ones with one `regroupNights`. */
 export async function insertRecording(db: Sql, recording: Recording): Promise<void> {
   const { facts, corrections } = recording;
   const progress = progressOf(recording);
-  await db.insert(recordings).values({
+  await recordingInsert(db).run({
     ...facts,
     ...progress,
     factorIds: sortedSet(facts.factorIds),
@@ -24,12 +35,10 @@ export async function insertRecording(db: Sql, recording: Recording): Promise<vo
     corrections,
     // One that is still running has a Report to come.
     unread: progress.endedAt === null,
-  });
-  await db
-    .insert(recordingDetails)
-    .values({ recordingId: facts.id, packed: packDetail(recording) });
+  } satisfies typeof recordings.$inferSelect);
+  await saveDetail(db, recording);
   if (progress.endedAt)
-    await db.insert(nights).values(nightOf(placeRecordings([recording]), false));
+    await nightInsert(db).run({ ...nightOf(placeRecordings([recording]), false) });
 }
 
 export async function addRecordings(db: Sql, list: Recording[]): Promise<void> {

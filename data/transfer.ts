@@ -3,7 +3,7 @@ import { and, asc, count, gt, isNotNull, lt, not, sql } from 'drizzle-orm';
 import type { Night } from '@/types/records';
 
 import { countsAt, nightsWhere } from './nightQueries';
-import { nights, recordingDetails, recordings, type Sql } from './schema';
+import { nights, recordings, type Sql } from './schema';
 
 export async function countNights(db: Sql): Promise<number> {
   const [row] = await db.select({ nights: count() }).from(nights);
@@ -44,14 +44,6 @@ export function listEndedRecordings(db: Sql) {
 export async function listTaggedFactorIds(db: Sql): Promise<string[]> {
   const rows = await db.selectDistinct({ factorIds: recordings.factorIds }).from(recordings);
   return rows.flatMap((row) => row.factorIds);
-}
-
-/** Damage may have taken the whole row, which leaves `updateRecording` nothing to write over. */
-export async function ensureDetailRow(db: Sql, recordingId: string): Promise<void> {
-  await db
-    .insert(recordingDetails)
-    .values({ recordingId, packed: new Uint8Array(1) })
-    .onConflictDoNothing();
 }
 
 export async function makeRoundTrip(db: Sql): Promise<void> {

@@ -38,11 +38,11 @@ function minutesOf(recording: PlacedRecording, nightId: string): MinuteSample[] 
 function snoringOf(recording: PlacedRecording, nightId: string) {
   const startMs = Date.parse(recording.facts.startedAt);
   const episodes = recording.episodes.map((episode): SnoreEpisode => ({
-    ...shifted(episode, recording.startSec),
     id: `${recording.facts.id}:${toTenths(episode.startSec)}`,
     nightId,
     startAt: new Date(startMs + Math.round(episode.startSec * 1000)).toISOString(),
     clipId: null,
+    ...shifted(episode, recording.startSec),
   }));
   const clips = clipsOf(recording, episodes);
   const clipIds = new Map(clips.map(({ episodeId, id }) => [episodeId, id]));

@@ -1,4 +1,4 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import initSqlJs from 'sql.js';
 
@@ -15,7 +15,8 @@ export async function launchHeadless(adapters: Partial<Adapters> = {}) {
     query: async (sql, params) => sqlite.exec(sql, params)[0]?.values ?? [],
     close: async () => sqlite.close(),
   });
-  const sha256 = (bytes: Uint8Array) => subtle.digest('SHA-256', bytes);
+  const sha256 = async (bytes: Uint8Array) =>
+    Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer;
   const app = await openServices(
     { ...idleAdapters, connect, sha256, newId: randomUUID, ...adapters },
     createStores(),

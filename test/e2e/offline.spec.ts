@@ -30,7 +30,7 @@ test('acceptance check 11: a full night and every tab work with no request leavi
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   for (const [tab, text] of [
-    ['History', 'Too short'],
+    ['History', 'Partial night'],
     ['Insights', 'Nasal strip'],
     ['Settings', 'Delete all data'],
     ['Tonight', 'of snoring'],

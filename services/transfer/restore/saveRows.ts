@@ -4,7 +4,7 @@ import { totalClipBytes } from '@/data/recordingQueries';
 import { insertRecording, updateRecording } from '@/data/recordingWrites';
 import type { Sql } from '@/data/schema';
 import { loadSettings, saveSettings } from '@/data/settings';
-import { ensureDetailRow, listEndedRecordings, listTaggedFactorIds } from '@/data/transfer';
+import { listEndedRecordings, listTaggedFactorIds } from '@/data/transfer';
 import { loadTrials, saveTrial } from '@/data/trials';
 import { sumOf } from '@/utils/numbers';
 
@@ -44,7 +44,6 @@ async function saveRecordings(
     const recording = isNew
       ? withLocalTags({ ...theirs, clips: newClips }, localIdOf)
       : (await mergeWithStored(db, theirs, { localIdOf, keepsOthersClips })).recording;
-    if (!isNew) await ensureDetailRow(db, id);
     await (isNew ? insertRecording : updateRecording)(db, recording);
     factorIds.push(...recording.facts.factorIds);
   }
