@@ -53,7 +53,7 @@ export function judgeEpisodes({ measurements, corrections }: Recording): JudgedE
   const marked = [asleepSec, wokeSec, ...claims.flatMap((claim) => [claim.startSec, endOf(claim)])];
   const edges = [...new Set(marked.filter((sec) => sec !== null))].sort((a, b) => a - b);
   if (edges.length === 0 && !voiceChoice) {
-    return measurements.episodes.map((episode) => ({ ...episode, standing: 'own' }));
+    return measurements.episodes.map((episode) => ({ standing: 'own', ...episode }));
   }
 
   return measurements.episodes.flatMap((episode) => {
