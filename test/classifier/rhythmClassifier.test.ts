@@ -8,7 +8,16 @@ const frameOf = ({ startSec, snore, speech = 0.01, loudness = 0, bands = [1, -1]
   startSec,
   samples: Float32Array.of(toLogOdds(snore), -1, toLogOdds(speech), loudness, ...bands),
 });
-const scriptedClassifier = () => createRhythmClassifier((reading) => reading);
+/** Near the shipped ones, but fixed, so that these cases outlive a calibration. */
+const WEIGHTS = {
+  thisSound: 0.1,
+  likelySounds: 2.4,
+  comesAgain: 1.05,
+  length: -2.05,
+  noRest: -1.5,
+  bias: -3.2,
+};
+const scriptedClassifier = () => createRhythmClassifier((reading) => reading, WEIGHTS);
 
 /** Overlapping frames from `atSec`, to which the network gives these probabilities of a snore. */
 const sound = (atSec, probabilities, more = {}) =>
