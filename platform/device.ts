@@ -4,7 +4,7 @@ import { sendIntent } from 'expo-linking';
 
 import type { Device } from '@/types/adapters';
 
-import { onForeground } from './appState';
+import { isActive, onForeground } from './appState';
 
 export const device: Device = {
   async battery() {
@@ -16,5 +16,6 @@ export const device: Device = {
   isBatteryOptimised: isBatteryOptimizationEnabledAsync,
   // Asking for the exemption directly would need a permission that Google Play restricts.
   openBatterySettings: () => sendIntent('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS'),
+  isActive,
   onForeground,
 };

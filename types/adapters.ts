@@ -156,6 +156,8 @@ export interface Device {
   /** True only on an Android phone that may put the app to sleep to save battery. */
   isBatteryOptimised(): Promise<boolean>;
   openBatterySettings(): Promise<void>;
+  /** False where the system started the app without showing it, as for a widget. */
+  isActive(): boolean;
   onForeground(listener: () => void): Unsubscribe;
 }
 

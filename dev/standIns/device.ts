@@ -12,6 +12,7 @@ export const device: Device = {
       changePhone({ batteryOptimised: false });
     }
   },
+  isActive: isInFront,
   onForeground: (listener) => onFrontChange(() => isInFront() && listener()),
 };
 

@@ -41,6 +41,7 @@ export const idleAdapters: Omit<Adapters, 'connect' | 'sha256' | 'newId'> = {
     freeBytes: async () => Infinity,
     isBatteryOptimised: async () => false,
     openBatterySettings: nothing,
+    isActive: () => true,
     onForeground: never,
   },
   documents: { create: async () => null, open: async () => null, savePdf: async () => false },

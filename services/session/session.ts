@@ -106,6 +106,15 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
     if (isSavePending()) await endedNights.save();
   }
 
+  /** A widget may launch the app while its user sleeps on, and still needs the wake chime. */
+  function clearLeftNotices(): void {
+    if (context.device.isActive()) return void clearNotices(notices);
+    const unsubscribe = context.device.onForeground(() => {
+      unsubscribe();
+      if (!current) void clearNotices(notices);
+    });
+  }
+
   // The user may have made room, in another app or by deleting something here.
   context.device.onForeground(() => void lock.runExclusive(retrySave));
   context.nightsChanged.add(() => void lock.runExclusive(retrySave));
@@ -151,7 +160,7 @@ export function createSession(context: ServiceContext, collaborators: Collaborat
 
     /** At launch: clears up after a kill. */
     recover(): Promise<void> {
-      void clearNotices(notices);
+      clearLeftNotices();
       return lock.runExclusive(endedNights.save);
     },
 

@@ -33,6 +33,7 @@ export const BUFFER_SAMPLES = SAMPLE_RATE / 10;
 export class FakePhone {
   nowMs = +new Date(2027, 0, 7, 23);
   steadyMs = 0;
+  isActive = true;
   microphonePermission: PermissionState = 'granted';
   battery = { level: 1, charging: true };
   playing: { path: string; fromSec: number; listener: PlaybackListener } | null = null;
@@ -164,6 +165,7 @@ export class FakePhone {
         freeBytes: async () => this.storage.freeBytes,
         isBatteryOptimised: async () => false,
         openBatterySettings: async () => {},
+        isActive: () => this.isActive,
         onForeground: this.foreground.add,
       },
     };

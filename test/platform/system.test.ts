@@ -43,10 +43,11 @@ test('a full battery counts as charging, and an unknown one says nothing', async
   expect(await device.battery()).toBeNull();
 });
 
-test('a network is loaded once, from a file, and runs on part of a larger array', async () => {
+test('a network is loaded once, from a file, and refuses part of a larger array', async () => {
   await loadNetwork('snore');
   const network = await loadNetwork('snore');
   expect(loadedModels).toEqual(['file:///snore.tflite']);
-  const output = await network(Float32Array.of(9, 1, 2, 3, 4, 9).subarray(1, 5));
+  const output = await network(Float32Array.of(1, 2, 3, 4));
+  expect(() => network(new Float32Array(6).subarray(1, 5))).toThrow();
   expect([...output]).toEqual([2, 4, 6, 8]);
 });

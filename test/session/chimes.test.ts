@@ -41,6 +41,16 @@ test.each([
   expect(played(phone)).toEqual(['bedtime']);
 });
 
+test('a launch that nobody sees leaves a killed night’s wake notice, until the app is opened', async () => {
+  const { phone } = await startedNight(WAKE_IN_A_MINUTE);
+  phone.isActive = false;
+  await phone.launch();
+  expect(phone.notifier.scheduled.has('wake')).toBe(true);
+  phone.foreground.call();
+  await phone.wait(1);
+  expect(phone.notifier.scheduled.size).toBe(0);
+});
+
 test('the wake chime moves with its setting and is cancelled at Stop', async () => {
   const { phone, app } = await startedNight({ chimesOn: true, wakeChime: '07:00' });
   const wakeAfter = async (change) => {
