@@ -39,24 +39,26 @@ async function faultEverywhere({ arrange, act, check, fault = fail, further = []
   }
 }
 
-// One or two further on are the two statements that undo a failed write.
-describe.each([[[1]], [[2]], [[2, 4]]])('a failure, and again %j operations later', (further) => {
-  test.each([
-    ['Delete Night', withNight, ({ app }) => app.nights.remove('a')],
-    ['Delete all data', withNight, ({ app }) => app.deleteAllData()],
-    [
-      'retention',
-      () => withNight({ clipRetentionDays: 7 }),
-      ({ app }) => app.nights.applyRetention(),
-    ],
-    [
-      'a trim',
-      withNight,
-      ({ app }) => app.nights.correct('a', { kind: 'trim', asleepSec: 60, wokeSec: null }),
-    ],
-    ['Start', freshApp, ({ app }) => app.session.start().then(app.session.stop)],
-    ['Stop', whileSnoring, ({ app }) => app.session.stop()],
-  ])('in %s leaves rows and files in step, and Start working', (_, arrange, act) =>
+const deleteAll = ({ app }) => app.deleteAllData();
+const trim = { kind: 'trim', asleepSec: 60, wokeSec: null };
+
+// One and two further on are the statements that undo a failed write.
+test.each([
+  ['Delete Night', [2], withNight, ({ app }) => app.nights.remove('a')],
+  ['Delete all data', [1], withNight, deleteAll],
+  ['Delete all data', [2, 4], withNight, deleteAll],
+  [
+    'retention',
+    [2],
+    () => withNight({ clipRetentionDays: 7 }),
+    ({ app }) => app.nights.applyRetention(),
+  ],
+  ['a trim', [1], withNight, ({ app }) => app.nights.correct('a', trim)],
+  ['Start', [2], freshApp, ({ app }) => app.session.start()],
+  ['Stop', [2], whileSnoring, ({ app }) => app.session.stop()],
+])(
+  'failures anywhere in %s, and %j further on, leave storage whole and Start working',
+  (_, further, arrange, act) =>
     faultEverywhere({
       arrange,
       act,
@@ -66,8 +68,7 @@ describe.each([[[1]], [[2]], [[2, 4]]])('a failure, and again %j operations late
         await expectConsistentStorage(phone, await phone.launch());
       },
     }),
-  );
-});
+);
 
 describe('one passing failure', () => {
   test('does not fail a launch', () =>

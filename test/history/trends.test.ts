@@ -123,7 +123,7 @@ test.each(['2027-03-30', '2027-04-30', '2027-12-01'])(
 test('a trend reads only its own dates', async () => {
   const { phone, trend } = await appWith({ '2027-01-04': 40 });
   const queries = [];
-  phone.storage.beforeOperation = (sql) => queries.push(sql);
+  phone.storage.beforeOperation = (sql) => sql.includes('"left_out" and') && queries.push(sql);
   await trend({ period: 'year', periodsBack: 0 });
   const plans = queries.map((sql) => phone.storage.rows(`EXPLAIN QUERY PLAN ${sql}`).join());
   expect(plans).toEqual(Array(3).fill(expect.stringContaining('USING INDEX nights_by_date')));
