@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Overline, Subheading } from '@/components/ui';
+import { Caption, Card, Overline, Subheading } from '@/components/ui';
 import { factorLabel } from '@/i18n/factorNames';
 import type { Headline } from '@/services/trials';
 
@@ -21,6 +21,7 @@ export function HeadlineCard({ headline }: { headline: Headline | null }) {
         {t('title')}
       </Overline>
       <Subheading fontSize={19}>{headline ? sentenceOf(headline) : t('none')}</Subheading>
+      {headline && !headline.fromTrial && <Caption>{t('adjusted')}</Caption>}
     </Card>
   );
 }

@@ -37,7 +37,8 @@ export function ClipList({ report }: { report: NightReport }) {
   const currentId = useAppStore('playback', (playback) => playback.clipId);
   const { night, episodes } = report;
   // A star keeps any clip, so it must always be within reach.
-  const clips = [...report.clips, ...report.uncountedClips.filter(({ starred }) => starred)];
+  const kept = report.uncountedClips.filter(({ starred }) => starred);
+  const clips = [...report.clips, ...kept].sort((a, b) => a.startSec - b.startSec);
 
   // A clip that was started elsewhere shows its progress here too.
   const loudest = loudestFirst(clips).slice(0, SHOWN_AT_FIRST);

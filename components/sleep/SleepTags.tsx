@@ -19,7 +19,7 @@ export function SleepTags() {
       <Touch
         aria-label={`${t('tag.title')} ${names}`.trim()}
         onPress={() => setOpen(true)}
-        style={{ alignSelf: 'center', maxWidth: '100%' }}
+        style={{ alignSelf: 'center', maxWidth: '100%', marginTop: 8 }}
       >
         <XStack
           alignItems="center"

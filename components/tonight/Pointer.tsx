@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
 import { Caption, Icon, IconButton, Strong, TONES, Touch, type IconName } from '@/components/ui';
+import { unbroken } from '@/i18n/formats';
 
 interface PointerProps {
   icon: IconName;
@@ -20,7 +21,7 @@ export function Pointer({ icon, text, tone, action }: PointerProps) {
       <Icon name={icon} size={18} color={ink} />
       <Caption color="textSoft" flexShrink={1}>
         {text}
-        {action && <Strong fontSize={13} color={ink}>{` ${action.label}`}</Strong>}
+        {action && <Strong fontSize={13} color={ink}>{` ${unbroken(action.label)}`}</Strong>}
       </Caption>
     </XStack>
   );

@@ -68,9 +68,10 @@ export function TonightScreen() {
   const motion = useMotion();
   const running = useAppStore('session', ({ night }) => night !== null);
   const { data: report, isError, refetch } = useLastNightQuery();
-  // On a short screen the tip goes last, or it would push the score out of view.
+  // On a short screen the score comes first, or the rest would push it out of view.
   const short = useShortScreen();
   const tip = report && report.night.score !== null && <ShortcutsTip />;
+  const card = report && <LastNightCard report={report} />;
 
   return (
     <Screen
@@ -82,10 +83,10 @@ export function TonightScreen() {
         (isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
       {report !== undefined && (
         <>
-          {!short && tip}
+          {short && card}
+          {tip}
           <MoonScene minHeight={72} floating={motion} />
-          {report ? <LastNightCard report={report} /> : <NoNightsYet />}
-          {short && tip}
+          {report ? !short && card : <NoNightsYet />}
         </>
       )}
     </Screen>

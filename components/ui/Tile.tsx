@@ -30,7 +30,7 @@ export function Tile({ icon, value, label, color = 'periwinkle', testID }: TileP
     >
       <Icon name={icon} color={color} />
       <Heading textAlign="center">{value}</Heading>
-      <Overline textAlign="center" letterSpacing={1}>
+      <Overline textAlign="center" letterSpacing={1} paddingHorizontal="1">
         {label}
       </Overline>
     </Card>

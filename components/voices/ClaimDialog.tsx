@@ -6,6 +6,7 @@ import { Caption, ConfirmDialog, haptics, Notice } from '@/components/ui';
 import { usePreviewQuery } from '@/hooks/queries/usePreviewQuery';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
+import { unbroken } from '@/i18n/formats';
 import { clipsToDrop } from '@/services/voices';
 import { claimableSec } from '@/services/voices/heardVoices';
 import type { Claim } from '@/types/recordings';
@@ -54,9 +55,9 @@ export function ClaimDialog({ report, claim, onSaved, onClose }: ClaimDialogProp
 
   const { before, after } = asked;
   const kind = asked.claim.isOwn ? 'own' : 'notOwn';
-  const time = formats.duration(claimableSec(before, asked.claim));
+  const time = unbroken(formats.duration(claimableSec(before, asked.claim)));
   const [from, to] = [asked.claim.startSec, endOf(asked.claim)].map((sec) =>
-    formats.nightTime(before.night, sec),
+    unbroken(formats.nightTime(before.night, sec)),
   );
   const [doomed = 0, doomedBefore = 0] = [after ?? before, before].map(
     (each) => clipsToDrop(each, 'disowned').length,

@@ -238,6 +238,9 @@ test('clips all play and take a star, and a night is left out or called a nap', 
   await page.getByRole('button', { name: 'Stop playing' }).waitFor();
   await page.getByRole('checkbox', { name: 'Star clip' }).first().click();
   await expect(page.getByRole('button', { name: 'Save as audio file' })).toBeVisible();
+  await page.getByRole('button', { name: 'Not my snore: clip' }).first().click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(page.getByTestId('clip').first()).toContainText('Kept because you starred it');
 
   await page.getByRole('switch', { name: 'Leave this night out' }).click();
   await expect(page.getByText('This night doesn’t count')).toBeVisible();

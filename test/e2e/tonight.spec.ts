@@ -80,6 +80,7 @@ test('Start warns gently of a low battery and full storage, and no warning goes 
   ]) {
     await expect(page.getByText(text)).toBeInViewport({ ratio: 1 });
   }
+  await expect(page.getByTestId('last-night').getByText('80', { exact: true })).toBeInViewport();
 
   await start.click();
   await expect(page.getByRole('dialog')).toContainText('Battery is low');

@@ -45,6 +45,7 @@ function Scored({ report, score, earlier }: ScoreCardProps & { score: number }) 
   const { t } = useTranslation(['report', 'common']);
   const { night } = report;
   const usual = usualFor(night, earlier);
+  const mayBeTooLow = night.state === 'interrupted' || loudRoomOf(report) !== null;
   return (
     <>
       <ScoreDial score={score} usualScore={usual?.score} label={t('score.spoken', { score })}>
@@ -58,9 +59,7 @@ function Scored({ report, score, earlier }: ScoreCardProps & { score: number }) 
       <BesideDial>
         <Overline aria-hidden>{t('common:snoreScore')}</Overline>
         <VerdictTag report={report} />
-        {!night.isNap && (
-          <UsualComparison score={score} usual={usual} mayBeTooLow={loudRoomOf(report) !== null} />
-        )}
+        {!night.isNap && <UsualComparison score={score} usual={usual} mayBeTooLow={mayBeTooLow} />}
       </BesideDial>
     </>
   );

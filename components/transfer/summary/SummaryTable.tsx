@@ -5,14 +5,14 @@ import type { TextRow, TextTable } from '@/services/transfer/summary/tables';
 
 // Four columns must fit the narrowest phone.
 const MAX_TEXT_SCALE = 1.3;
-const COLUMN_WIDTHS = [4, 6, 5, 5];
+const COLUMN_WIDTHS = [4, 7, 5, 5];
 
 const cellsOf = ({ name, figures, remark }: TextRow) => [name, ...figures, remark];
 
 /** A row's words get lines of their own, above and below its figures. */
 export function SummaryTable({ table: { title, headings, rows, note } }: { table: TextTable }) {
   const line = ({ figures }: TextRow, Cell: typeof Body, fontSize: number) => (
-    <XStack alignItems="flex-end" gap="1">
+    <XStack alignItems="flex-end" gap={10}>
       {figures.map((figure, column) => (
         <Cell
           key={column}
