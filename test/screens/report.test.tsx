@@ -97,7 +97,7 @@ test('removing quiet snoring says first that the score will rise, and why', asyn
   await screen.press('Not my snore');
   await screen.press('Previous bout');
   await screen.press('Remove this stretch');
-  expect(screen.text()).toMatch(/The score becomes 35.*The score rises.*from 46 to 66 dB/s);
+  expect(screen.text()).toMatch(/The score becomes\s35.*The score rises.*from 46 to 66 dB/s);
   expect((await lastReport(app)).night.score).toBe(13);
   expect(screen.strayText()).toEqual([]);
 });

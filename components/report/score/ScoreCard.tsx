@@ -6,7 +6,7 @@ import { Body, Caption, Card, Display, Heading, Icon, IconButton, Overline } fro
 import { VoiceCaveat } from '@/components/voices';
 import { useLargeText } from '@/hooks/useLargeText';
 import { loudestFirst } from '@/services/statistics/loudestClips';
-import { usualFor } from '@/services/statistics/usual';
+import { likelyWaking, usualFor } from '@/services/statistics/usual';
 import { loudRoomOf } from '@/services/statistics/verdict';
 import type { Night, NightReport } from '@/types/records';
 
@@ -45,7 +45,8 @@ function Scored({ report, score, earlier }: ScoreCardProps & { score: number }) 
   const { t } = useTranslation(['report', 'common']);
   const { night } = report;
   const usual = usualFor(night, earlier);
-  const mayBeTooLow = night.state === 'interrupted' || loudRoomOf(report) !== null;
+  const mayBeTooLow =
+    night.state === 'interrupted' || Boolean(loudRoomOf(report) ?? likelyWaking(report, earlier));
   return (
     <>
       <ScoreDial score={score} usualScore={usual?.score} label={t('score.spoken', { score })}>
