@@ -61,7 +61,7 @@ test('one tap on the last Report ends a trial with its verdict', async ({ app, p
   await page.getByTestId('trial-check').getByRole('button', { name: 'Yes' }).click();
   await page.getByRole('button', { name: 'See the verdict' }).click();
   await expect(page.getByTestId('ended-trial')).toContainText(
-    /It helps.*about \d+ points lower.*likely \d+ to \d+ points lower.*7 with, 7 without/,
+    /It helps.*about \d+ points lower.*likely \d+ to \d+ points lower.*7 with, 7 without/s,
   );
   await expectAccessible(page);
 
