@@ -65,10 +65,10 @@ export async function nightWithoutSnoring(corpus: CorpusFile[], seed: number) {
   return { seconds, seed, cues: [...fan, ...sounds], sounds };
 }
 
-/** Eight hours by an open window: birds, dogs, engines and voices, 10 to 25 dB over the room. */
-export async function nightByOpenWindow(corpus: CorpusFile[], seed: number) {
+/** A night by an open window: birds, dogs, engines and voices, 10 to 25 dB over the room. */
+export async function nightByOpenWindow(corpus: CorpusFile[], seed: number, hours = 8) {
   const random = seededRandom(seed);
-  const seconds = 8 * 3600;
+  const seconds = hours * 3600;
   const outside = corpus.filter(({ kind }) => OUTDOOR_KINDS.test(kind) || kind === 'speech');
   const sounds: (Cue & { file: string })[] = [];
   for (const [index, { file, path }] of shuffled(random, outside).entries()) {
