@@ -110,6 +110,8 @@ export const VERSION_2 = [
   'CREATE INDEX recordings_by_night ON recordings (night_id)',
   'CREATE INDEX recordings_by_start ON recordings (started_at)',
   'CREATE INDEX recordings_with_clips ON recordings (oldest_clip_at, clip_bytes) WHERE clip_bytes > 0',
+  `CREATE INDEX corrected_recordings ON recordings (json_extract(corrections, '$.changedAt'))
+    WHERE clip_bytes > 0 AND corrections <> '{}' AND json_valid(corrections)`,
   'CREATE INDEX unread_recordings ON recordings (started_at) WHERE unread',
   'CREATE INDEX nights_by_start ON nights (started_at)',
   'CREATE INDEX nights_by_date ON nights (night_date)',
