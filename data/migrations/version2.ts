@@ -115,6 +115,8 @@ export const VERSION_2 = [
   'CREATE INDEX unread_recordings ON recordings (started_at) WHERE unread',
   'CREATE INDEX nights_by_start ON nights (started_at)',
   'CREATE INDEX nights_by_date ON nights (night_date)',
+  `CREATE INDEX nights_by_kind ON nights (factor_ids, state, is_nap, left_out, sensitivity,
+    detector_version, level_offset_db, nudges_on, started_at, score)`,
   'CREATE INDEX damaged_nights ON nights (started_at) WHERE is_damaged',
   'ALTER TABLE untidy_folders RENAME COLUMN night_id TO recording_id',
   'ALTER TABLE factors ADD COLUMN every_night INTEGER NOT NULL DEFAULT 0',

@@ -69,3 +69,12 @@ test('no query at launch or in the lists reads every night', async () => {
   expect(steps.length).toBeGreaterThan(7);
   expect(steps.filter((step) => !/INDEX|SUBQUERY/.test(step))).toEqual([]);
 });
+
+test('Insights read only an index', async () => {
+  const { phone, app } = await freshApp();
+  const queries = [];
+  phone.storage.beforeOperation = (sql) => sql.includes('group by') && queries.push(sql);
+  await app.insights.load();
+  const steps = phone.storage.rows(`EXPLAIN QUERY PLAN ${queries[0]}`).map((row) => row[3]);
+  expect(steps).toEqual(['SCAN nights USING COVERING INDEX nights_by_kind']);
+});
