@@ -38,7 +38,7 @@ async function saveRecordings(
   checkpoint: Checkpoint,
 ): Promise<string[]> {
   const factorIds: string[] = [];
-  for (const [index, { id, offset, isNew, newClips }] of changes.entries()) {
+  for (const [index, { offset, isNew, newClips }] of changes.entries()) {
     checkpoint(index / changes.length);
     const theirs = await backup.readRecording(offset);
     const recording = isNew
