@@ -4,7 +4,6 @@ export const VOICES = [1, 2] as const;
 
 /** At most 64 whole numbers from −127 to 127, from which no sound can be rebuilt. */
 export type Voiceprint = number[];
-export const MAX_VOICEPRINT_LENGTH = 64;
 
 export interface VoiceChoice {
   /** The voices that are the user's: either, both or neither. */

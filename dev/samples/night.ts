@@ -4,6 +4,7 @@ import { subHours } from 'date-fns/subHours';
 
 import { DEFAULT_SETTINGS } from '@/types/settings';
 import { MAX_CLIP_SEC } from '@/detection/Clips';
+import { roundDb } from '@/detection/decibels';
 import { newRecordingFacts } from '@/services/session/recordingFacts';
 import { type Random, ROOM_DB, seededRandom } from '@/tools/simulation/sounds';
 import type { Episode, Gap, Span } from '@/types/detection';
@@ -31,8 +32,6 @@ export interface SampleNight extends Partial<RecordingFacts> {
   /** How many sleepers were told apart. Without it, the night is from before voices were told. */
   voices?: 1 | 2;
 }
-
-const toHalfDb = (db: number) => Math.round(db * 2) / 2;
 
 function shareOut(total: number, atLeast: number, weights: number[]): number[] {
   const perWeight = (total - atLeast * weights.length) / sumOf(weights, Number);
@@ -74,8 +73,8 @@ function episodesIn(
   const baseDb = meanDb - sumOf(drafts, ({ db, durationSec }) => db * durationSec) / snoreSec;
   return drafts.map(({ db, ...span }) => ({
     ...span,
-    meanDb: toHalfDb(baseDb + db),
-    peakDb: toHalfDb(baseDb + db + random.between(3, 7)),
+    meanDb: roundDb(baseDb + db),
+    peakDb: roundDb(baseDb + db + random.between(3, 7)),
     confidence: Math.round(random.between(70, 99)) / 100,
   }));
 }
@@ -86,7 +85,7 @@ function minuteLevels(random: Random, elapsedSec: number, episodes: Episode[], u
       (span) => span.startSec <= minute * 60 && endOf(span) >= minute * 60 + 60,
     );
     const rustleDb = 12 * random.between(0, 1) ** 12;
-    return missed ? null : toHalfDb(ROOM_DB + random.between(0, 3) + rustleDb);
+    return missed ? null : roundDb(ROOM_DB + random.between(0, 3) + rustleDb);
   });
   for (const episode of episodes) {
     for (let minute = Math.floor(episode.startSec / 60); minute * 60 < endOf(episode); minute++) {
