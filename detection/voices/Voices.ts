@@ -2,7 +2,9 @@ import type { Network } from '@/types/classifier';
 import type { Episode, Measurements } from '@/types/detection';
 import type { Voice, Voiceprint } from '@/types/voices';
 
-import { TICK_SAMPLES, toTicks } from '../ticks';
+import { toPower } from '../decibels';
+import type { RecentSound } from '../RecentSound';
+import { FRAME_TICKS, TICK_SAMPLES, toTicks } from '../ticks';
 import { findVoices, type Passage, SAME_SLEEPER } from './findVoices';
 import { followTurn, type HeardSnore, type MeasuredSnore, voiceAt } from './turns';
 import { VoicedEpisodes } from './VoicedEpisodes';
@@ -13,12 +15,19 @@ const WINDOW_TICKS = toTicks(0.8);
 const BREATH_TICKS = toTicks(2.5);
 /** To save battery, a night with this many passages listens to steady snoring only so often. */
 const STEADY = { passages: 16, ticks: toTicks(7), db: 6 };
-const PASSAGE = { snores: 4, pauseTicks: toTicks(15) };
+const PASSAGE = { snores: 3, pauseTicks: toTicks(15) };
 /** Voices are sought anew each time the night has grown by this much, so the work stays linear. */
 const GROWTH = 1.25;
 
-interface Sound {
-  read(tick: number, target: Float32Array): void;
+/** Faint and short sounds count less: they are often breaths out, and the room colours them more. */
+function passageOf(snores: HeardSnore[]): Passage {
+  const loudestDb = Math.max(...snores.map(({ peakDb }) => peakDb));
+  const prints = snores.map(({ print, peakDb, start, end }) => {
+    const loudness = Math.sqrt(toPower(peakDb - loudestDb));
+    const weight = loudness * Math.min(1, (end - start) / FRAME_TICKS);
+    return print!.map((value) => weight * value);
+  });
+  return { print: sumOfPrints(prints), snores: snores.length };
 }
 
 /** Tells the sleepers of one recording apart as it goes. What it says may change until the end. */
@@ -37,17 +46,17 @@ export class Voices {
 
   /** Without a network, episodes get parts but no voices. */
   constructor(
-    private readonly sound: Sound,
+    private readonly sound: Pick<RecentSound, 'holds' | 'read'>,
     private readonly network?: Network,
   ) {}
 
-  /** Takes each snore in order, while its audio is still in memory. */
+  /** Takes each snore in order. One whose audio has gone gets the voice of those around it. */
   hear(measured: MeasuredSnore): void {
     const start = Math.max(measured.start, this.snores.at(-1)?.end ?? 0);
     if (start >= measured.end) return;
     const snore = { ...measured, start, evidence: 0, lean: 0 };
     this.snores.push(snore);
-    if (!this.network || !this.isNews(snore)) return;
+    if (!this.network || !this.sound.holds(start) || !this.isNews(snore)) return;
 
     const { end, peakTick } = snore;
     const samples = new Float32Array(WINDOW_TICKS * TICK_SAMPLES);
@@ -108,8 +117,7 @@ export class Voices {
 
   private closePassage(): void {
     if (this.openPassage.length === 0) return;
-    const print = sumOfPrints(this.openPassage.map((snore) => snore.print!));
-    this.passages.push({ print, snores: this.openPassage.length });
+    this.passages.push(passageOf(this.openPassage));
     this.openPassage = [];
     // A second sleeper must be noticed before their clips have pushed out those of the first.
     const lately = sumOfPrints(this.passages.slice(-2).map((passage) => passage.print));

@@ -3,9 +3,9 @@ import { maxBy, sumOf } from '@/utils/numbers';
 import { contrastOf, dot, lengthOf, likeness, sumOfPrints } from './voiceprint';
 
 /** Two groups of snores at least this alike are one sleeper who turned over. */
-export const SAME_SLEEPER = 0.52;
+export const SAME_SLEEPER = 0.57;
 /** A few snores, or a small share, differ from the rest by chance too, so they must differ more. */
-const FEW = { snores: 12, share: 0.03, sameSleeper: 0.42 };
+const FEW = { snores: 12, share: 0.03, sameSleeper: 0.47 };
 /** Fewer could be a snort or two. */
 const MIN_SNORES_OF_A_VOICE = 6;
 const SEEDS = 3;

@@ -1,6 +1,6 @@
 import type { Voiceprint } from '@/types/voices';
 
-// A print is a direction: its length says only how many snores went into it.
+// A print is a direction: its length says only how much snoring went into it.
 
 type Print = ArrayLike<number>;
 

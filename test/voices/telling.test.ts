@@ -1,7 +1,7 @@
 import { packDetail } from '@/data/packing';
 import { partsOf } from '@/data/night/slots';
 import { Voices } from '@/detection/voices/Voices';
-import { lengthOf } from '@/detection/voices/voiceprint';
+import { lengthOf, likeness } from '@/detection/voices/voiceprint';
 import { nightRecord } from '@/tools/simulation/records';
 import { seededRandom } from '@/tools/simulation/sounds';
 import type { Episode } from '@/types/detection';
@@ -20,7 +20,7 @@ function bedroom({ fails = false, hasNetwork = true } = {}) {
     const length = lengthOf(print);
     return print.map((value) => value / length);
   }
-  const voices = new Voices({ read() {} }, hasNetwork ? network : undefined);
+  const voices = new Voices({ holds: () => true, read() {} }, hasNetwork ? network : undefined);
   const episodes: Episode[] = [];
   let tick = 0;
 
@@ -98,6 +98,18 @@ test('a lone sleeper who turns over, and snorts oddly a few times, stays one voi
   const { episodes, voiceprints } = room.end();
   expect(voiceprints).toHaveLength(1);
   expect(episodes.map(({ voice }) => voice)).toEqual([1, 1, 1]);
+});
+
+test('faint breaths out that pass for snores hardly change a sleeper’s print', async () => {
+  const [near, far] = [bedroom(), bedroom()];
+  await far.snore(30, ME, { db: 45 });
+  for (let breath = 0; breath < 30; breath++) {
+    await near.snore(1, ME, { db: 60 });
+    await near.snore(1, 90, { db: 44 });
+  }
+  const { voiceprints } = near.end();
+  expect(voiceprints).toHaveLength(1);
+  expect(likeness(voiceprints[0], far.end().voiceprints[0])).toBeGreaterThan(0.9);
 });
 
 test('a partner who snores for a minute is noticed at once, after hours of the user', async () => {
