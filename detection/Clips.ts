@@ -2,6 +2,7 @@ import type { Voice } from '@/types/voices';
 import { attempt } from '@/utils/attempt';
 
 import { clipSamples, type Piece } from './clipping/clipSamples';
+import type { Candidate } from './OpenEpisode';
 import type { ClipListener } from './options';
 import { type Stretch, toSpan } from './ticks';
 
@@ -12,7 +13,7 @@ export type VoiceAt = (tick: number) => Voice;
 
 /** The snore that a clip is cut around. */
 export interface Lead {
-  episode: Stretch;
+  episode: Candidate;
   peakTick: number;
   peakDb: number;
 }

@@ -21,7 +21,7 @@ export class Findings {
     this.cutter = onClip && new ClipCutter(sound, new Clips(onClip, voiceAt), voiceAt);
     this.episodes = new Episodes((snore, episode) => {
       const { start, end, peakTick, peakDb, meanDb } = snore;
-      voices.hear({ start, end, peakTick, peakDb, meanDb });
+      voices.hear({ start, end, peakTick, peakDb, meanDb }, episode);
       this.cutter?.hear(snore, episode);
     });
   }

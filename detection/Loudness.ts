@@ -39,7 +39,7 @@ export interface Measurement extends MeasuredSnore {
 
 /** Measures a snore's own level: without the room, and without a click, knock or bark on top. */
 export class Loudness {
-  private readonly recent: Measurement[] = [];
+  private recent: Measurement[] = [];
 
   measure({ start, end }: Stretch, room: Backdrop): Measurement {
     const levels: number[] = [];
@@ -74,6 +74,10 @@ export class Loudness {
   remember(snore: Measurement): void {
     this.recent.push(snore);
     if (this.recent.length > REMEMBERED_SNORES) this.recent.shift();
+  }
+
+  forget({ start, end }: Stretch): void {
+    this.recent = this.recent.filter((snore) => snore.end <= start || end <= snore.start);
   }
 
   /** The highest level that is the snore's own. */

@@ -18,14 +18,21 @@ export interface Snore extends Measurement {
   witnesses: number;
 }
 
+/** An episode as its voices and its clip see it. Its end moves while it lasts. */
+export interface Candidate extends Stretch {
+  /** It counts once this is given, and nothing of it is kept once this is missed. */
+  proof: 'awaited' | 'given' | 'missed';
+}
+
 const isClear = (frame: SnoreFrame) => !frame.isDoubtful;
 
 /** The episode under way. Its memory does not grow with its length. */
-export class OpenEpisode implements Stretch {
+export class OpenEpisode implements Candidate {
   readonly start: number;
   end: number;
   /** Another snore was heard a few breaths before or after it. */
   isConfirmed = false;
+  proof: Candidate['proof'];
   /** Snores that have been counted, for the caller to take. */
   readonly newSnores: Snore[] = [];
   /** The overlapping frames that are still to be measured, and the frame before them. */
@@ -45,6 +52,7 @@ export class OpenEpisode implements Stretch {
   ) {
     this.start = firstFrame.sound.start;
     this.end = firstFrame.sound.end;
+    this.proof = firstFrame.awaitsProof ? 'awaited' : 'given';
     this.lastFrame = firstFrame;
     this.run = [firstFrame];
     this.confidenceSum = firstFrame.confidence;
@@ -66,6 +74,7 @@ export class OpenEpisode implements Stretch {
       this.beforeRun = isApart ? [] : [this.lastFrame];
     }
     this.run.push(frame);
+    if (!frame.awaitsProof) this.proof = 'given';
     this.lastFrame = frame;
     this.end = Math.max(this.end, frame.sound.end);
     this.confidenceSum += frame.confidence;

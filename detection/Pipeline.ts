@@ -134,7 +134,8 @@ export class Pipeline {
   }
 
   /** A snore frame stays out of the room's baseline, and any other sound goes into it. */
-  private sort(start: number, { snore, isDoubtful = false }: Verdict): SnoreFrame | null {
+  private sort(start: number, verdict: Verdict): SnoreFrame | null {
+    const { snore, isDoubtful = false, awaitsProof = false } = verdict;
     if (snore < SNORE_CONFIDENCE) {
       // Sound in the second half is also in the next frame, which decides on it.
       for (let tick = Math.max(start, this.snoreFramesUntil); tick < start + HOP_TICKS; tick++) {
@@ -146,6 +147,6 @@ export class Pipeline {
     const sound = soundInFrame(start, room, this.marginDb);
     const end = (this.snoreFramesUntil = start + FRAME_TICKS);
     this.room.leaveOut(start, end);
-    return { start, end, room, sound, confidence: snore, isDoubtful };
+    return { start, end, room, sound, confidence: snore, isDoubtful, awaitsProof };
   }
 }

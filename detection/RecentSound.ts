@@ -18,11 +18,6 @@ export class RecentSound {
     return this.written - tick * TICK_SAMPLES;
   }
 
-  /** Whether the audio from `tick` on is here, and stays for the next few writes. */
-  holds(tick: number): boolean {
-    return tick >= this.forgotten && this.samplesFrom(tick) < RING_SAMPLES - 3 * MAX_WRITE_SAMPLES;
-  }
-
   write(samples: Float32Array): void {
     const at = this.written % RING_SAMPLES;
     const room = RING_SAMPLES - at;

@@ -16,6 +16,7 @@ export interface SnoreFrame extends Stretch {
   sound: Stretch;
   confidence: number;
   isDoubtful: boolean;
+  awaitsProof: boolean;
 }
 
 export function soundInFrame(start: number, room: Backdrop, marginDb: number): Stretch {

@@ -20,6 +20,8 @@ export interface Verdict extends Confidences {
   snoreAlone?: number;
   /** The frame may be a snore only for the company it keeps, and hold some other sound too. */
   isDoubtful?: boolean;
+  /** Nobody has surely snored of late, so this snore counts only if one that awaits nothing follows. */
+  awaitsProof?: boolean;
   /** Talk, a podcast or television can be heard in the frame, if only faintly or under a snore. */
   hasSpeech?: boolean;
 }

@@ -1,15 +1,17 @@
-import WEIGHTS from '@/assets/models/rhythm.json';
+import RULE from '@/assets/models/rhythm.json';
 import type { Classifier, Network, Verdict } from '@/types/classifier';
 
 import { SNORE_CONFIDENCE } from '../Pipeline';
 import { HOP_TICKS, toTicks } from '../ticks';
 import { type HeardFrame, toHeardFrame, toProbability } from './heardFrame';
 import { KnownSnore } from './KnownSnore';
+import { Proof } from './Proof';
 import {
   evidenceFor,
   FUTURE_TICKS,
   MIN_OWN_PROBABILITY,
   PAST_TICKS,
+  type Rule,
   weigh,
 } from './rhythmEvidence';
 
@@ -20,9 +22,9 @@ const MIN_EDGE_PROBABILITY = 0.1;
 /** Under this, what a snore frame holds may be a word next to the snore. */
 const MIN_CLEAR_PROBABILITY = 0.7;
 /** How much less evidence is needed while snoring is under way, and for a sound like tonight's snores. */
-const EXPECTED_LOG_ODDS = 3;
-/** Snoring must prove itself unaided this often, or one false alarm could feed itself all night. */
-const PROOF_LASTS_TICKS = toTicks(60);
+const EXPECTED_LOG_ODDS = 2;
+/** Snoring must pass unaided this often, or one false alarm could feed itself all night. */
+const UNAIDED_EVERY_TICKS = toTicks(60);
 const SPEECH_PROBABILITY = 0.5;
 /** Talk that a snore drowns is heard in the frames around it, if at least this much on average. */
 const SPEECH_AROUND_PROBABILITY = 0.27;
@@ -38,6 +40,7 @@ const verdictOn = (frame: HeardFrame, snore: number): Verdict => ({
   other: (1 - snore) * (1 - frame.breathing),
   snoreAlone: frame.snore,
   isDoubtful: false,
+  awaitsProof: false,
   hasSpeech: frame.speech >= SPEECH_PROBABILITY,
 });
 
@@ -53,20 +56,21 @@ function isAmidTalk(frame: HeardFrame, heard: HeardFrame[]): boolean {
 }
 
 /** Runs the network on each frame, and judges the frame together with the breaths around it. */
-export function createRhythmClassifier(network: Network, weights = WEIGHTS): Classifier {
+export function createRhythmClassifier(network: Network, rule: Rule = RULE): Classifier {
   const heard: JudgedFrame[] = [];
   const known = new KnownSnore();
+  const proof = new Proof();
   /** How many of the frames heard have their verdict. */
   let settled = 0;
   let lastSnoreTick = -Infinity;
-  let lastProofTick = -Infinity;
+  let lastUnaidedTick = -Infinity;
 
   /** A snore's first and last frames hold too little of it to be sure of, so the best one speaks. */
   function bestLogOdds(overlapping: JudgedFrame[]): number {
     let logOdds = -Infinity;
     for (const each of overlapping) {
       if (each.snore < MIN_OWN_PROBABILITY) continue;
-      each.rhythmLogOdds ??= weigh(evidenceFor(each, heard), weights);
+      each.rhythmLogOdds ??= weigh(evidenceFor(each, heard), rule);
       logOdds = Math.max(logOdds, each.rhythmLogOdds);
     }
     return logOdds;
@@ -74,7 +78,7 @@ export function createRhythmClassifier(network: Network, weights = WEIGHTS): Cla
 
   function allowanceFor({ tick, bands }: HeardFrame): number {
     const isUnderWay =
-      tick - lastSnoreTick <= PAST_TICKS && tick - lastProofTick <= PROOF_LASTS_TICKS;
+      tick - lastSnoreTick <= PAST_TICKS && tick - lastUnaidedTick <= UNAIDED_EVERY_TICKS;
     return EXPECTED_LOG_ODDS * (isUnderWay ? 1 : known.likeness(bands));
   }
 
@@ -97,9 +101,11 @@ export function createRhythmClassifier(network: Network, weights = WEIGHTS): Cla
       );
     lastSnoreTick = frame.tick;
     if (toProbability(logOdds) >= SNORE_CONFIDENCE) {
-      lastProofTick = frame.tick;
-      if (!verdict.isDoubtful) known.learn(frame.bands);
+      lastUnaidedTick = frame.tick;
+      proof.hear(frame.tick, logOdds >= rule.plainFrom * (1 - known.likeness(frame.bands)));
+      if (proof.reaches(frame.tick) && !verdict.isDoubtful) known.learn(frame.bands);
     }
+    verdict.awaitsProof = !proof.reaches(frame.tick);
     return verdict;
   }
 

@@ -6,7 +6,7 @@ export const PAST_TICKS = toTicks(15);
 export const FUTURE_TICKS = toTicks(10);
 /** Under this, no rhythm makes a frame a snore, so talk between snores is never raised to one. */
 export const MIN_OWN_PROBABILITY = 0.4;
-const BREATH_TICKS = toTicks(2.5);
+export const BREATH_TICKS = toTicks(2.5);
 /** This long before and after a snore, the sleeper is breathing out or resting. */
 const REST_FROM_TICKS = toTicks(1.5);
 const REST_UNTIL_TICKS = toTicks(2);
@@ -15,6 +15,11 @@ const DOUBT = 2;
 
 export type Evidence = ReturnType<typeof evidenceFor>;
 export type Weights = Evidence & { bias: number };
+
+export interface Rule extends Weights {
+  /** The log odds from which a snore is plain, and so proves the snoring around it. */
+  plainFrom: number;
+}
 
 /**
  * What speaks for `frame` being a snore, among the frames `heard`, which include it. One second of

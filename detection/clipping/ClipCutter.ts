@@ -1,6 +1,6 @@
 import { type Clips, type Draft, type Lead, MAX_CLIP_SEC, type VoiceAt } from '../Clips';
 import { roundDb } from '../decibels';
-import type { Snore } from '../OpenEpisode';
+import type { Candidate, Snore } from '../OpenEpisode';
 import type { RecentSound } from '../RecentSound';
 import { joinStretches, type Stretch, TICK_SAMPLES, toTicks } from '../ticks';
 import { Talk, TALK_REACH_TICKS } from './Talk';
@@ -11,7 +11,7 @@ const IMPROVE_AFTER_TICKS = toTicks(300);
 
 interface Heard {
   snore: Snore;
-  episode: Stretch;
+  episode: Candidate;
 }
 
 /** The 30 s of an episode that lie around a snore, as far as the episode is known. */
@@ -23,7 +23,7 @@ function windowOf({ snore, episode }: Heard): Stretch {
 
 /**
  * Cuts the stretch around each episode's loudest snore while that is still in memory. An episode's
- * first clip is handed over at once, so that a kill in unbroken snoring leaves one.
+ * first clip is handed over as soon as it is proven, so that a kill in unbroken snoring leaves one.
  */
 export class ClipCutter {
   readonly talk = new Talk();
@@ -42,7 +42,7 @@ export class ClipCutter {
     return this.heard.length > 0 ? this.heard[0]!.snore.start : Infinity;
   }
 
-  hear(snore: Snore, episode: Stretch): void {
+  hear(snore: Snore, episode: Candidate): void {
     if (snore.witnesses > 0 && !snore.isOverlaid) this.heard.push({ snore, episode });
   }
 
@@ -91,8 +91,10 @@ export class ClipCutter {
   private handOverDue(tick: number): void {
     for (let at = 0; at < this.drafts.length; at++) {
       const draft = this.drafts[at]!;
-      if (draft.dueTick > tick && draft.episode.end > tick) continue;
+      const { proof, end } = draft.episode;
+      if (proof === 'awaited' || (draft.dueTick > tick && end > tick)) continue;
       this.drafts.splice(at--, 1);
+      if (proof === 'missed') continue;
       // Voices are surer now than when it was cut.
       const voice = this.voiceAt(draft.peakTick);
       const holdsPeak = ({ start, end }: Stretch) =>

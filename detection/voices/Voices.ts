@@ -3,6 +3,7 @@ import type { Episode, Measurements } from '@/types/detection';
 import type { Voice, Voiceprint } from '@/types/voices';
 
 import { toPower } from '../decibels';
+import type { Candidate } from '../OpenEpisode';
 import type { RecentSound } from '../RecentSound';
 import { FRAME_TICKS, TICK_SAMPLES, toTicks } from '../ticks';
 import { findVoices, type Passage, SAME_SLEEPER } from './findVoices';
@@ -19,6 +20,13 @@ const PASSAGE = { snores: 3, pauseTicks: toTicks(15) };
 /** Voices are sought anew each time the night has grown by this much, so the work stays linear. */
 const GROWTH = 1.25;
 
+/** A snore that waits for its print, or for proof of its episode. */
+interface Arrival {
+  snore: HeardSnore;
+  episode: Pick<Candidate, 'proof'>;
+  samples: Float32Array | undefined;
+}
+
 /** Faint and short sounds count less: they are often breaths out, and the room colours them more. */
 function passageOf(snores: HeardSnore[]): Passage {
   const loudestDb = Math.max(...snores.map(({ peakDb }) => peakDb));
@@ -33,7 +41,8 @@ function passageOf(snores: HeardSnore[]): Passage {
 /** Tells the sleepers of one recording apart as it goes. What it says may change until the end. */
 export class Voices {
   private readonly snores: HeardSnore[] = [];
-  private readonly waiting: { snore: HeardSnore; samples: Float32Array }[] = [];
+  private readonly arrivals: Arrival[] = [];
+  private heardUntil = 0;
   private lastListenedTo: HeardSnore | undefined;
   private readonly passages: Passage[] = [];
   private openPassage: HeardSnore[] = [];
@@ -46,31 +55,26 @@ export class Voices {
 
   /** Without a network, episodes get parts but no voices. */
   constructor(
-    private readonly sound: Pick<RecentSound, 'holds' | 'read'>,
+    private readonly sound: Pick<RecentSound, 'read'>,
     private readonly network?: Network,
   ) {}
 
-  /** Takes each snore in order. One whose audio has gone gets the voice of those around it. */
-  hear(measured: MeasuredSnore): void {
-    const start = Math.max(measured.start, this.snores.at(-1)?.end ?? 0);
+  /** Takes each snore in order, while its audio is still in memory. */
+  hear(measured: MeasuredSnore, episode: Arrival['episode']): void {
+    const start = Math.max(measured.start, this.heardUntil);
     if (start >= measured.end) return;
+    this.heardUntil = measured.end;
     const snore = { ...measured, start, evidence: 0, lean: 0 };
-    this.snores.push(snore);
-    if (!this.network || !this.sound.holds(start) || !this.isNews(snore)) return;
-
-    const { end, peakTick } = snore;
-    const samples = new Float32Array(WINDOW_TICKS * TICK_SAMPLES);
-    const from = Math.max(start, Math.min(peakTick - WINDOW_TICKS / 2, end - WINDOW_TICKS));
-    // What follows a short snore may not have been recorded yet.
-    this.sound.read(from, samples.subarray(0, (end - from) * TICK_SAMPLES));
-    this.waiting.push({ snore, samples });
-    this.lastListenedTo = snore;
+    const samples = this.network && this.isNews(snore) ? this.listenTo(snore) : undefined;
+    this.arrivals.push({ snore, episode, samples });
   }
 
-  /** Null means that nothing waits. A promise never rejects, and must be followed by another call. */
+  /** Null means that no print is due. A promise never rejects, and must be followed by another call. */
   work(): Promise<void> | null {
-    const next = this.waiting.shift();
-    return next ? this.takePrint(next.snore, next.samples) : null;
+    if (this.arrivals.length === 0) return null;
+    this.admitArrivals();
+    const next = this.arrivals.find(({ samples }) => samples);
+    return next ? this.takePrint(next) : null;
   }
 
   /** Judges the whole recording on all that has been heard. */
@@ -99,15 +103,38 @@ export class Voices {
     return !isSteady || this.passages.length < STEADY.passages;
   }
 
-  private async takePrint(snore: HeardSnore, samples: Float32Array): Promise<void> {
+  private listenTo(snore: HeardSnore): Float32Array {
+    const { start, end, peakTick } = (this.lastListenedTo = snore);
+    const samples = new Float32Array(WINDOW_TICKS * TICK_SAMPLES);
+    const from = Math.max(start, Math.min(peakTick - WINDOW_TICKS / 2, end - WINDOW_TICKS));
+    // What follows a short snore may not have been recorded yet.
+    this.sound.read(from, samples.subarray(0, (end - from) * TICK_SAMPLES));
+    return samples;
+  }
+
+  private async takePrint(arrival: Arrival): Promise<void> {
     try {
-      const print = (await this.network!(samples)).slice();
-      if (lengthOf(print) > 0) snore.print = print;
+      const print = (await this.network!(arrival.samples!)).slice();
+      if (lengthOf(print) > 0) arrival.snore.print = print;
     } catch {
       // The snore still counts, and goes to the voice of those around it.
     }
+    arrival.samples = undefined;
+    this.admitArrivals();
+  }
+
+  private admitArrivals(): void {
+    const { arrivals } = this;
+    while (arrivals[0] && !arrivals[0].samples && arrivals[0].episode.proof !== 'awaited') {
+      const { snore, episode } = arrivals.shift()!;
+      if (episode.proof === 'given') this.admit(snore);
+    }
+  }
+
+  private admit(snore: HeardSnore): void {
+    this.snores.push(snore);
+    this.voiced.voicesChangedSince(snore.start);
     if (!snore.print) return;
-    this.followed = Math.min(this.followed, this.snores.lastIndexOf(snore));
     const before = this.openPassage.at(-1);
     if (before && snore.start - before.end > PASSAGE.pauseTicks) this.closePassage();
     this.openPassage.push(snore);

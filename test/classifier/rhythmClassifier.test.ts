@@ -9,15 +9,16 @@ const frameOf = ({ startSec, snore, speech = 0.01, loudness = 0, bands = [1, -1]
   samples: Float32Array.of(toLogOdds(snore), -1, toLogOdds(speech), loudness, ...bands),
 });
 /** Near the shipped ones, but fixed, so that these cases outlive a calibration. */
-const WEIGHTS = {
+const RULE = {
   thisSound: 0.1,
   likelySounds: 2.4,
   comesAgain: 1.05,
   length: -2.05,
   noRest: -1.5,
   bias: -3.2,
+  plainFrom: 6,
 };
-const scriptedClassifier = () => createRhythmClassifier((reading) => reading, WEIGHTS);
+const scriptedClassifier = () => createRhythmClassifier((reading) => reading, RULE);
 
 /** Overlapping frames from `atSec`, to which the network gives these probabilities of a snore. */
 const sound = (atSec, probabilities, more = {}) =>
@@ -127,6 +128,43 @@ describe('rhythm', () => {
     const snores = breaths([0, 5, 10, 15], SURE);
     const others = [...sound(6.5, [0.02, 0.02]), ...sound(12.5, [0.25, 0.25])];
     expect(await snoresAmong([...snores, ...others])).toEqual(startsOf(snores));
+  });
+});
+
+describe('proof', () => {
+  const provenAmong = (frames) => startsWhere(frames, (each) => isSnore(each) && !each.awaitsProof);
+  const unlike = { bands: [-1, 1] };
+
+  it('comes at once from a few plain snores', async () => {
+    const frames = breaths([0, 4, 8], SURE);
+    expect(await provenAmong(frames)).toEqual(startsOf(frames));
+  });
+
+  it.each([3, 4, 8])('comes with the twentieth likely snore, one every %d s', async (everySec) => {
+    const proven = await provenAmong(breaths(paced(0, 30, everySec), LIKELY));
+    expect(proven[0]).toBe(19 * everySec);
+    expect(proven).toHaveLength(11 * LIKELY.length);
+  });
+
+  it('counts a long sound as one breath', async () => {
+    const growls = breaths(paced(0, 15, 8), Array(6).fill(0.96));
+    expect(await snoresAmong(growls)).toEqual(startsOf(growls.slice(1)));
+    expect(await provenAmong(growls)).toEqual([]);
+  });
+
+  it('never comes from short runs of likely snores, however many the night holds', async () => {
+    const runs = paced(0, 30, 400).flatMap((atSec) => breaths(paced(atSec, 12), LIKELY));
+    expect(await snoresAmong(runs)).toEqual(startsOf(runs));
+    expect(await provenAmong(runs)).toEqual([]);
+  });
+
+  it.each([
+    ['holds for a sleeper who then turns over and sounds different', 200, unlike, 9],
+    ['runs out for other sounds', 400, unlike, 0],
+    ['holds all night for the same sound', 9000, {}, 9],
+  ])('%s', async (_, atSec, more, count) => {
+    const frames = [...breaths(paced(0, 12), SURE), ...breaths(paced(atSec, 3), LIKELY, more)];
+    expect((await provenAmong(frames)).filter((sec) => sec >= atSec)).toHaveLength(count);
   });
 });
 

@@ -25,14 +25,18 @@ const nights = fc.record({
   ),
   /** Used in turn. Null throws. */
   answers: fc.array(fc.option(fc.constantFrom(0.1, 0.7, 1), { freq: 30 }), { minLength: 20 }),
+  /** All other snores await proof. */
+  plainEvery: fc.constantFrom(1, 1, 40),
   lateSec: fc.constantFrom(0, 3, 9),
 });
 
-async function run({ parts, answers, lateSec }, sizes = [Infinity], isSlow = false) {
+async function run({ parts, answers, plainEvery, lateSec }, sizes = [Infinity], isSlow = false) {
   let calls = 0;
   const script = async () => {
     if (isSlow) await new Promise(setImmediate);
-    return answers[calls++ % answers.length] ?? Promise.reject(new Error('broken'));
+    const answer = answers[calls++ % answers.length];
+    if (answer === null) throw new Error('broken');
+    return answer > 0.6 && calls % plainEvery > 0 ? 'unclear' : answer;
   };
   const { detector, clips } = startDetector({
     classifier: scriptedClassifier(script, { lateSec }),

@@ -1,7 +1,7 @@
 import type { Classifier, Frame, SoundLabel, Verdict } from '@/types/classifier';
 
-/** A label, or the confidence that the frame is a snore. */
-type Answer = SoundLabel | number;
+/** A label, the confidence that the frame is a snore, or a snore that awaits proof. */
+type Answer = SoundLabel | number | 'unclear';
 
 /** It may throw, reject or never resolve, as a broken classifier would. */
 export type Script = (frame: Frame) => Answer | Promise<Answer>;
@@ -24,12 +24,14 @@ export function scriptedClassifier(script: Script, { lateSec = 0 } = {}): Script
     flush: () => waiting.splice(0),
     async classify(frame) {
       frameStarts.push(frame.startSec);
-      const answer = await script(frame);
+      const said = await script(frame);
+      const awaitsProof = said === 'unclear';
+      const answer = awaitsProof ? 'snore' : said;
       const confidences =
         typeof answer === 'number'
           ? { snore: answer, breathing: 0, other: 1 - answer }
           : { snore: 0.05, breathing: 0.05, other: 0.05, [answer]: 0.9 };
-      waiting.push({ startSec: frame.startSec, ...confidences });
+      waiting.push({ startSec: frame.startSec, ...confidences, awaitsProof });
       return advance(frame.startSec);
     },
   };

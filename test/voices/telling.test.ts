@@ -20,7 +20,7 @@ function bedroom({ fails = false, hasNetwork = true } = {}) {
     const length = lengthOf(print);
     return print.map((value) => value / length);
   }
-  const voices = new Voices({ holds: () => true, read() {} }, hasNetwork ? network : undefined);
+  const voices = new Voices({ read() {} }, hasNetwork ? network : undefined);
   const episodes: Episode[] = [];
   let tick = 0;
 
@@ -33,7 +33,10 @@ function bedroom({ fails = false, hasNetwork = true } = {}) {
       const startSec = (pauseSec === 0 ? episodes.pop()?.startSec : undefined) ?? tick / 10;
       const levels = { meanDb: db, peakDb: db + 4 };
       for (let left = count; left > 0; left--, tick += 40) {
-        voices.hear({ start: tick, end: tick + 10, peakTick: tick + 5, ...levels });
+        voices.hear(
+          { start: tick, end: tick + 10, peakTick: tick + 5, ...levels },
+          { proof: 'given' },
+        );
         await voices.work();
       }
       episodes.push({ ...spanBetween(startSec, tick / 10 - 3), ...levels, confidence: 0.9 });

@@ -2,28 +2,42 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Weights } from '@/detection/classifier/rhythmEvidence';
+import type { Rule } from '@/detection/classifier/rhythmEvidence';
 
 import { formatTable, isWrong, mistakesOf } from './figures';
 import { cutShort, fitRhythm, isAsRecorded } from './fitRhythm';
 import { type NotedTrial, replay } from './readings';
 
-/** Of the recordings without snoring, a network that learned from half the corpus may accuse this share. */
-const ACCUSED_SHARE = 0.01;
+/** The shares of recordings that may be accused, if they went on all night and if they soon end. */
+const MAY_ACCUSE = {
+  lasting: { breathing: 0.01, other: 0.03 },
+  brief: { breathing: 0.003, other: 0.003 },
+};
+const STEP = 0.1;
+const MAX_LOG_ODDS = 30;
 const OUTPUT = join(__dirname, '../../assets/models/rhythm.json');
 
-const replayAll = (trials: NotedTrial[], weights: Weights) =>
-  Promise.all(trials.map((trial) => replay(trial, weights)));
+const replayAll = (trials: NotedTrial[], rule: Rule) =>
+  Promise.all(trials.map((trial) => replay(trial, rule)));
 
-/** Lowers the bias from a lenient one until few enough are accused. */
-async function tighten(fitted: Weights, innocent: NotedTrial[]): Promise<Weights> {
-  const weights = { ...fitted, bias: fitted.bias + 4 };
-  let accused = innocent;
-  while (accused.length > ACCUSED_SHARE * innocent.length) {
-    weights.bias = Math.round(10 * weights.bias - 1) / 10;
-    accused = (await replayAll(accused, weights)).filter(isWrong);
+/** Moves one of a lenient rule's numbers, step by step, until few enough are accused. */
+async function tighten(
+  lenient: Rule,
+  [name, step]: [keyof Rule, number],
+  trials: NotedTrial[],
+  shares: Record<string, number>,
+): Promise<Rule> {
+  const rule = { ...lenient };
+  for (const [label, share] of Object.entries(shares)) {
+    const innocent = trials.filter((trial) => trial.label === label);
+    let accused = (await replayAll(innocent, rule)).filter(isWrong);
+    while (accused.length > share * innocent.length) {
+      if (Math.abs(rule[name]) > MAX_LOG_ODDS) throw new Error(`No ${name} spares enough of them.`);
+      rule[name] = Math.round(100 * (rule[name] + step)) / 100;
+      accused = (await replayAll(accused, rule)).filter(isWrong);
+    }
   }
-  return weights;
+  return rule;
 }
 
 async function main(): Promise<void> {
@@ -32,18 +46,21 @@ async function main(): Promise<void> {
     .flatMap((path) => readFileSync(path, 'utf8').trim().split('\n'))
     .map((line) => JSON.parse(line) as NotedTrial);
   const recorded = trials.filter(isAsRecorded);
-  const innocent = recorded.filter(({ label }) => label !== 'snore');
-  if (innocent.length === 0) throw new Error('Name the readings that cross_validate.py wrote.');
+  if (recorded.length === 0) throw new Error('Name the readings that cross_validate.py wrote.');
 
-  const weights = await tighten(fitRhythm(trials), innocent);
-  writeFileSync(OUTPUT, `${JSON.stringify(weights, null, 2)}\n`);
+  const fitted = fitRhythm(trials);
+  // What lasts needs no plain snore, which is as if every snore were plain.
+  const lenient = { ...fitted, bias: fitted.bias + 6, plainFrom: 0 };
+  const lasting = await tighten(lenient, ['bias', -STEP], recorded, MAY_ACCUSE.lasting);
+  const rule = await tighten(lasting, ['plainFrom', STEP], recorded, MAY_ACCUSE.brief);
+  writeFileSync(OUTPUT, `${JSON.stringify(rule, null, 2)}\n`);
+
+  const contrived = trials.filter((trial) => !isAsRecorded(trial));
   const outcomes = {
-    Recorded: await replayAll(recorded, weights),
-    Short: await replayAll(recorded.map(cutShort), weights),
-    Contrived: await replayAll(
-      trials.filter((trial) => !isAsRecorded(trial)),
-      weights,
-    ),
+    Lasting: await replayAll(recorded, lasting),
+    Brief: await replayAll(recorded, rule),
+    Once: await replayAll(recorded.map(cutShort), rule),
+    Contrived: await replayAll(contrived, lasting),
   };
   console.log(formatTable('In cross-validation', outcomes, mistakesOf));
 }

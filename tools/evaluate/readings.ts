@@ -1,6 +1,6 @@
 import { createClassifier } from '@/detection/classifier';
 import { createRhythmClassifier } from '@/detection/classifier/rhythmClassifier';
-import type { Weights } from '@/detection/classifier/rhythmEvidence';
+import type { Rule } from '@/detection/classifier/rhythmEvidence';
 import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
 import { loadNetwork } from '@/tools/cli/networks';
 import type { Classifier, Network } from '@/types/classifier';
@@ -37,8 +37,8 @@ export async function notingReadings(network: Network, into: Reading[]): Promise
 }
 
 /** The classifier's outcome on noted readings, with each snore frame as an episode. */
-export async function replay(trial: NotedTrial, weights: Weights): Promise<NotedTrial & Outcome> {
-  const classifier = createRhythmClassifier((noted) => noted, weights);
+export async function replay(trial: NotedTrial, rule: Rule): Promise<NotedTrial & Outcome> {
+  const classifier = createRhythmClassifier((noted) => noted, rule);
   const verdicts = [];
   for (const [startSec, ...output] of trial.readings) {
     verdicts.push(...(await classifier.classify({ startSec, samples: Float32Array.from(output) })));
@@ -46,5 +46,6 @@ export async function replay(trial: NotedTrial, weights: Weights): Promise<Noted
   const snores = [...verdicts, ...classifier.flush()].filter(
     ({ snore }) => snore >= SNORE_CONFIDENCE,
   );
-  return { ...trial, episodes: snores.map(({ startSec }) => ({ startSec, durationSec: 1 })) };
+  const counted = snores.every(({ awaitsProof }) => awaitsProof) ? [] : snores;
+  return { ...trial, episodes: counted.map(({ startSec }) => ({ startSec, durationSec: 1 })) };
 }
