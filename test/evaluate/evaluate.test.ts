@@ -80,6 +80,11 @@ describe('the figures', () => {
     });
   });
 
+  it('count a snorer once, however many recordings there are of them', () => {
+    const more = [...outcomes, ...Array(8).fill(outcomes[0])];
+    expect(summaryOf(more)[0]).toEqual(['Snorers missed', '50.0%']);
+  });
+
   it('stand in a column for each detector', () => {
     const deaf = outcomes.map((each) => ({ ...each, episodes: [] }));
     expect(formatTable('Who', { Ours: outcomes, Deaf: deaf }, recallBySnorer).split('\n')).toEqual([

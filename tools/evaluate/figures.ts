@@ -28,13 +28,22 @@ export function isWrong(outcome: Outcome): boolean {
   return outcome.label === 'snore' ? recallOf([outcome]) < 0.5 : outcome.episodes.length > 0;
 }
 
+function bySnorer(outcomes: Outcome[]): [group: string, own: Outcome[]][] {
+  const snoring = outcomes.filter(({ label }) => label === 'snore');
+  const groups = [...new Set(snoring.map(({ group }) => group))];
+  return groups.map((group) => [group, snoring.filter((each) => each.group === group)]);
+}
+
 export function mistakesOf(outcomes: Outcome[]): Figure[] {
   const wrong = (label: SoundLabel) => {
     const labelled = outcomes.filter((each) => each.label === label);
     return percent(shareOf(labelled, isWrong));
   };
+  // Each snorer counts once, however many recordings there are of them.
+  const snorers = bySnorer(outcomes);
+  const missed = sumOf(snorers, ([, own]) => shareOf(own, isWrong));
   return [
-    ['Snorers missed', wrong('snore')],
+    ['Snorers missed', percent(missed / snorers.length)],
     ['Breathers accused', wrong('breathing')],
     ['Other sounds accused', wrong('other')],
   ];
@@ -52,11 +61,7 @@ export function summaryOf(outcomes: Outcome[]): Figure[] {
 }
 
 export function recallBySnorer(outcomes: Outcome[]): Figure[] {
-  const snoring = outcomes.filter(({ label }) => label === 'snore');
-  return [...new Set(snoring.map(({ group }) => group))].map((group) => [
-    group,
-    percent(recallOf(snoring.filter((each) => each.group === group))),
-  ]);
+  return bySnorer(outcomes).map(([group, own]) => [group, percent(recallOf(own))]);
 }
 
 /** A column of figures for each detector's outcomes. */
