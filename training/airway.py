@@ -68,3 +68,19 @@ def breath(rng: Random) -> Array:
     else:
         air = band_pass(rng.standard_normal(length), log_uniform(rng, 150, 900), log_uniform(rng, 900, 6000))
     return unit_rms(air * swell(rng, length) * np.exp(rng.uniform(0, 0.15) * wander(rng, length, 6)))
+
+
+def humming_snore(rng: Random) -> Array:
+    """A clean tone, whose pitch arches with the breath."""
+    flow = swell(rng, int(log_uniform(rng, 0.8, 2.2) * RATE))
+    hz = log_uniform(rng, 70, 260)
+    arch = rng.uniform(0, 0.6) * (flow - 1) + log_uniform(rng, 0.005, 0.04) * wander(rng, len(flow), 6)
+    cycles = np.cumsum(hz * np.exp(arch + log_uniform(rng, 0.005, 0.05) * wander(rng, len(flow), hz))) / RATE
+    source = flaps(rng, cycles, rng.uniform(0.03, 0.25))
+    voice = resonate(rng, source, hz * log_uniform(rng, 1, 6), log_uniform(rng, 2, 8), rng.uniform(3, 18))
+    return one_snore(
+        rng,
+        flow,
+        band_pass(voice, 30, log_uniform(rng, 400, 3000)),
+        chop(rng, turbulence(rng, len(flow)), cycles),
+    )

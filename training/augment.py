@@ -10,6 +10,8 @@ from teacher import TALK, Lesson
 
 BANK_SIZE, OVERLAYS = 1024, 3072
 FRAMES_PER_SPEED = 32
+# This share of sounds is heard much as it was recorded, so that fine differences are learned too.
+PLAIN_SHARE = 0.3
 TIMBRE_STARTS = np.round(np.geomspace(900, len(HZ) + 900, 21) - 900).astype(int)
 TIMBRE_WEIGHTS = band_weights(np.arange(len(HZ)), (TIMBRE_STARTS[:-1] + TIMBRE_STARTS[1:]) / 2).T
 BANGS = ("clock-tick", "door-wood-knock", "dog", "barking", "footsteps", "mouse-click", "water-drops")
@@ -84,7 +86,7 @@ class Bedrooms:
         sound = self.pick(bank)
         return np.asarray(sound[self.rng.integers(len(sound) - RATE + 1) :][:RATE] * 10 ** (decibels / 20))
 
-    def carry(self, moments: list[Moment], speed: float) -> Array:
+    def carry(self, moments: list[Moment], speed: float, is_plain: bool = False) -> Array:
         """Each moment from across a room, with its peak at 0 dB. They share a speed, and so their FFTs."""
         rng, labels = self.rng, np.array([sound.label for sound, _ in moments])
         length = fft.next_fast_len(int(SPAN * speed), real=True)
@@ -92,7 +94,7 @@ class Bedrooms:
         spectra = np.zeros((len(moments), len(HZ)), np.complex64)
         spectra[:, : dry.shape[1]] = dry[:, : len(HZ)]
         for label in Label:
-            if label in labels and rng.random() < (0.25 if label == Label.SNORE else 0.12):
+            if not is_plain and label in labels and rng.random() < (0.25 if label == Label.SNORE else 0.12):
                 spectra[labels == label] = borrow_timbre(spectra[labels == label], rng)
         for spectrum in spectra:
             spectrum *= self.pick(self.colours)
@@ -102,11 +104,15 @@ class Bedrooms:
     def play(self, moments: list[Moment]) -> tuple[Array, Array]:
         """A frame for each moment, and whether talk was laid over it."""
         rng, sounds = self.rng, [sound for sound, _ in moments]
-        alone = self.carry(moments, np.exp(rng.triangular(*np.log([0.66, 1.02, 1.7]))))
+        is_plain = rng.random() < PLAIN_SHARE
+        speeds = [0.76, 1, 1.32] if is_plain else [0.58, 1.02, 1.75]
+        alone = self.carry(moments, np.exp(rng.triangular(*np.log(speeds))), is_plain)
         frames, has_talk = alone.copy(), np.zeros(len(moments), bool)
         for index, (frame, sound) in enumerate(zip(frames, sounds, strict=True)):
             room_db, other, luck = -rng.triangular(3, 14, 46), sounds[index - 1], rng.random()
             frame += self.second_of(self.tones, room_db)
+            if is_plain and rng.random() < 0.6:
+                continue
             if rng.random() < 0.1:
                 frame += self.second_of(self.drones, rng.uniform(-18, 6))
             if luck < 0.1:

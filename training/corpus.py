@@ -13,10 +13,11 @@ import household
 import speech
 from sound import MADE, Label, Random, Sound
 
-FOLDS = 2
+FOLDS = 4
 SYNTHESISERS = (
     (airway.rattling_snore, Label.SNORE, "made-snore", 1000),
     (airway.droning_snore, Label.SNORE, "made-snore", 1000),
+    (airway.humming_snore, Label.SNORE, "made-snore", 2000),
     (airway.breath, Label.BREATHING, "made-breath", 400),
     (speech.babble, Label.OTHER, "made-speech", 120),
     (speech.narration, Label.OTHER, "made-speech", 80),

@@ -10,24 +10,20 @@ from pathlib import Path
 from corpus import FOLDS
 from dataset import read_frames
 from export import write_snore_network
-from fitting import FINAL_COURSE, FIRST_COURSE, fit, untrained_network
+from fitting import ROUNDS, train_network
 from scenes import LENGTH
 from sound import RATE
 
-# The final course shifts a network's odds, so those that calibrate it take a little of it too.
-FINAL_ROUNDS = 14
 
-
-def hold_out(work: Path, fold: int) -> None:
-    folder, network = work / str(fold), untrained_network()
-    others = [read_frames(work / str(part)) for part in range(FOLDS) if part != fold]
-    fit(network, others, FIRST_COURSE)
-    network.save_weights(folder / "first-course.weights.h5")
-    fit(network, others, FINAL_COURSE._replace(rounds=FINAL_ROUNDS))
-    write_snore_network(network, folder / "held-out.tflite")
+def hold_out(work: Path, rounds: int, without: str, fold: int) -> None:
+    folder, suffix = work / str(fold), f"-without-{without}" if without else ""
+    others = [read_frames(work / f"{part}/frames") for part in range(FOLDS) if part != fold]
+    if without and not any(without in part.sources for part in others):
+        raise SystemExit(f"No recording has the source {without!r}.")
+    write_snore_network(train_network(others, rounds, without), folder / f"held-out{suffix}.tflite")
     options = [
-        f"--model={folder}/held-out.tflite",
-        f"--readings={folder}/readings",
+        f"--model={folder}/held-out{suffix}.tflite",
+        f"--readings={folder}/readings{suffix}",
         f"--seconds={LENGTH / RATE}",
     ]
     command = ["npm", "run", "-s", "evaluate", "--", str(folder / "scenes"), *options]
@@ -37,8 +33,11 @@ def hold_out(work: Path, fold: int) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("work", type=Path, help="the folder that prepare.py filled")
+    parser.add_argument("--rounds", type=int, default=ROUNDS, help="fewer, for a quick experiment")
+    parser.add_argument("--without", default="", metavar="SOURCE", help="learn nothing from this source")
+    args = parser.parse_args()
     with ProcessPoolExecutor(FOLDS, get_context("spawn")) as pool:
-        list(pool.map(partial(hold_out, parser.parse_args().work.resolve()), range(FOLDS)))
+        list(pool.map(partial(hold_out, args.work.resolve(), args.rounds, args.without), range(FOLDS)))
 
 
 if __name__ == "__main__":

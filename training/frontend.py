@@ -103,7 +103,7 @@ def feature_bytes(frames: tf.Tensor) -> tf.Tensor:
     return tf.saturate_cast((values - BYTE_ZERO) / BYTE_STEP + 0.5, tf.uint8)
 
 
-def views_from_bytes(features: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
+def views_from_bytes(features: tf.Tensor) -> list[tf.Tensor]:
     values = tf.cast(features, tf.float32) * BYTE_STEP + BYTE_ZERO
     spectrum, envelopes = tf.split(values, [math.prod(SPECTRUM_SHAPE), -1], 1)
-    return tf.reshape(spectrum, (-1, *SPECTRUM_SHAPE)), tf.reshape(envelopes, (-1, *ENVELOPES_SHAPE))
+    return [tf.reshape(spectrum, (-1, *SPECTRUM_SHAPE, 1)), tf.reshape(envelopes, (-1, *ENVELOPES_SHAPE, 1))]

@@ -1,4 +1,4 @@
-"""Snores made from recorded breaths, of which the corpus has far more people's than of snores."""
+"""Sounds made from recorded breaths, of which the corpus has far more people's than of snores."""
 
 from collections.abc import Iterator
 
@@ -6,11 +6,11 @@ import numpy as np
 from scipy import ndimage, signal
 
 from airway import chop, flutter_cycles, rattle
-from shaping import band_pass, swell
+from shaping import band_pass, swell, wander
 from sound import MADE, RATE, TICK, Array, Label, Random, Sound, excerpt, log_uniform, unit_rms
 from teacher import Lesson
 
-GRAFTS_PER_FOLD = 1500
+GRAFTS_PER_FOLD, PUFFS_PER_FOLD = 1500, 300
 
 
 def any_moment(rng: Random, lessons: list[Lesson], length: int) -> Array:
@@ -46,3 +46,15 @@ def graft_snores(rng: Random, lessons: list[Lesson]) -> Iterator[Sound]:
         snore = unit_rms((voice * log_uniform(rng, 0.5, 5) + chopped) * vibration)
         snore += log_uniform(rng, 0.05, 0.6) * unit_rms(air * flow)
         yield Sound(unit_rms(snore), Label.SNORE, "made-graft", "grafts", MADE)
+
+
+def puffed_breaths(rng: Random, lessons: list[Lesson]) -> Iterator[Sound]:
+    """Breath that blows on the microphone. It is as low as a snore, but has no beat."""
+    breaths = [each for each in lessons if each.sound.label == Label.BREATHING]
+    for _ in range(PUFFS_PER_FOLD):
+        flow = swell(rng, int(log_uniform(rng, 0.6, 2) * RATE))
+        gusts = np.exp(rng.uniform(0.1, 0.9) * wander(rng, len(flow), log_uniform(rng, 5, 40)))
+        wind = band_pass(rng.standard_normal(len(flow)) * gusts, 30, log_uniform(rng, 50, 350))
+        puff = unit_rms(wind * flow ** rng.uniform(1, 3)) * log_uniform(rng, 0.5, 10)
+        samples = unit_rms(puff + unit_rms(any_moment(rng, breaths, len(flow)) * flow))
+        yield Sound(samples, Label.BREATHING, "made-breath", "puffs", MADE)

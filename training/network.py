@@ -10,6 +10,9 @@ from frontend import ENVELOPES_SHAPE, SPECTRUM_SHAPE
 from sound import Label
 from teacher import IMITATED
 
+# How many principal components of YAMNet's embedding the network imitates.
+EMBEDDING_AXES = 96
+
 Size = int | tuple[int, int]
 
 
@@ -58,5 +61,6 @@ def build_network() -> keras.Model:
     x = x + block(x, 128, (3, 1))
     # The mean hears what lasts, and the maximum a snore's edge or a single syllable.
     x = layers.Concatenate()([layers.AveragePooling2D((6, 1))(x), layers.MaxPooling2D((6, 1))(x)])
-    x = layers.Flatten()(block(layers.Dropout(0.1)(x), 128, 1))
-    return keras.Model([spectrum, envelopes], [layers.Dense(size)(x) for size in (len(Label), 1, IMITATED)])
+    x = layers.Flatten()(block(layers.Dropout(0.1)(x), 256, 1))
+    sizes = (len(Label), 1, IMITATED, EMBEDDING_AXES)
+    return keras.Model([spectrum, envelopes], [layers.Dense(size)(x) for size in sizes])

@@ -9,15 +9,16 @@ from pathlib import Path
 import numpy as np
 
 from corpus import FOLDS, folds_of, read_recordings, synthesise
-from dataset import write_frames
-from grafts import graft_snores
+from dataset import read_frames, trust_in, write_frames
+from grafts import graft_snores, puffed_breaths
 from hearing import hear
 from scenes import write_scenes
+from scout import emphases
 from teacher import Lesson, teach_recordings, teach_synthesised
 from yamnet import Yamnet
 
 SEED = 1
-FRAMES_PER_FOLD = 384_000
+SCOUTED_PER_FOLD, FRAMES_PER_FOLD = 19_200, 224_000
 
 
 def lessons_by_fold(corpus: Path, yamnet: Yamnet, work: Path) -> list[list[Lesson]]:
@@ -30,12 +31,22 @@ def lessons_by_fold(corpus: Path, yamnet: Yamnet, work: Path) -> list[list[Lesso
     return folds
 
 
-def prepare_fold(yamnet: Path, work: Path, fold: int, lessons: list[Lesson]) -> None:
-    folder = work / str(fold)
-    write_scenes(folder / "scenes", lessons, np.random.default_rng([SEED, fold]))
-    rng = np.random.default_rng([SEED, fold])
-    grafts = teach_synthesised(graft_snores(rng, lessons), Yamnet(yamnet))
-    write_frames(folder, [*lessons, *grafts], FRAMES_PER_FOLD, rng)
+def begin_fold(yamnet_path: Path, work: Path, fold: int, lessons: list[Lesson]) -> list[Lesson]:
+    """Writes its scenes and the scouts' frames. Returns the lessons with the grafts made from them."""
+    rng, yamnet = np.random.default_rng([SEED, fold]), Yamnet(yamnet_path)
+    write_scenes(work / f"{fold}/scenes", lessons, rng)
+    grafts = [*graft_snores(rng, lessons), *puffed_breaths(rng, lessons)]
+    lessons = [*lessons, *teach_synthesised(grafts, yamnet)]
+    trust = list(map(trust_in, lessons))
+    write_frames(work / f"{fold}/scouted", lessons, trust, SCOUTED_PER_FOLD, yamnet, rng)
+    return lessons
+
+
+def finish_fold(yamnet_path: Path, work: Path, fold: int, lessons: list[Lesson]) -> None:
+    rng, yamnet = np.random.default_rng([SEED, FOLDS + fold]), Yamnet(yamnet_path)
+    scouted = [read_frames(work / f"{part}/scouted") for part in range(FOLDS)]
+    weights = list(emphases(lessons, scouted.pop(fold), scouted))
+    write_frames(work / f"{fold}/frames", lessons, weights, FRAMES_PER_FOLD, yamnet, rng)
 
 
 def main() -> None:
@@ -46,7 +57,8 @@ def main() -> None:
     args = parser.parse_args()
     folds = lessons_by_fold(args.corpus, Yamnet(args.yamnet), args.work)
     with ProcessPoolExecutor(FOLDS, get_context("spawn")) as pool:
-        list(pool.map(partial(prepare_fold, args.yamnet, args.work), range(FOLDS), folds))
+        folds = list(pool.map(partial(begin_fold, args.yamnet, args.work), range(FOLDS), folds))
+        list(pool.map(partial(finish_fold, args.yamnet, args.work), range(FOLDS), folds))
 
 
 if __name__ == "__main__":

@@ -12,7 +12,7 @@ def read_frame(network: keras.Model, frame: tf.Tensor) -> tf.Tensor:
     """The log odds of a snore, of breathing if it is none, and of speech; its loudness; its spectrum."""
     spectrum, envelopes, level = views_of(frame)
     spectrum, envelopes = tf.expand_dims(spectrum, 3), tf.expand_dims(envelopes, 3)
-    logits, speech, _ = network([spectrum, envelopes])
+    logits, speech, *_ = network([spectrum, envelopes])
     snore, breathing, other = tf.split(logits, 3, 1)
     odds = [-tf.math.log(tf.exp(breathing - snore) + tf.exp(other - snore)), breathing - other, speech]
 

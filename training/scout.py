@@ -1,32 +1,39 @@
-"""A second opinion on the snoring recordings, in which the teacher takes some barks and words for snores."""
+"""A briefly trained network tries each fold's sounds first, and says which are worth more frames."""
 
-from pathlib import Path
+from collections.abc import Iterator
 
 import numpy as np
 from scipy import special
 
-from dataset import Frames
-from fitting import BATCH, untrained_network
+from dataset import Frames, hops_at, notes_at, trust_in
+from fitting import BATCH, train_network
 from frontend import views_from_bytes
 from sound import Array, Label
+from teacher import Lesson
 
-EVERY_NTH_FRAME = 4
+ROUNDS = 8
 
 
-def trust_in_frames(frames: Frames, held_out_weights: Path) -> Array:
-    """Near 0 for a moment's frames if the teacher and a network that never heard it both doubt its snore."""
-    network = untrained_network()
-    network.load_weights(held_out_weights)
-    rows = np.flatnonzero((frames.labels == Label.SNORE) & frames.summary.any(1))
-    # The frames of one moment share the teacher's summary.
-    moments = np.unique(frames.summary[rows], axis=0, return_inverse=True)[1]
-    heard = rows[::EVERY_NTH_FRAME]
-    batches = (views_from_bytes(frames.features[part]) for part in np.array_split(heard, len(heard) // BATCH))
-    logits = [network.predict_on_batch([view[..., None] for view in views])[0] for views in batches]
-    snore = special.softmax(np.concatenate(logits), 1)[:, Label.SNORE]
-    sums, counts = (np.bincount(moments[::EVERY_NTH_FRAME], each, len(rows)) for each in (snore, None))
-    ours = special.logit((sums + 0.5) / (counts + 1))[moments]
-    trust = np.ones(len(frames.labels))
-    trust[rows] = special.expit(2 + 2 * ours + special.logit(frames.snore[rows].clip(0.01, 0.99)))
-    trust[rows] /= trust[rows].mean()
-    return trust
+def snore_likelihoods(frames: Frames, others: list[Frames]) -> Array:
+    network = train_network(others, ROUNDS)
+    batches = np.array_split(frames.features, len(frames.labels) // BATCH)
+    logits = [network.predict_on_batch(views_from_bytes(batch))[0] for batch in batches]
+    return np.asarray(special.softmax(np.concatenate(logits), 1)[:, Label.SNORE])
+
+
+def emphases(lessons: list[Lesson], frames: Frames, others: list[Frames]) -> Iterator[Array]:
+    """For each labelled tick of the lessons that `frames` were drawn from. The scout learns from `others`."""
+    likelihoods = snore_likelihoods(frames, others)
+    for index, lesson in enumerate(lessons):
+        is_snore, own = lesson.sound.label == Label.SNORE, frames.lessons == index
+        heard, size = likelihoods[own], len(lesson.notes.snore)
+        # A moment has few frames, so those of the whole sound speak for it too.
+        overall = (heard.sum() + (0.5 if is_snore else 0.1)) / (len(heard) + 1)
+        sums, counts = (np.bincount(frames.hops[own], each, size) for each in (heard, None))
+        snore = ((sums + 2 * overall) / (counts + 2))[hops_at(lesson, lesson.ticks)]
+        if is_snore:
+            # What both the scout and the teacher doubt is rather a bark or a word.
+            taught = special.logit(np.clip(notes_at(lesson, lesson.ticks).snore, 0.01, 0.99))
+            yield trust_in(lesson) * special.expit(3 + special.logit(snore) + taught)
+        else:
+            yield (snore + 0.02) ** 0.7

@@ -1,6 +1,6 @@
 """The teacher: a classifier on what YAMNet and Whisper hear in the dry sound, each erring elsewhere."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from typing import NamedTuple
 
 import numpy as np
@@ -41,12 +41,18 @@ def audible_ticks(samples: Array) -> Array:
     return np.flatnonzero(levels > np.clip(over_own_noise, levels.max() - 25, levels.max() - 6))
 
 
-def components(rows: Array, count: int) -> Array:
-    """Half-whitened principal components, the largest first."""
-    centred = rows - rows.mean(0)
+def principal_components(sample: Array, count: int) -> Callable[[Array], Array]:
+    """Projects rows on the sample's largest axes, in order and half whitened."""
+    mean = sample.mean(0)
+    centred = sample - mean
     variances, axes = np.linalg.eigh(centred.T @ centred)
-    projected = (centred @ (axes[:, -count:] / variances[-count:] ** 0.25))[:, ::-1]
-    return np.asarray(projected / projected.std())
+    axes = (axes[:, -count:] / variances[-count:] ** 0.25)[:, ::-1].copy()
+    axes /= (centred @ axes).std()
+    return lambda rows: np.asarray((rows - mean) @ axes)
+
+
+def components(rows: Array, count: int) -> Array:
+    return principal_components(rows, count)(rows)
 
 
 def at_hops(sound: Sound, by_tick: Array, reach: int) -> Array:
