@@ -21,8 +21,8 @@ const WAIT_TICKS = HOP_TICKS + FUTURE_TICKS;
 const MIN_EDGE_PROBABILITY = 0.1;
 /** Under this, what a snore frame holds may be a word next to the snore. */
 const MIN_CLEAR_PROBABILITY = 0.7;
-/** How much less evidence is needed while snoring is under way, and for a sound like tonight's snores. */
-const EXPECTED_LOG_ODDS = 2;
+/** How much less evidence is needed while snoring is under way. */
+const UNDER_WAY_LOG_ODDS = 1;
 /** Snoring must pass unaided this often, or one false alarm could feed itself all night. */
 const UNAIDED_EVERY_TICKS = toTicks(60);
 const SPEECH_PROBABILITY = 0.5;
@@ -76,10 +76,18 @@ export function createRhythmClassifier(network: Network, rule: Rule = RULE): Cla
     return logOdds;
   }
 
-  function allowanceFor({ tick, bands }: HeardFrame): number {
+  function allowanceFor({ tick }: HeardFrame): number {
     const isUnderWay =
       tick - lastSnoreTick <= PAST_TICKS && tick - lastUnaidedTick <= UNAIDED_EVERY_TICKS;
-    return EXPECTED_LOG_ODDS * (isUnderWay ? 1 : known.likeness(bands));
+    return isUnderWay ? UNDER_WAY_LOG_ODDS : 0;
+  }
+
+  /** A sound like tonight's proven snores needs less to be plain. */
+  function weighAsProof({ tick, bands }: HeardFrame, logOdds: number, isClear: boolean): void {
+    if (logOdds >= rule.plainFrom * (1 - known.likeness(bands))) proof.hearPlain(tick);
+    if (logOdds < rule.lastingFrom) return;
+    proof.hearLikely(tick);
+    if (isClear && proof.reaches(tick)) known.learn(bands);
   }
 
   function settleNext(): Verdict {
@@ -102,8 +110,7 @@ export function createRhythmClassifier(network: Network, rule: Rule = RULE): Cla
     lastSnoreTick = frame.tick;
     if (toProbability(logOdds) >= SNORE_CONFIDENCE) {
       lastUnaidedTick = frame.tick;
-      proof.hear(frame.tick, logOdds >= rule.plainFrom * (1 - known.likeness(frame.bands)));
-      if (proof.reaches(frame.tick) && !verdict.isDoubtful) known.learn(frame.bands);
+      weighAsProof(frame, logOdds, !verdict.isDoubtful);
     }
     verdict.awaitsProof = !proof.reaches(frame.tick);
     return verdict;

@@ -6,7 +6,7 @@ export const PAST_TICKS = toTicks(15);
 export const FUTURE_TICKS = toTicks(10);
 /** Under this, no rhythm makes a frame a snore, so talk between snores is never raised to one. */
 export const MIN_OWN_PROBABILITY = 0.4;
-export const BREATH_TICKS = toTicks(2.5);
+const BREATH_TICKS = toTicks(2.5);
 /** This long before and after a snore, the sleeper is breathing out or resting. */
 const REST_FROM_TICKS = toTicks(1.5);
 const REST_UNTIL_TICKS = toTicks(2);
@@ -17,7 +17,9 @@ export type Evidence = ReturnType<typeof evidenceFor>;
 export type Weights = Evidence & { bias: number };
 
 export interface Rule extends Weights {
-  /** The log odds from which a snore is plain, and so proves the snoring around it. */
+  /** The log odds from which snores prove the snoring around them, if they go on. */
+  lastingFrom: number;
+  /** The log odds from which one is enough. */
   plainFrom: number;
 }
 

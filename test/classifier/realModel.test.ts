@@ -23,6 +23,7 @@ import {
   synthesiseNight,
 } from '@/tools/simulation/sounds';
 import { SENSITIVITIES } from '@/types/detection';
+import { joinSamples } from '@/utils/pcm';
 
 import { listen, loudestSample, tone } from '../detection/listen';
 
@@ -192,6 +193,20 @@ if (!corpus) console.warn(`Skipped: ${title}, since SNORE_CORPUS is not set.`);
       expectNoTalk(await hear(scene), scene);
     }
   });
+
+  it.each([36, 42, 48])(
+    'counts snoring under recorded speech at %d dB, and keeps no clip of it',
+    async (db) => {
+      const readers = everyNth(1).filter(
+        ({ kind, file }) => kind === 'speech' && /librosa/.test(file),
+      );
+      const talk = joinSamples(await Promise.all(readers.map(({ path }) => readAudio(path))));
+      const cues = [...snoring(8, 28, { db: 56 }), { atSec: 5, samples: setLevel(talk, db) }];
+      const { snoreMin, clips } = await hear({ seconds: 45, cues });
+      expect(60 * snoreMin).toBeGreaterThan(22);
+      expect(clips.length).toBe(0);
+    },
+  );
 
   it('scores 0 for a night of birds, engines and voices outside', async () => {
     const heard = await hear(await nightByOpenWindow(everyNth(12), 1, 0.6));

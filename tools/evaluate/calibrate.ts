@@ -5,12 +5,13 @@ import { join } from 'node:path';
 import type { Rule } from '@/detection/classifier/rhythmEvidence';
 
 import { formatTable, isWrong, mistakesOf } from './figures';
-import { cutShort, fitRhythm, isAsRecorded } from './fitRhythm';
+import { fitRhythm, isAsRecorded } from './fitRhythm';
 import { type NotedTrial, replay } from './readings';
 
-/** The shares of recordings that may be accused, if they went on all night and if they soon end. */
+/** The shares of recordings that may pass for snoring: beside a real snorer, all night, and briefly. */
 const MAY_ACCUSE = {
-  lasting: { breathing: 0.01, other: 0.03 },
+  beside: { breathing: 0.03, other: 0.03 },
+  lasting: { breathing: 0.01, other: 0.02 },
   brief: { breathing: 0.003, other: 0.003 },
 };
 const STEP = 0.1;
@@ -49,17 +50,19 @@ async function main(): Promise<void> {
   if (recorded.length === 0) throw new Error('Name the readings that cross_validate.py wrote.');
 
   const fitted = fitRhythm(trials);
-  // What lasts needs no plain snore, which is as if every snore were plain.
-  const lenient = { ...fitted, bias: fitted.bias + 6, plainFrom: 0 };
-  const lasting = await tighten(lenient, ['bias', -STEP], recorded, MAY_ACCUSE.lasting);
+  // A trial is too short to last, so a plain snore stands in for each weaker kind of proof.
+  const lenient = { ...fitted, bias: fitted.bias + 6, lastingFrom: 0, plainFrom: 0 };
+  const beside = await tighten(lenient, ['bias', -STEP], recorded, MAY_ACCUSE.beside);
+  const lasting = await tighten(beside, ['plainFrom', STEP], recorded, MAY_ACCUSE.lasting);
+  lasting.lastingFrom = lasting.plainFrom;
   const rule = await tighten(lasting, ['plainFrom', STEP], recorded, MAY_ACCUSE.brief);
   writeFileSync(OUTPUT, `${JSON.stringify(rule, null, 2)}\n`);
 
   const contrived = trials.filter((trial) => !isAsRecorded(trial));
   const outcomes = {
+    Beside: await replayAll(recorded, beside),
     Lasting: await replayAll(recorded, lasting),
     Brief: await replayAll(recorded, rule),
-    Once: await replayAll(recorded.map(cutShort), rule),
     Contrived: await replayAll(contrived, lasting),
   };
   console.log(formatTable('In cross-validation', outcomes, mistakesOf));

@@ -42,7 +42,7 @@ function bagsOf({ label, snoresAt, readings }: NotedTrial, falseAlarmCost: numbe
 }
 
 /** The seconds around a trial's middle snore, or its loudest sound. */
-export function cutShort(trial: NotedTrial): NotedTrial {
+function cutShort(trial: NotedTrial): NotedTrial {
   const { label, snoresAt, readings } = trial;
   const loudness = ([sec, ...output]: number[]) =>
     toHeardFrame(sec!, Float32Array.from(output)).loudness;
