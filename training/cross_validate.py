@@ -15,15 +15,13 @@ from scenes import LENGTH
 from sound import RATE
 
 
-def hold_out(work: Path, rounds: int, without: str, fold: int) -> None:
-    folder, suffix = work / str(fold), f"-without-{without}" if without else ""
+def hold_out(work: Path, rounds: int, fold: int) -> None:
+    folder = work / str(fold)
     others = [read_frames(work / f"{part}/frames") for part in range(FOLDS) if part != fold]
-    if without and not any(without in part.sources for part in others):
-        raise SystemExit(f"No recording has the source {without!r}.")
-    write_snore_network(train_network(others, rounds, without), folder / f"held-out{suffix}.tflite")
+    write_snore_network(train_network(others, rounds), folder / "held-out.tflite")
     options = [
-        f"--model={folder}/held-out{suffix}.tflite",
-        f"--readings={folder}/readings{suffix}",
+        f"--model={folder}/held-out.tflite",
+        f"--readings={folder}/readings",
         f"--seconds={LENGTH / RATE}",
     ]
     command = ["npm", "run", "-s", "evaluate", "--", str(folder / "scenes"), *options]
@@ -34,10 +32,9 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("work", type=Path, help="the folder that prepare.py filled")
     parser.add_argument("--rounds", type=int, default=ROUNDS, help="fewer, for a quick experiment")
-    parser.add_argument("--without", default="", metavar="SOURCE", help="learn nothing from this source")
     args = parser.parse_args()
     with ProcessPoolExecutor(FOLDS, get_context("spawn")) as pool:
-        list(pool.map(partial(hold_out, args.work.resolve(), args.rounds, args.without), range(FOLDS)))
+        list(pool.map(partial(hold_out, args.work.resolve(), args.rounds), range(FOLDS)))
 
 
 if __name__ == "__main__":
