@@ -19,6 +19,8 @@ import {
 const WAIT_TICKS = HOP_TICKS + FUTURE_TICKS;
 /** Under this, a frame beside a snore holds some other sound, which must stay out of the clips. */
 const MIN_EDGE_PROBABILITY = 0.1;
+/** Once snoring is proven, its rhythm can vouch for a weaker breath too. */
+const MIN_EXPECTED_PROBABILITY = 0.25;
 /** Under this, what a snore frame holds may be a word next to the snore. */
 const MIN_CLEAR_PROBABILITY = 0.7;
 /** How much less evidence is needed while snoring is under way. */
@@ -69,7 +71,8 @@ export function createRhythmClassifier(network: Network, rule: Rule = RULE): Cla
   function bestLogOdds(overlapping: JudgedFrame[]): number {
     let logOdds = -Infinity;
     for (const each of overlapping) {
-      if (each.snore < MIN_OWN_PROBABILITY) continue;
+      const least = proof.reaches(each.tick) ? MIN_EXPECTED_PROBABILITY : MIN_OWN_PROBABILITY;
+      if (each.snore < least) continue;
       each.rhythmLogOdds ??= weigh(evidenceFor(each, heard), rule);
       logOdds = Math.max(logOdds, each.rhythmLogOdds);
     }

@@ -4,7 +4,7 @@ import { CERTAIN, type HeardFrame } from './heardFrame';
 /** No frame further away is evidence. Many people snore only on every other breath. */
 export const PAST_TICKS = toTicks(15);
 export const FUTURE_TICKS = toTicks(10);
-/** Under this, no rhythm makes a frame a snore, so talk between snores is never raised to one. */
+/** Under this, no rhythm makes a frame the first snore. */
 export const MIN_OWN_PROBABILITY = 0.4;
 const BREATH_TICKS = toTicks(2.5);
 /** This long before and after a snore, the sleeper is breathing out or resting. */
