@@ -13,3 +13,13 @@ function placeholdersByKey(texts, prefix = '', found = {}) {
 test('Korean has every English text, with the same values in it', () => {
   expect(placeholdersByKey(resources.ko)).toEqual(placeholdersByKey(resources.en));
 });
+
+test.each([
+  ['en', 'noisy room'],
+  ['ko', '시끄러운 방'],
+])('in %s, only High sensitivity is advised for a noisy room', (language, noisyRoom) => {
+  const advice = Object.entries(resources[language].settings.sensitivity);
+  expect(advice.filter(([, text]) => text.includes(noisyRoom)).map(([key]) => key)).toEqual([
+    'high',
+  ]);
+});
