@@ -1,4 +1,4 @@
-import { EVERY_SOUND_A_SNORE } from '@/tools/simulation/listen';
+import { scriptedClassifier } from '@/test/fakes/scriptedClassifier';
 
 import {
   type Burst,
@@ -13,12 +13,7 @@ import {
 /** Every sound is a snore, and those before `provenSec` await proof. */
 const provingAt = (provenSec: number, more = {}) => ({
   classifier: {
-    ...EVERY_SOUND_A_SNORE,
-    classify: async (frame) =>
-      (await EVERY_SOUND_A_SNORE.classify(frame)).map((verdict) => ({
-        ...verdict,
-        awaitsProof: frame.startSec < provenSec,
-      })),
+    ...scriptedClassifier(({ startSec }) => (startSec < provenSec ? 'unclear' : 'snore')),
     ...more,
   },
 });

@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 
 import { i18n } from '@/i18n';
-import { DETECTOR_VERSION } from '@/types/detection';
 
 import { freshApp } from '../support/app';
 import { addNights, nightRecord } from '@/tools/simulation/records';
@@ -47,7 +46,7 @@ describe('the CSV', () => {
         Woke: '',
         'Room (dB)': '30',
         Nudges: 'Off',
-        'Detector version': String(DETECTOR_VERSION),
+        'Detector version': '3',
       },
     ]);
   });
