@@ -23,6 +23,7 @@ def hold_out(work: Path, rounds: int, fold: int) -> None:
         f"--model={folder}/held-out.tflite",
         f"--readings={folder}/readings",
         f"--seconds={LENGTH / RATE}",
+        "--every-bedroom",
     ]
     command = ["npm", "run", "-s", "evaluate", "--", str(folder / "scenes"), *options]
     subprocess.run(command, cwd=Path(__file__).parent, check=True)

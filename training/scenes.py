@@ -15,7 +15,7 @@ from shaping import filtered
 from sound import MADE, RATE, TICK, Array, Label, Random, Sound, excerpt, log_uniform, tick_levels
 from teacher import TALK, Lesson
 
-SCENE_TICKS = 240
+SCENE_TICKS = 400
 LENGTH = SCENE_TICKS * TICK
 
 

@@ -51,6 +51,16 @@ describe('playing a recording', () => {
     expect(recallBySnorer(outcomes)).toEqual([['a', '100.0%']]);
   });
 
+  it('plays any other sound in one bedroom, or in all if asked', () => {
+    const file = { label: 'other', gainDb: 0, snoresAt: [] };
+    const bedrooms = (inEveryBedroom) =>
+      Array.from(
+        trialsOf(file, twoSnores, { seconds: 0, seed: 1, inEveryBedroom }),
+        ([trial]) => trial.bedroom,
+      );
+    expect([bedrooms(false), bedrooms(true)]).toEqual([['far'], ['near', 'far', 'fan']]);
+  });
+
   it('never takes a failed classifier for one that accuses nobody', async () => {
     const broken = { ...EVERY_SOUND_A_SNORE, classify: () => Promise.reject(new Error()) };
     await expect(play('other', broken)).rejects.toThrow('failed on a.wav');

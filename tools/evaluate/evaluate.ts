@@ -17,6 +17,7 @@ const USAGE = `Usage: npm run -s evaluate -- CORPUS_FOLDER [options]
   --wrong          list every mistake
   --voices         instead, pair off the snorers and test telling them apart
   --seconds N      how long each recording goes on (40)
+  --every-bedroom  play each recording in all three bedrooms, as snorers always are
   --model FILE     a network to try in place of the shipped one
   --readings FILE  write each trial and its frames' readings as a line of JSON`;
 /** A shorter cut holds no whole breath, so repeating it would make up a rhythm. */
@@ -35,6 +36,7 @@ function readArguments() {
         wrong: { type: 'boolean' },
         voices: { type: 'boolean' },
         seconds: { type: 'string', default: '40' },
+        'every-bedroom': { type: 'boolean' },
         model: { type: 'string', default: networkPath('snore') },
         readings: { type: 'string' },
         help: { type: 'boolean', short: 'h' },
@@ -69,7 +71,8 @@ async function main(): Promise<void> {
   const peers: Outcome[] = [];
   for (const [seed, file] of corpus.entries()) {
     if (file.seconds < MIN_RECORDING_SEC) continue;
-    for (const [trial, audio] of trialsOf(file, await readAudio(file.path), { seconds, seed })) {
+    const staging = { seconds, seed, inEveryBedroom: values['every-bedroom'] };
+    for (const [trial, audio] of trialsOf(file, await readAudio(file.path), staging)) {
       const readings: Reading[] = [];
       ours.push(await outcomeOf(trial, audio, await notingReadings(model, readings)));
       if (yamnet) peers.push(await outcomeOf(trial, audio, yamnet));

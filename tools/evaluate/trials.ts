@@ -19,11 +19,17 @@ export interface Outcome extends Trial {
   episodes: Span[];
 }
 
-/** A snorer sleeps in every bedroom. Anything else is played in one, chosen by `seed`. */
+interface Staging {
+  seconds: number;
+  seed: number;
+  /** Otherwise only a snorer sleeps in every bedroom, and `seed` chooses one for anything else. */
+  inEveryBedroom?: boolean;
+}
+
 export function* trialsOf(
   { file, label, kind, group, gainDb, snoresAt: marks }: CorpusFile,
   recorded: Float32Array,
-  { seconds, seed }: { seconds: number; seed: number },
+  { seconds, seed, inEveryBedroom }: Staging,
 ): Generator<[Trial, Float32Array]> {
   const random = seededRandom(seed);
   const isSnorer = label === 'snore';
@@ -31,7 +37,8 @@ export function* trialsOf(
     samples: recorded,
     snoresAt: isSnorer && marks.length === 0 ? loudPeaks(recorded) : marks,
   };
-  for (const bedroom of isSnorer ? BEDROOMS : [BEDROOMS[seed % BEDROOMS.length]!]) {
+  const bedrooms = isSnorer || inEveryBedroom ? BEDROOMS : [BEDROOMS[seed % BEDROOMS.length]!];
+  for (const bedroom of bedrooms) {
     const { samples, snoresAt } = goOn(once, seconds, random);
     const played = { bedroom: bedroom.name, seconds: samples.length / SAMPLE_RATE, snoresAt };
     yield [{ file, label, kind, group, ...played }, heardIn(bedroom, samples, random, gainDb)];
