@@ -1,7 +1,7 @@
 import type { Voice, Voiceprint } from './voices';
 
 /** Stored with each recording. It rises with every release that would score a night differently. */
-export const DETECTOR_VERSION = 3;
+export const DETECTOR_VERSION = 4;
 
 /** All audio in the app is mono float32 at this rate. */
 export const SAMPLE_RATE = 16_000;

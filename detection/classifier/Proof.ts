@@ -5,6 +5,8 @@ import { FRAME_TICKS, toTicks } from '../ticks';
 const LASTING = { ticks: toTicks(100), withinTicks: toTicks(600) };
 /** A breath stands for the time since the one before, up to this, so an uneven snorer needs ten. */
 const SLOW_BREATH_TICKS = toTicks(10);
+/** Snoring comes in bouts, so this soon after a proof one likely snore is the next. */
+const EXPECTED_TICKS = toTicks(1800);
 
 /** Whether someone is surely snoring about now: there was a plain snore, or likely ones went on. */
 export class Proof {
@@ -20,7 +22,8 @@ export class Proof {
   hearLikely(tick: number): void {
     if (tick - this.lastTick > FRAME_TICKS) this.addBreath(tick);
     this.lastTick = tick;
-    if (this.lastedTicks >= LASTING.ticks) this.provenTick = tick;
+    const isExpected = tick - this.provenTick <= EXPECTED_TICKS;
+    if (isExpected || this.lastedTicks >= LASTING.ticks) this.provenTick = tick;
   }
 
   reaches(tick: number): boolean {

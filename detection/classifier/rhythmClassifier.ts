@@ -3,12 +3,15 @@ import type { Classifier, Network, Verdict } from '@/types/classifier';
 
 import { SNORE_CONFIDENCE } from '../Pipeline';
 import { HOP_TICKS, toTicks } from '../ticks';
+import { Commotion } from './Commotion';
 import { type HeardFrame, toHeardFrame, toProbability } from './heardFrame';
 import { KnownSnore } from './KnownSnore';
 import { Proof } from './Proof';
 import {
   evidenceFor,
   FUTURE_TICKS,
+  isAsLoudAsSnores,
+  MIN_CLEAR_PROBABILITY,
   MIN_OWN_PROBABILITY,
   PAST_TICKS,
   type Rule,
@@ -19,10 +22,8 @@ import {
 const WAIT_TICKS = HOP_TICKS + FUTURE_TICKS;
 /** Under this, a frame beside a snore holds some other sound, which must stay out of the clips. */
 const MIN_EDGE_PROBABILITY = 0.1;
-/** Once snoring is proven, its rhythm can vouch for a weaker breath too. */
-const MIN_EXPECTED_PROBABILITY = 0.25;
-/** Under this, what a snore frame holds may be a word next to the snore. */
-const MIN_CLEAR_PROBABILITY = 0.7;
+/** Snoring that is proven or under way vouches for a weaker breath too, most of all for a loud one. */
+const MIN_VOUCHED_PROBABILITY = { any: 0.25, loud: 0.05 };
 /** How much less evidence is needed while snoring is under way. */
 const UNDER_WAY_LOG_ODDS = 1;
 /** Snoring must pass unaided this often, or one false alarm could feed itself all night. */
@@ -62,45 +63,55 @@ export function createRhythmClassifier(network: Network, rule: Rule = RULE): Cla
   const heard: JudgedFrame[] = [];
   const known = new KnownSnore();
   const proof = new Proof();
+  const commotion = new Commotion();
   /** How many of the frames heard have their verdict. */
   let settled = 0;
   let lastSnoreTick = -Infinity;
   let lastUnaidedTick = -Infinity;
 
+  const isUnderWay = ({ tick }: HeardFrame) =>
+    tick - lastSnoreTick <= PAST_TICKS && tick - lastUnaidedTick <= UNAIDED_EVERY_TICKS;
+
+  function mayBeSnore(frame: HeardFrame): boolean {
+    const { snore, speech, tick } = frame;
+    if (snore >= MIN_OWN_PROBABILITY) return true;
+    if (snore < MIN_VOUCHED_PROBABILITY.loud) return false;
+    if (!isUnderWay(frame) && !proof.reaches(tick)) return false;
+    if (snore >= MIN_VOUCHED_PROBABILITY.any) return true;
+    return speech < SPEECH_PROBABILITY && isAsLoudAsSnores(frame, heard);
+  }
+
   /** A snore's first and last frames hold too little of it to be sure of, so the best one speaks. */
   function bestLogOdds(overlapping: JudgedFrame[]): number {
     let logOdds = -Infinity;
     for (const each of overlapping) {
-      const least = proof.reaches(each.tick) ? MIN_EXPECTED_PROBABILITY : MIN_OWN_PROBABILITY;
-      if (each.snore < least) continue;
+      if (!mayBeSnore(each)) continue;
       each.rhythmLogOdds ??= weigh(evidenceFor(each, heard), rule);
       logOdds = Math.max(logOdds, each.rhythmLogOdds);
     }
     return logOdds;
   }
 
-  function allowanceFor({ tick }: HeardFrame): number {
-    const isUnderWay =
-      tick - lastSnoreTick <= PAST_TICKS && tick - lastUnaidedTick <= UNAIDED_EVERY_TICKS;
-    return isUnderWay ? UNDER_WAY_LOG_ODDS : 0;
-  }
-
-  /** A sound like tonight's proven snores needs less to be plain. */
-  function weighAsProof({ tick, bands }: HeardFrame, logOdds: number, isClear: boolean): void {
-    if (logOdds >= rule.plainFrom * (1 - known.likeness(bands))) proof.hearPlain(tick);
+  /** To be plain takes more in a busy room, and less for a sound like tonight's earlier snores. */
+  function weighAsProof(frame: HeardFrame, logOdds: number, isClear: boolean): void {
+    const plainFrom = rule.plainFrom + rule.whenBusy * commotion.level;
+    if (logOdds >= plainFrom * (1 - known.likeness(frame))) proof.hearPlain(frame.tick);
     if (logOdds < rule.lastingFrom) return;
-    proof.hearLikely(tick);
-    if (isClear && proof.reaches(tick)) known.learn(bands);
+    proof.hearLikely(frame.tick);
+    if (isClear && (logOdds >= rule.plainFrom || proof.reaches(frame.tick))) known.learn(frame);
   }
 
   function settleNext(): Verdict {
     const frame = heard[settled++]!;
-    if (frame.snore < MIN_EDGE_PROBABILITY) return verdictOn(frame, frame.snore);
+    commotion.hear(frame);
+    if (frame.snore < MIN_EDGE_PROBABILITY && !mayBeSnore(frame))
+      return verdictOn(frame, frame.snore);
     const overlapping = heard
       .slice(Math.max(0, settled - 2), settled + 1)
       .filter(({ tick }) => Math.abs(tick - frame.tick) <= HOP_TICKS);
     const logOdds = bestLogOdds(overlapping);
-    const verdict = verdictOn(frame, toProbability(logOdds + allowanceFor(frame)));
+    const allowance = isUnderWay(frame) ? UNDER_WAY_LOG_ODDS : 0;
+    const verdict = verdictOn(frame, toProbability(logOdds + allowance));
     if (verdict.snore < SNORE_CONFIDENCE) return verdict;
 
     verdict.hasSpeech ||= isAmidTalk(frame, heard);

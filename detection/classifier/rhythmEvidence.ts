@@ -10,8 +10,12 @@ const BREATH_TICKS = toTicks(2.5);
 /** This long before and after a snore, the sleeper is breathing out or resting. */
 const REST_FROM_TICKS = toTicks(1.5);
 const REST_UNTIL_TICKS = toTicks(2);
-/** Each mean counts this many frames of doubt too, which only a sound that comes again outweighs. */
-const DOUBT = 2;
+/** Each mean counts this many frames of doubt too. More would wrong a slow breather's short snores. */
+const DOUBT = 0.5;
+/** Under this, what a snore frame holds may be a word next to the snore. */
+export const MIN_CLEAR_PROBABILITY = 0.7;
+/** About 4 dB, as the log of a ratio of loudness. */
+const AS_LOUD = 2;
 
 export type Evidence = ReturnType<typeof evidenceFor>;
 export type Weights = Evidence & { bias: number };
@@ -21,6 +25,8 @@ export interface Rule extends Weights {
   lastingFrom: number;
   /** The log odds from which one is enough. */
   plainFrom: number;
+  /** How much more that takes in a busy room. */
+  whenBusy: number;
 }
 
 /**
@@ -57,6 +63,18 @@ export function evidenceFor(frame: HeardFrame, heard: HeardFrame[]) {
     length: Math.log(1 + inThisBreath),
     noRest: Math.log(1 + 3 * inTheRests),
   };
+}
+
+/** Whether `frame` is about as loud as the clear snores around it, which a breath out seldom is. */
+export function isAsLoudAsSnores(frame: HeardFrame, heard: HeardFrame[]): boolean {
+  let margin = 0;
+  for (let index = 0; index < heard.length; index++) {
+    const { tick, snore, loudness } = heard[index]!;
+    const later = tick - frame.tick;
+    if (snore < MIN_CLEAR_PROBABILITY || later > FUTURE_TICKS || later < -PAST_TICKS) continue;
+    margin += Math.log(frame.loudness / loudness) + AS_LOUD;
+  }
+  return margin > 0;
 }
 
 /** The log odds of a snore. */

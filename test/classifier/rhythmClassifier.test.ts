@@ -4,9 +4,16 @@ import { createRhythmClassifier } from '@/detection/classifier/rhythmClassifier'
 const toLogOdds = (probability) => Math.log(probability / (1 - probability));
 
 /** The samples are the frame's reading, and the network only hands them on. */
-const frameOf = ({ startSec, snore, speech = 0.01, loudness = 0, bands = [1, -1] }) => ({
+const frameOf = ({
   startSec,
-  samples: Float32Array.of(toLogOdds(snore), -1, toLogOdds(speech), loudness, ...bands),
+  snore,
+  breathing = 0.27,
+  speech = 0.01,
+  loudness = 0,
+  bands = [1, -1],
+}) => ({
+  startSec,
+  samples: Float32Array.of(...[snore, breathing, speech].map(toLogOdds), loudness, ...bands),
 });
 /** Near the shipped ones, but fixed, so that these cases outlive a calibration. */
 const RULE = {
@@ -15,9 +22,10 @@ const RULE = {
   comesAgain: 1.05,
   length: -2.05,
   noRest: -1.5,
-  bias: -3.2,
-  lastingFrom: 1,
-  plainFrom: 6,
+  bias: -4.4,
+  lastingFrom: 1.5,
+  plainFrom: 4,
+  whenBusy: 4,
 };
 const scriptedClassifier = () => createRhythmClassifier((reading) => reading, RULE);
 
@@ -26,7 +34,9 @@ const sound = (atSec, probabilities, more = {}) =>
   probabilities.map((snore, index) => ({ startSec: atSec + index / 2, snore, ...more }));
 
 const LIKELY = [0.93, 0.93, 0.93];
+const CERTAIN = [0.999, 0.999];
 const SURE = [0.99, 0.99, 0.99];
+const FAINTLY_LIKELY = [0.77, 0.77];
 const UNCLEAR = [0.7, 0.7];
 const breaths = (times, probabilities, more?) =>
   times.flatMap((atSec) => sound(atSec, probabilities, more));
@@ -104,6 +114,20 @@ describe('rhythm', () => {
     expect(await snoresAmong(frames)).toEqual(startsOf(frames));
   });
 
+  it.each([
+    ['a loud, breathy snore', {}, 2],
+    ['no quieter breath out', { loudness: -3 }, 0],
+    ['no word', { speech: 0.8 }, 0],
+  ])('vouches for %s between slow snores', async (_, more, count) => {
+    const frames = [...breaths([0, 8, 24, 32], SURE), ...sound(16, [0.08, 0.15], more)];
+    expect((await snoresAmong(frames)).filter((sec) => sec >= 16 && sec < 24)).toHaveLength(count);
+  });
+
+  it('finds the weak snores while the others still await proof', async () => {
+    const frames = [...breaths([0, 4, 12, 16], LIKELY), ...sound(8, [0.3, 0.3])];
+    expect(await startsWhere(frames, ({ awaitsProof }) => awaitsProof)).toHaveLength(frames.length);
+  });
+
   it('includes the doubtful first and last frames of a snore', async () => {
     const frames = breaths([0, 5, 10], [0.2, ...SURE, 0.4]);
     expect(await snoresAmong(frames)).toEqual(startsOf(frames));
@@ -120,9 +144,9 @@ describe('rhythm', () => {
     expect(startsOf(verdicts.filter((each) => isSnore(each) && each.isDoubtful))).toEqual([6]);
   });
 
-  it('leaves out talk that touches a snore, and a doubtful sound between snores', async () => {
+  it('leaves out talk that touches a snore, and a faint, doubtful sound between snores', async () => {
     const snores = breaths([0, 5, 10, 15], SURE);
-    const others = [...sound(6.5, [0.02, 0.02]), ...sound(12.5, [0.2, 0.2])];
+    const others = [...sound(6.5, [0.02, 0.02]), ...sound(12.5, [0.2, 0.2], { loudness: -3 })];
     expect(await snoresAmong([...snores, ...others])).toEqual(startsOf(snores));
   });
 });
@@ -153,7 +177,7 @@ describe('proof', () => {
   });
 
   it('never comes from faintly likely sounds, as of a heavy breather, however long', async () => {
-    const frames = breaths(paced(0, 500), [0.72, 0.72]);
+    const frames = breaths(paced(0, 500), FAINTLY_LIKELY);
     expect((await snoresAmong(frames)).length).toBeGreaterThan(900);
     expect(await provenAmong(frames)).toEqual([]);
   });
@@ -166,12 +190,48 @@ describe('proof', () => {
 
   it.each([
     ['holds for a sleeper who then turns over and sounds different', 12, 200, unlike, 9],
-    ['runs out for other sounds', 12, 400, unlike, 0],
+    ['lets a short bout within half an hour prove itself', 1, 1700, unlike, 9],
+    ['runs out for other sounds', 12, 1900, unlike, 0],
     ['holds all night for the same sound', 12, 9000, {}, 9],
     ['does not hold all night after one snore', 1, 9000, {}, 0],
   ])('%s', async (_, snores, atSec, more, count) => {
-    const frames = [...breaths(paced(0, snores), SURE), ...breaths(paced(atSec, 3), LIKELY, more)];
+    const frames = [
+      ...breaths(paced(0, snores), CERTAIN),
+      ...breaths(paced(atSec, 3), LIKELY, more),
+    ];
     expect((await provenAmong(frames)).filter((sec) => sec >= atSec)).toHaveLength(count);
+  });
+
+  it('reaches only five minutes for faintly likely sounds', async () => {
+    const frames = [...sound(0, CERTAIN), ...breaths(paced(40, 200), FAINTLY_LIKELY, unlike)];
+    expect((await provenAmong(frames)).at(-1)).toBe(300.5);
+  });
+
+  it('comes as surely from a slow breather’s short snores', async () => {
+    const frames = breaths(paced(0, 20, 12), [0.87, 0.87]);
+    expect((await provenAmong(frames))[0]).toBe(120);
+  });
+
+  describe('in a busy room', () => {
+    const noises = (untilSec, more?) => breaths(paced(0, untilSec / 4), [0.01, 0.01, 0.01], more);
+    const bout = (atSec, more?) => breaths(paced(atSec, 8), [0.98, 0.98, 0.98], more);
+
+    it.each([
+      ['does not come from one short bout', noises(600), bout(620), 0],
+      ['comes from a still plainer one', noises(600), breaths(paced(620, 3), CERTAIN), 6],
+      ['is as easy as before, once the room is quiet', noises(600), bout(2400), 24],
+      ['is no harder after mere breathing', noises(600, { breathing: 0.95 }), bout(620), 24],
+    ])('%s', async (_, before, snores, count) => {
+      expect(await provenAmong([...before, ...snores])).toHaveLength(count);
+    });
+
+    it.each([
+      ['comes when the same sound returns', {}, 24],
+      ['does not come from a second, different sound', unlike, 0],
+    ])('%s', async (_, more, count) => {
+      const frames = [...noises(4100, { loudness: -9 }), ...bout(602), ...bout(4002, more)];
+      expect(await provenAmong(frames)).toHaveLength(count);
+    });
   });
 });
 

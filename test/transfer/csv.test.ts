@@ -46,7 +46,7 @@ describe('the CSV', () => {
         Woke: '',
         'Room (dB)': '30',
         Nudges: 'Off',
-        'Detector version': '3',
+        'Detector version': '4',
       },
     ]);
   });

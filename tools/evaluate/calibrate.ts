@@ -5,14 +5,16 @@ import { join } from 'node:path';
 import type { Rule } from '@/detection/classifier/rhythmEvidence';
 
 import { formatTable, isWrong, mistakesOf } from './figures';
-import { fitRhythm, isAsRecorded } from './fitRhythm';
+import { fitRhythm, isAsRecorded, rounded } from './fitRhythm';
 import { type NotedTrial, replay } from './readings';
 
 /** The shares of recordings that may pass for snoring: beside a real snorer, all night, and briefly. */
 const MAY_ACCUSE = {
-  beside: { breathing: 0.03, other: 0.03 },
-  lasting: { breathing: 0.01, other: 0.02 },
-  brief: { breathing: 0.003, other: 0.003 },
+  beside: { breathing: 0.04, other: 0.04 },
+  lasting: { breathing: 0.02, other: 0.02 },
+  brief: { breathing: 0.007, other: 0.004 },
+  // A busy room tries many more sounds in a night, so each must pass more rarely.
+  briefWhenBusy: { breathing: 0.002, other: 0.001 },
 };
 const STEP = 0.1;
 const MAX_LOG_ODDS = 30;
@@ -34,7 +36,7 @@ async function tighten(
     let accused = (await replayAll(innocent, rule)).filter(isWrong);
     while (accused.length > share * innocent.length) {
       if (Math.abs(rule[name]) > MAX_LOG_ODDS) throw new Error(`No ${name} spares enough of them.`);
-      rule[name] = Math.round(100 * (rule[name] + step)) / 100;
+      rule[name] = rounded(rule[name] + step);
       accused = (await replayAll(accused, rule)).filter(isWrong);
     }
   }
@@ -51,18 +53,21 @@ async function main(): Promise<void> {
 
   const fitted = fitRhythm(trials);
   // A trial is too short to last, so a plain snore stands in for each weaker kind of proof.
-  const lenient = { ...fitted, bias: fitted.bias + 6, lastingFrom: 0, plainFrom: 0 };
+  const lenient = { ...fitted, bias: fitted.bias + 6, lastingFrom: 0, plainFrom: 0, whenBusy: 0 };
   const beside = await tighten(lenient, ['bias', -STEP], recorded, MAY_ACCUSE.beside);
   const lasting = await tighten(beside, ['plainFrom', STEP], recorded, MAY_ACCUSE.lasting);
   lasting.lastingFrom = lasting.plainFrom;
-  const rule = await tighten(lasting, ['plainFrom', STEP], recorded, MAY_ACCUSE.brief);
+  const brief = await tighten(lasting, ['plainFrom', STEP], recorded, MAY_ACCUSE.brief);
+  const busy = await tighten(brief, ['plainFrom', STEP], recorded, MAY_ACCUSE.briefWhenBusy);
+  const rule = { ...brief, whenBusy: rounded(busy.plainFrom - brief.plainFrom) };
   writeFileSync(OUTPUT, `${JSON.stringify(rule, null, 2)}\n`);
 
   const contrived = trials.filter((trial) => !isAsRecorded(trial));
   const outcomes = {
     Beside: await replayAll(recorded, beside),
     Lasting: await replayAll(recorded, lasting),
-    Brief: await replayAll(recorded, rule),
+    Brief: await replayAll(recorded, brief),
+    Busy: await replayAll(recorded, busy),
     Contrived: await replayAll(contrived, lasting),
   };
   console.log(formatTable('In cross-validation', outcomes, mistakesOf));

@@ -55,6 +55,8 @@ function cutShort(trial: NotedTrial): NotedTrial {
   };
 }
 
+export const rounded = (weight: number) => Math.round(100 * weight) / 100;
+
 export const isAsRecorded = ({ kind }: NotedTrial) => kind.endsWith(' going-on');
 
 /** Logistic regression on a soft maximum over each bag's frames. */
@@ -86,6 +88,6 @@ export function fitRhythm(trials: NotedTrial[]): Weights {
       climb[name] *= MOMENTUM;
     }
   }
-  for (const name of names) weights[name] = Math.round(100 * weights[name]) / 100;
+  for (const name of names) weights[name] = rounded(weights[name]);
   return weights;
 }
