@@ -4,19 +4,23 @@ import type { HeardFrame } from './heardFrame';
 const FADES_IN_TICKS = toTicks(600);
 const FULL_AT_TICKS = toTicks(90);
 
-/** How much has lately been heard that is neither snore nor breath. Each such sound may be a fluke. */
+/** How much noise there has lately been. The more there is, the likelier some passes for a snore. */
 export class Commotion {
   private heardTicks = 0;
   private lastTick = -Infinity;
 
-  /** From 0 in a quiet room to 1 in a busy one, as of the last frame. */
-  get level(): number {
-    return Math.min(1, this.heardTicks / FULL_AT_TICKS);
+  /** From 0 in a quiet room to 1 in a busy one. */
+  levelAt(tick: number): number {
+    return Math.min(1, this.fadedAt(tick) / FULL_AT_TICKS);
   }
 
-  hear({ tick, snore, breathing }: HeardFrame): void {
-    this.heardTicks *= Math.exp((this.lastTick - tick) / FADES_IN_TICKS);
-    this.heardTicks += HOP_TICKS * (1 - snore) * (1 - breathing);
+  /** Takes each frame that is no snore. Breathing and talk are no noise. */
+  hear({ tick, breathing, speech }: HeardFrame): void {
+    this.heardTicks = this.fadedAt(tick) + HOP_TICKS * (1 - breathing) * (1 - speech);
     this.lastTick = tick;
+  }
+
+  private fadedAt(tick: number): number {
+    return this.heardTicks * Math.exp((this.lastTick - tick) / FADES_IN_TICKS);
   }
 }

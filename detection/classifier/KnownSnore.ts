@@ -1,10 +1,11 @@
 import { clamp } from '@/utils/numbers';
 
 import { toTicks } from '../ticks';
-import type { HeardFrame } from './heardFrame';
 
 /** It is fully known after about six snores, so that one false alarm cannot invite the next. */
 const FRAMES_TO_KNOW = 20;
+/** Without proof that takes longer, yet short bouts of the same sound add up over a night. */
+const UNPROVEN_WEIGHT = 0.2;
 /** Any sound is like itself, so a bout speaks only for those that follow after such a pause. */
 const PAUSE_TICKS = toTicks(60);
 /** Distances between spectra: from one breath to the next, and from one snorer to another. */
@@ -20,22 +21,26 @@ interface Spectrum {
 export class KnownSnore {
   private latest?: Spectrum;
   private earlier?: Spectrum;
-  private boutEndsTick = Infinity;
+  private lastTick = -Infinity;
 
-  learn({ tick, bands }: HeardFrame): void {
+  /** Takes the time of each snore, since a pause ends a bout. */
+  advance(tick: number): void {
+    if (this.latest && tick - this.lastTick > PAUSE_TICKS) {
+      this.earlier = { ...this.latest, bands: this.latest.bands.slice() };
+    }
+    this.lastTick = tick;
+  }
+
+  learn(bands: Float32Array, isProven: boolean): void {
     const latest = (this.latest ??= { bands: new Float32Array(bands.length), frames: 0 });
-    const frames = (latest.frames = Math.min(latest.frames + 1, FRAMES_TO_KNOW));
-    const known = latest.bands;
-    for (let i = 0; i < known.length; i++) known[i]! += (bands[i]! - known[i]!) / frames;
-    this.boutEndsTick = tick + PAUSE_TICKS;
+    const weight = isProven ? 1 : UNPROVEN_WEIGHT;
+    latest.frames = Math.min(latest.frames + weight, FRAMES_TO_KNOW);
+    const [known, share] = [latest.bands, weight / latest.frames];
+    for (let i = 0; i < known.length; i++) known[i]! += share * (bands[i]! - known[i]!);
   }
 
   /** From 0 to 1. */
-  likeness({ tick, bands }: HeardFrame): number {
-    if (this.latest && tick > this.boutEndsTick) {
-      this.earlier = { ...this.latest, bands: this.latest.bands.slice() };
-      this.boutEndsTick = Infinity;
-    }
+  likeness(bands: Float32Array): number {
     if (!this.earlier) return 0;
     const { bands: known, frames } = this.earlier;
     let squares = 0;

@@ -1,42 +1,59 @@
 import { PROOF_REACH_TICKS } from '../Episodes';
-import { FRAME_TICKS, toTicks } from '../ticks';
+import { toTicks } from '../ticks';
+import { Commotion } from './Commotion';
+import type { HeardFrame } from './heardFrame';
+import { KnownSnore } from './KnownSnore';
+import { LikelySnores } from './LikelySnores';
+import { PAST_TICKS, type Rule } from './rhythmEvidence';
 
-/** Creaks, growls and passing engines can sound like snoring, but seldom for this long. */
-const LASTING = { ticks: toTicks(100), withinTicks: toTicks(600) };
-/** A breath stands for the time since the one before, up to this, so an uneven snorer needs ten. */
-const SLOW_BREATH_TICKS = toTicks(10);
-/** Snoring comes in bouts, so this soon after a proof one likely snore is the next. */
+/** A growl or a creak can be as plain as a snore, but it is over before the next breath. */
+const MIN_RUN_TICKS = toTicks(5);
+/** Snoring comes in bouts, so this soon after plain or lasting snores, one likely snore is proof. */
 const EXPECTED_TICKS = toTicks(1800);
 
-/** Whether someone is surely snoring about now: there was a plain snore, or likely ones went on. */
+/** Whether someone is surely snoring about now: there were plain snores, or likely ones went on. */
 export class Proof {
-  private readonly breaths: { tick: number; ticks: number }[] = [];
-  private lastedTicks = 0;
-  private lastTick = -Infinity;
+  readonly commotion = new Commotion();
+  private readonly known = new KnownSnore();
+  private readonly likely = new LikelySnores();
+  /** The latest snores, each within a few breaths of the one before. */
+  private run = { start: -Infinity, end: -Infinity, holdsPlain: false };
+  private expectedUntilTick = -Infinity;
   private provenTick = -Infinity;
 
-  hearPlain(tick: number): void {
-    this.provenTick = tick;
-  }
+  constructor(private readonly rule: Rule) {}
 
-  hearLikely(tick: number): void {
-    if (tick - this.lastTick > FRAME_TICKS) this.addBreath(tick);
-    this.lastTick = tick;
-    const isExpected = tick - this.provenTick <= EXPECTED_TICKS;
-    if (isExpected || this.lastedTicks >= LASTING.ticks) this.provenTick = tick;
+  /** Takes each frame that is a snore unaided. */
+  hear({ tick, bands }: HeardFrame, logOdds: number, isClear: boolean): void {
+    if (tick - this.run.end > PAST_TICKS) this.run = { start: tick, end: tick, holdsPlain: false };
+    const { run, known, likely } = this;
+    run.end = tick;
+    known.advance(tick);
+    run.holdsPlain ||= isClear && logOdds >= this.plainFrom(tick, bands);
+    if (run.holdsPlain && tick - run.start >= MIN_RUN_TICKS) this.establish(tick);
+    if (logOdds < this.rule.lastingFrom) return;
+
+    likely.hear(tick);
+    if (likely.haveLasted) this.establish(tick);
+    else if (tick <= this.expectedUntilTick) this.provenTick = tick;
+    if (isClear) known.learn(bands, this.reaches(tick));
   }
 
   reaches(tick: number): boolean {
     return tick - this.provenTick <= PROOF_REACH_TICKS;
   }
 
-  private addBreath(tick: number): void {
-    const { breaths } = this;
-    const ticks = Math.min(tick - (breaths.at(-1)?.tick ?? -Infinity), SLOW_BREATH_TICKS);
-    breaths.push({ tick, ticks });
-    this.lastedTicks += ticks;
-    while (tick - breaths[0]!.tick > LASTING.withinTicks) {
-      this.lastedTicks -= breaths.shift()!.ticks;
-    }
+  /** It takes more in a busy room, and less for a sound like tonight's earlier snores. */
+  private plainFrom(tick: number, bands: Float32Array): number {
+    const { plainFrom, extraWhenBusy } = this.rule;
+    const extra = extraWhenBusy * this.commotion.levelAt(tick);
+    return (plainFrom + extra) * (1 - this.known.likeness(bands));
+  }
+
+  private establish(tick: number): void {
+    this.provenTick = tick;
+    this.expectedUntilTick = tick + EXPECTED_TICKS;
+    // Or one plain snore would prove a run of heavy breathing for as long as it lasts.
+    this.run.holdsPlain = false;
   }
 }

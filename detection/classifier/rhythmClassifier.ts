@@ -3,18 +3,16 @@ import type { Classifier, Network, Verdict } from '@/types/classifier';
 
 import { SNORE_CONFIDENCE } from '../Pipeline';
 import { HOP_TICKS, toTicks } from '../ticks';
-import { Commotion } from './Commotion';
 import { type HeardFrame, toHeardFrame, toProbability } from './heardFrame';
-import { KnownSnore } from './KnownSnore';
 import { Proof } from './Proof';
 import {
   evidenceFor,
   FUTURE_TICKS,
-  isAsLoudAsSnores,
   MIN_CLEAR_PROBABILITY,
   MIN_OWN_PROBABILITY,
   PAST_TICKS,
   type Rule,
+  takesASnoresPlace,
   weigh,
 } from './rhythmEvidence';
 
@@ -22,8 +20,8 @@ import {
 const WAIT_TICKS = HOP_TICKS + FUTURE_TICKS;
 /** Under this, a frame beside a snore holds some other sound, which must stay out of the clips. */
 const MIN_EDGE_PROBABILITY = 0.1;
-/** Snoring that is proven or under way vouches for a weaker breath too, most of all for a loud one. */
-const MIN_VOUCHED_PROBABILITY = { any: 0.25, loud: 0.05 };
+/** Snoring that is proven or under way vouches for a weaker breath too, most of all between snores. */
+const MIN_VOUCHED_PROBABILITY = { any: 0.25, between: 0.05 };
 /** How much less evidence is needed while snoring is under way. */
 const UNDER_WAY_LOG_ODDS = 1;
 /** Snoring must pass unaided this often, or one false alarm could feed itself all night. */
@@ -61,9 +59,7 @@ function isAmidTalk(frame: HeardFrame, heard: HeardFrame[]): boolean {
 /** Runs the network on each frame, and judges the frame together with the breaths around it. */
 export function createRhythmClassifier(network: Network, rule: Rule = RULE): Classifier {
   const heard: JudgedFrame[] = [];
-  const known = new KnownSnore();
-  const proof = new Proof();
-  const commotion = new Commotion();
+  const proof = new Proof(rule);
   /** How many of the frames heard have their verdict. */
   let settled = 0;
   let lastSnoreTick = -Infinity;
@@ -75,10 +71,10 @@ export function createRhythmClassifier(network: Network, rule: Rule = RULE): Cla
   function mayBeSnore(frame: HeardFrame): boolean {
     const { snore, speech, tick } = frame;
     if (snore >= MIN_OWN_PROBABILITY) return true;
-    if (snore < MIN_VOUCHED_PROBABILITY.loud) return false;
+    if (snore < MIN_VOUCHED_PROBABILITY.between) return false;
     if (!isUnderWay(frame) && !proof.reaches(tick)) return false;
     if (snore >= MIN_VOUCHED_PROBABILITY.any) return true;
-    return speech < SPEECH_PROBABILITY && isAsLoudAsSnores(frame, heard);
+    return speech < SPEECH_PROBABILITY && takesASnoresPlace(frame, heard);
   }
 
   /** A snore's first and last frames hold too little of it to be sure of, so the best one speaks. */
@@ -92,20 +88,12 @@ export function createRhythmClassifier(network: Network, rule: Rule = RULE): Cla
     return logOdds;
   }
 
-  /** To be plain takes more in a busy room, and less for a sound like tonight's earlier snores. */
-  function weighAsProof(frame: HeardFrame, logOdds: number, isClear: boolean): void {
-    const plainFrom = rule.plainFrom + rule.whenBusy * commotion.level;
-    if (logOdds >= plainFrom * (1 - known.likeness(frame))) proof.hearPlain(frame.tick);
-    if (logOdds < rule.lastingFrom) return;
-    proof.hearLikely(frame.tick);
-    if (isClear && (logOdds >= rule.plainFrom || proof.reaches(frame.tick))) known.learn(frame);
-  }
-
   function settleNext(): Verdict {
     const frame = heard[settled++]!;
-    commotion.hear(frame);
-    if (frame.snore < MIN_EDGE_PROBABILITY && !mayBeSnore(frame))
+    if (frame.snore < MIN_EDGE_PROBABILITY && !mayBeSnore(frame)) {
+      proof.commotion.hear(frame);
       return verdictOn(frame, frame.snore);
+    }
     const overlapping = heard
       .slice(Math.max(0, settled - 2), settled + 1)
       .filter(({ tick }) => Math.abs(tick - frame.tick) <= HOP_TICKS);
@@ -124,7 +112,7 @@ export function createRhythmClassifier(network: Network, rule: Rule = RULE): Cla
     lastSnoreTick = frame.tick;
     if (toProbability(logOdds) >= SNORE_CONFIDENCE) {
       lastUnaidedTick = frame.tick;
-      weighAsProof(frame, logOdds, !verdict.isDoubtful);
+      proof.hear(frame, logOdds, !verdict.isDoubtful);
     }
     verdict.awaitsProof = !proof.reaches(frame.tick);
     return verdict;

@@ -14,8 +14,8 @@ const REST_UNTIL_TICKS = toTicks(2);
 const DOUBT = 0.5;
 /** Under this, what a snore frame holds may be a word next to the snore. */
 export const MIN_CLEAR_PROBABILITY = 0.7;
-/** About 4 dB, as the log of a ratio of loudness. */
-const AS_LOUD = 2;
+/** The log of a ratio. Loudness grows with the square of power, so this is about 4 dB. */
+const LOUDNESS_SPREAD = 2;
 
 export type Evidence = ReturnType<typeof evidenceFor>;
 export type Weights = Evidence & { bias: number };
@@ -26,7 +26,7 @@ export interface Rule extends Weights {
   /** The log odds from which one is enough. */
   plainFrom: number;
   /** How much more that takes in a busy room. */
-  whenBusy: number;
+  extraWhenBusy: number;
 }
 
 /**
@@ -65,16 +65,24 @@ export function evidenceFor(frame: HeardFrame, heard: HeardFrame[]) {
   };
 }
 
-/** Whether `frame` is about as loud as the clear snores around it, which a breath out seldom is. */
-export function isAsLoudAsSnores(frame: HeardFrame, heard: HeardFrame[]): boolean {
-  let margin = 0;
+/**
+ * Whether `frame` is a breath of its own between clear snores, and about as loud as they are. A sound
+ * that touches a snore is not, or it would follow that snore into a clip.
+ */
+export function takesASnoresPlace(frame: HeardFrame, heard: HeardFrame[]): boolean {
+  let before = 0;
+  let after = 0;
+  let louder = 0;
   for (let index = 0; index < heard.length; index++) {
     const { tick, snore, loudness } = heard[index]!;
     const later = tick - frame.tick;
     if (snore < MIN_CLEAR_PROBABILITY || later > FUTURE_TICKS || later < -PAST_TICKS) continue;
-    margin += Math.log(frame.loudness / loudness) + AS_LOUD;
+    if (later >= BREATH_TICKS) after++;
+    else if (later <= -BREATH_TICKS) before++;
+    else return false;
+    louder += Math.log(frame.loudness / loudness);
   }
-  return margin > 0;
+  return before > 0 && after > 0 && Math.abs(louder) < LOUDNESS_SPREAD * (before + after);
 }
 
 /** The log odds of a snore. */

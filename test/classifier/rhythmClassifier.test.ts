@@ -25,7 +25,7 @@ const RULE = {
   bias: -4.4,
   lastingFrom: 1.5,
   plainFrom: 4,
-  whenBusy: 4,
+  extraWhenBusy: 4,
 };
 const scriptedClassifier = () => createRhythmClassifier((reading) => reading, RULE);
 
@@ -115,17 +115,24 @@ describe('rhythm', () => {
   });
 
   it.each([
-    ['a loud, breathy snore', {}, 2],
-    ['no quieter breath out', { loudness: -3 }, 0],
-    ['no word', { speech: 0.8 }, 0],
-  ])('vouches for %s between slow snores', async (_, more, count) => {
-    const frames = [...breaths([0, 8, 24, 32], SURE), ...sound(16, [0.08, 0.15], more)];
-    expect((await snoresAmong(frames)).filter((sec) => sec >= 16 && sec < 24)).toHaveLength(count);
+    ['a loud, breathy snore', sound(16, [0.08, 0.15], { loudness: -1.5 }), 2],
+    ['no quieter breath out', sound(16, [0.08, 0.15], { loudness: -3 }), 0],
+    ['no louder knock', sound(16, [0.08, 0.15], { loudness: 3 }), 0],
+    ['no word', sound(16, [0.08, 0.15], { speech: 0.8 }), 0],
+    ['nothing that is plainly no snore', sound(16, [0.04, 0.04]), 0],
+    ['no mumble that touches one of them', sound(9.5, [0.07, 0.07, 0.07, 0.07]), 0],
+    ['nothing after the last of them', sound(38, [0.08, 0.15]), 0],
+  ])('lets slow snores vouch for %s', async (_, weak, count) => {
+    const snores = breaths([0, 8, 24, 32], SURE);
+    expect(await snoresAmong([...snores, ...weak])).toHaveLength(snores.length + count);
   });
 
-  it('finds the weak snores while the others still await proof', async () => {
-    const frames = [...breaths([0, 4, 12, 16], LIKELY), ...sound(8, [0.3, 0.3])];
-    expect(await startsWhere(frames, ({ awaitsProof }) => awaitsProof)).toHaveLength(frames.length);
+  it('finds weak, quiet snores once snoring is under way or proven, and not before', async () => {
+    const weak = (atSec) => sound(atSec, [0.3, 0.3], { loudness: -3 });
+    const bout = [...breaths([104, 108, 116], LIKELY), ...weak(112)];
+    expect(await snoresAmong([...weak(100), ...bout])).toHaveLength(bout.length);
+    const afterProof = [...breaths([0, 4, 8], SURE), ...weak(100), ...bout];
+    expect(await snoresAmong(afterProof)).toHaveLength(afterProof.length);
   });
 
   it('includes the doubtful first and last frames of a snore', async () => {
@@ -155,9 +162,8 @@ describe('proof', () => {
   const provenAmong = (frames) => startsWhere(frames, (each) => isSnore(each) && !each.awaitsProof);
   const unlike = { bands: [-1, 1] };
 
-  it('comes at once from a few plain snores', async () => {
-    const frames = breaths([0, 4, 8], SURE);
-    expect(await provenAmong(frames)).toEqual(startsOf(frames));
+  it('comes from the second plain snore', async () => {
+    expect(await provenAmong(breaths([0, 4, 8], SURE))).toEqual([5, 8, 8.5, 9]);
   });
 
   it.each([
@@ -182,29 +188,50 @@ describe('proof', () => {
     expect(await provenAmong(frames)).toEqual([]);
   });
 
-  it('never comes from short runs of likely snores, however many the night holds', async () => {
-    const runs = paced(0, 30, 700).flatMap((atSec) => breaths(paced(atSec, 12), LIKELY));
+  it('does not come from one growl, however plain', async () => {
+    const growl = breaths([0, 3], CERTAIN);
+    expect(await snoresAmong(growl)).toEqual(startsOf(growl));
+    expect(await provenAmong(growl)).toEqual([]);
+  });
+
+  it('never comes from short runs of different sounds, however many the night holds', async () => {
+    const runs = paced(0, 30, 700).flatMap((atSec, index) =>
+      breaths(paced(atSec, 12), LIKELY, { bands: [index, -index] }),
+    );
     expect(await snoresAmong(runs)).toEqual(startsOf(runs));
     expect(await provenAmong(runs)).toEqual([]);
   });
 
-  it.each([
-    ['holds for a sleeper who then turns over and sounds different', 12, 200, unlike, 9],
-    ['lets a short bout within half an hour prove itself', 1, 1700, unlike, 9],
-    ['runs out for other sounds', 12, 1900, unlike, 0],
-    ['holds all night for the same sound', 12, 9000, {}, 9],
-    ['does not hold all night after one snore', 1, 9000, {}, 0],
-  ])('%s', async (_, snores, atSec, more, count) => {
-    const frames = [
-      ...breaths(paced(0, snores), CERTAIN),
-      ...breaths(paced(atSec, 3), LIKELY, more),
-    ];
-    expect((await provenAmong(frames)).filter((sec) => sec >= atSec)).toHaveLength(count);
+  it('comes from short bouts of the same sound, even hours apart', async () => {
+    const bouts = [0, 7000].flatMap((atSec) => breaths(paced(atSec, 12), LIKELY));
+    expect((await provenAmong(bouts))[0]).toBe(7005);
   });
 
-  it('reaches only five minutes for faintly likely sounds', async () => {
-    const frames = [...sound(0, CERTAIN), ...breaths(paced(40, 200), FAINTLY_LIKELY, unlike)];
-    expect((await provenAmong(frames)).at(-1)).toBe(300.5);
+  it.each([
+    ['holds for a sleeper who then turns over and sounds different', 12, 200, unlike, true],
+    ['lets a short bout within half an hour prove itself', 3, 1700, unlike, true],
+    ['runs out for other sounds', 12, 1900, unlike, false],
+    ['holds all night for the same sound', 12, 9000, {}, true],
+    ['does not hold all night after three snores', 3, 9000, {}, false],
+  ])('%s', async (_, snores, atSec, more, isProven) => {
+    const later = breaths(paced(atSec, 3), [0.9, 0.9, 0.9], more);
+    const proven = await provenAmong([...breaths(paced(0, snores), CERTAIN), ...later]);
+    expect(proven.at(-1) >= atSec).toBe(isProven);
+  });
+
+  it('reaches only five minutes into heavy breathing that follows without a pause', async () => {
+    const frames = [
+      ...breaths([0, 4, 8], CERTAIN),
+      ...breaths(paced(12, 200), FAINTLY_LIKELY, unlike),
+    ];
+    expect((await provenAmong(frames)).at(-1)).toBeCloseTo(300, -2);
+  });
+
+  it('is not handed on all night from one creak to the next', async () => {
+    const creaks = paced(1500, 10, 1500).flatMap((atSec) =>
+      breaths([atSec, atSec + 4], LIKELY, { bands: [atSec, -atSec] }),
+    );
+    expect((await provenAmong([...breaths([0, 4, 8], CERTAIN), ...creaks])).at(-1)).toBe(1505);
   });
 
   it('comes as surely from a slow breather’s short snores', async () => {
@@ -215,22 +242,18 @@ describe('proof', () => {
   describe('in a busy room', () => {
     const noises = (untilSec, more?) => breaths(paced(0, untilSec / 4), [0.01, 0.01, 0.01], more);
     const bout = (atSec, more?) => breaths(paced(atSec, 8), [0.98, 0.98, 0.98], more);
+    const allNight = [...noises(4100, { loudness: -9 }), ...bout(602)];
 
     it.each([
-      ['does not come from one short bout', noises(600), bout(620), 0],
-      ['comes from a still plainer one', noises(600), breaths(paced(620, 3), CERTAIN), 6],
-      ['is as easy as before, once the room is quiet', noises(600), bout(2400), 24],
-      ['is no harder after mere breathing', noises(600, { breathing: 0.95 }), bout(620), 24],
-    ])('%s', async (_, before, snores, count) => {
-      expect(await provenAmong([...before, ...snores])).toHaveLength(count);
-    });
-
-    it.each([
-      ['comes when the same sound returns', {}, 24],
-      ['does not come from a second, different sound', unlike, 0],
-    ])('%s', async (_, more, count) => {
-      const frames = [...noises(4100, { loudness: -9 }), ...bout(602), ...bout(4002, more)];
-      expect(await provenAmong(frames)).toHaveLength(count);
+      ['does not come from one short bout', noises(600), bout(620), false],
+      ['comes from a still plainer one', noises(600), breaths(paced(620, 3), CERTAIN), true],
+      ['is as easy as before, once the room is quiet', noises(600), bout(2400), true],
+      ['is no harder after breathing', noises(600, { breathing: 0.95 }), bout(620), true],
+      ['is no harder after talk', noises(600, { speech: 0.95 }), bout(620), true],
+      ['comes when the same sound returns', allNight, bout(4002), true],
+      ['does not come from a second, different sound', allNight, bout(4002, unlike), false],
+    ])('%s', async (_, before, snores, isProven) => {
+      expect((await provenAmong([...before, ...snores])).length > 0).toBe(isProven);
     });
   });
 });

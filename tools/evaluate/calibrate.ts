@@ -53,13 +53,19 @@ async function main(): Promise<void> {
 
   const fitted = fitRhythm(trials);
   // A trial is too short to last, so a plain snore stands in for each weaker kind of proof.
-  const lenient = { ...fitted, bias: fitted.bias + 6, lastingFrom: 0, plainFrom: 0, whenBusy: 0 };
+  const lenient = {
+    ...fitted,
+    bias: fitted.bias + 6,
+    lastingFrom: 0,
+    plainFrom: 0,
+    extraWhenBusy: 0,
+  };
   const beside = await tighten(lenient, ['bias', -STEP], recorded, MAY_ACCUSE.beside);
   const lasting = await tighten(beside, ['plainFrom', STEP], recorded, MAY_ACCUSE.lasting);
   lasting.lastingFrom = lasting.plainFrom;
   const brief = await tighten(lasting, ['plainFrom', STEP], recorded, MAY_ACCUSE.brief);
   const busy = await tighten(brief, ['plainFrom', STEP], recorded, MAY_ACCUSE.briefWhenBusy);
-  const rule = { ...brief, whenBusy: rounded(busy.plainFrom - brief.plainFrom) };
+  const rule = { ...brief, extraWhenBusy: rounded(busy.plainFrom - brief.plainFrom) };
   writeFileSync(OUTPUT, `${JSON.stringify(rule, null, 2)}\n`);
 
   const contrived = trials.filter((trial) => !isAsRecorded(trial));
