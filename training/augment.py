@@ -11,7 +11,7 @@ from teacher import TALK, Lesson
 BANK_SIZE, OVERLAYS = 1024, 3072
 FRAMES_PER_SPEED = 32
 # This share of sounds is heard much as it was recorded, so that fine differences are learned too.
-PLAIN_SHARE = 0.3
+NATURAL_SHARE = 0.55
 TIMBRE_STARTS = np.round(np.geomspace(900, len(HZ) + 900, 21) - 900).astype(int)
 TIMBRE_WEIGHTS = band_weights(np.arange(len(HZ)), (TIMBRE_STARTS[:-1] + TIMBRE_STARTS[1:]) / 2).T
 BANGS = ("clock-tick", "door-wood-knock", "dog", "barking", "footsteps", "mouse-click", "water-drops")
@@ -34,10 +34,10 @@ def borrow_timbre(spectra: Array, rng: Random) -> Array:
     return np.asarray(spectra * np.exp(change @ TIMBRE_WEIGHTS))
 
 
-def around(rng: Random, sound: Sound, tick: int, length: int) -> Array:
+def around(rng: Random, sound: Sound, tick: int, length: int, is_natural: bool) -> Array:
     """`length` samples that will be squeezed into one span, with `tick` somewhere in its frame."""
     samples, moment, second = sound.samples, int((tick + 0.5) * TICK), RATE * length / SPAN
-    if rng.random() < 0.08:
+    if not is_natural and rng.random() < 0.1:
         samples, moment = samples[::-1], len(samples) - moment
     after = int((0.05 + 0.9 * rng.beta(1.6, 1.6)) * second)
     dry = excerpt(samples, moment + after, length)
@@ -86,32 +86,32 @@ class Bedrooms:
         sound = self.pick(bank)
         return np.asarray(sound[self.rng.integers(len(sound) - RATE + 1) :][:RATE] * 10 ** (decibels / 20))
 
-    def carry(self, moments: list[Moment], speed: float, is_plain: bool = False) -> Array:
+    def carry(self, moments: list[Moment], speed: float, is_natural: bool = False) -> Array:
         """Each moment from across a room, with its peak at 0 dB. They share a speed, and so their FFTs."""
         rng, labels = self.rng, np.array([sound.label for sound, _ in moments])
         length = fft.next_fast_len(int(SPAN * speed), real=True)
-        dry = fft.rfft(np.stack([around(rng, sound, tick, length) for sound, tick in moments]))
+        dry = fft.rfft(np.stack([around(rng, *moment, length, is_natural) for moment in moments]))
         spectra = np.zeros((len(moments), len(HZ)), np.complex64)
         spectra[:, : dry.shape[1]] = dry[:, : len(HZ)]
         for label in Label:
-            if not is_plain and label in labels and rng.random() < (0.25 if label == Label.SNORE else 0.12):
+            if not is_natural and label in labels and rng.random() < (0.25 if label == Label.SNORE else 0.12):
                 spectra[labels == label] = borrow_timbre(spectra[labels == label], rng)
         for spectrum in spectra:
             spectrum *= self.pick(self.colours)
             spectrum *= self.pick(self.echoes)
         return unit_peak(fft.irfft(spectra)[:, -RATE:])
 
-    def play(self, moments: list[Moment]) -> tuple[Array, Array]:
-        """A frame for each moment, and whether talk was laid over it."""
+    def play(self, moments: list[Moment]) -> tuple[Array, Array, bool]:
+        """A frame for each moment, whether talk was laid over it, and whether all are much as recorded."""
         rng, sounds = self.rng, [sound for sound, _ in moments]
-        is_plain = rng.random() < PLAIN_SHARE
-        speeds = [0.76, 1, 1.32] if is_plain else [0.58, 1.02, 1.75]
-        alone = self.carry(moments, np.exp(rng.triangular(*np.log(speeds))), is_plain)
+        is_natural = rng.random() < NATURAL_SHARE
+        speeds = [0.76, 1, 1.32] if is_natural else [0.58, 1.02, 1.75]
+        alone = self.carry(moments, np.exp(rng.triangular(*np.log(speeds))), is_natural)
         frames, has_talk = alone.copy(), np.zeros(len(moments), bool)
         for index, (frame, sound) in enumerate(zip(frames, sounds, strict=True)):
             room_db, other, luck = -rng.triangular(3, 14, 46), sounds[index - 1], rng.random()
             frame += self.second_of(self.tones, room_db)
-            if is_plain and rng.random() < 0.6:
+            if is_natural and rng.random() < 0.45:
                 continue
             if rng.random() < 0.1:
                 frame += self.second_of(self.drones, rng.uniform(-18, 6))
@@ -123,4 +123,4 @@ class Bedrooms:
             # A second sound joins only where it leaves the labels true.
             elif luck > 0.8 and other.label >= sound.label and other.kind not in TALK:
                 frame += alone[index - 1] * 10 ** (-rng.uniform(4 * (other.label != sound.label), 22) / 20)
-        return frames, has_talk
+        return frames, has_talk, is_natural

@@ -9,7 +9,7 @@ import tensorflow as tf
 from augment import FRAMES_PER_SPEED, Bedrooms
 from frontend import FEATURE_BYTES, feature_bytes
 from hearing import HOP_TICKS
-from sound import Array, Label, Random, Sound
+from sound import MADE, Array, Label, Random, Sound
 from teacher import TALK, Lesson, Notes
 from yamnet import EMBEDDING_SIZE, Yamnet
 
@@ -37,6 +37,8 @@ class Frames(NamedTuple):
     # What YAMNet hears in the very same frame.
     embeddings: Array
     labels: Array
+    # Whether it is of a real recording, heard much as it was recorded.
+    is_natural: Array
     # Which lesson each frame is of, and which of the teacher's hops in it.
     lessons: Array
     hops: Array
@@ -92,17 +94,20 @@ def write_frames(
     features = np.empty((count, FEATURE_BYTES), np.uint8)
     embeddings = np.empty((count, EMBEDDING_SIZE), np.uint8)
     has_talk = np.array([sound.kind in TALK for sound, _ in moments])
+    is_natural = np.array([sound.source != MADE for sound, _ in moments])
     for rows in rng.permutation(count).reshape(-1, FRAMES_PER_SPEED):
-        frames, talk_added = bedrooms.play([moments[row] for row in rows])
+        frames, talk_added, is_heard_naturally = bedrooms.play([moments[row] for row in rows])
         features[rows] = to_bytes(frames)
         embeddings[rows] = [yamnet.embed(frame) for frame in frames]
         has_talk[rows] |= talk_added
+        is_natural[rows] &= is_heard_naturally
     folder.mkdir(parents=True, exist_ok=True)
     np.save(folder / "features.npy", features)
     np.save(folder / "embeddings.npy", embeddings)
     np.savez(
         folder / "targets.npz",
         labels=[sound.label for sound, _ in moments],
+        is_natural=is_natural,
         lessons=np.repeat(np.arange(len(lessons)), counts),
         hops=np.concatenate(list(map(hops_at, lessons, ticks))),
         snore=snore,

@@ -16,17 +16,22 @@ from teacher import principal_components
 
 SEED = 1
 BATCH = 128
-ROUNDS, ROUND_STEPS = 120, 100
+ROUNDS, ROUND_STEPS = 180, 100
 LABEL_SMOOTHING = 0.01
 # How far the teacher's opinion moves a snore's label, and any other sound's.
 SWAY_OVER_SNORES, SWAY_OVER_OTHERS = 0.25, 0.15
-SPEECH_WEIGHT, SUMMARY_WEIGHT, EMBEDDING_WEIGHT = 0.8, 2, 4
+TYPICAL_WEIGHT, SPEECH_WEIGHT, SUMMARY_WEIGHT, EMBEDDING_WEIGHT = 1.5, 0.8, 4, 4
+# Synthesised and altered snores teach the network to hear any snorer, but they come close to creaks and
+# growls. So a second output learns what is typical: natural snores, and not those.
+NATURAL_SNORE_WEIGHT, UNNATURAL_SNORE_WEIGHT = 2.2, 0.2
 # From 0 to 1: how much more often the sounds that fool the network come.
 HARD_NEGATIVE_POWER = 0.2
 
 
 class Targets(NamedTuple):
     labels: Array
+    # As a target, the weight for it and the weight against it.
+    typical: Array
     speech: Array
     summary: Array
     embedding: Array
@@ -37,8 +42,10 @@ def targets_of(frames: Frames, condense: Callable[[Array], Array]) -> Targets:
     snore = is_snore + np.where(is_snore, SWAY_OVER_SNORES, SWAY_OVER_OTHERS) * (frames.snore - is_snore)
     labels = np.array([[0, 0.5, 0.5], [0, 1, 0], [0, 0, 1]])[frames.labels] * (1 - snore[:, None])
     labels[:, Label.SNORE] = snore
+    typical = np.c_[snore, 1 - snore] * np.where(is_snore, NATURAL_SNORE_WEIGHT, 1)[:, None]
+    typical[is_snore & ~frames.is_natural] = 0, UNNATURAL_SNORE_WEIGHT
     embedding = [condense(np.sqrt(rows, dtype=np.float32)) for rows in np.array_split(frames.embeddings, 100)]
-    return Targets(labels, frames.speech[:, None], frames.summary, np.concatenate(embedding))
+    return Targets(labels, typical, frames.speech[:, None], frames.summary, np.concatenate(embedding))
 
 
 def joined_targets(parts: list[Frames]) -> Targets:
@@ -51,11 +58,12 @@ def joined_targets(parts: list[Frames]) -> Targets:
 def loss_of(outputs: Targets, truth: Targets) -> tf.Tensor:
     is_recorded = tf.reduce_any(truth.summary != 0, 1, keepdims=True)
     labels = keras.losses.categorical_crossentropy(truth.labels, outputs.labels, True, LABEL_SMOOTHING)
+    typical = tf.reduce_sum(truth.typical * tf.nn.softplus(outputs.typical * [-1, 1]), 1)
     speech = keras.losses.binary_crossentropy(truth.speech, outputs.speech, True)
     summary = tf.reduce_mean(tf.where(is_recorded, outputs.summary - truth.summary, 0) ** 2)
     embedding = tf.reduce_mean((outputs.embedding - truth.embedding) ** 2)
     imitation = SUMMARY_WEIGHT * summary + EMBEDDING_WEIGHT * embedding
-    return tf.reduce_mean(labels + SPEECH_WEIGHT * speech) + imitation
+    return tf.reduce_mean(labels + TYPICAL_WEIGHT * typical + SPEECH_WEIGHT * speech) + imitation
 
 
 def train_network(parts: list[Frames], rounds: int, without_source: str = "") -> keras.Model:

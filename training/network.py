@@ -52,7 +52,7 @@ def flutter(envelopes: Any) -> Any:
 
 
 def build_network() -> keras.Model:
-    """Gives the labels' logits, the log odds of speech, and what it takes the teachers to hear."""
+    """Gives the labels' logits, the log odds of a typical snore and of speech, and its two imitations."""
     spectrum, envelopes = keras.Input((*SPECTRUM_SHAPE, 1)), keras.Input((*ENVELOPES_SHAPE, 1))
     x = layers.Concatenate()(
         [layers.Reshape((6, 1, -1))(view) for view in (timbre(spectrum), flutter(envelopes))]
@@ -62,5 +62,5 @@ def build_network() -> keras.Model:
     # The mean hears what lasts, and the maximum a snore's edge or a single syllable.
     x = layers.Concatenate()([layers.AveragePooling2D((6, 1))(x), layers.MaxPooling2D((6, 1))(x)])
     x = layers.Flatten()(block(layers.Dropout(0.1)(x), 256, 1))
-    sizes = (len(Label), 1, IMITATED, EMBEDDING_AXES)
+    sizes = (len(Label), 1, 1, IMITATED, EMBEDDING_AXES)
     return keras.Model([spectrum, envelopes], [layers.Dense(size)(x) for size in sizes])

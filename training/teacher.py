@@ -13,7 +13,7 @@ from snores import lasting_levels, pauses, snoring_ticks
 from sound import TICK, Array, Label, Sound, tick_levels
 from yamnet import SNORING, SPEECH, Yamnet
 
-IMITATED = 48
+IMITATED = 128
 TEACHER_FOLDS, TEACHER_EPOCHS = 5, 12
 MIN_SYNTHESISED_SNORE_SCORE = 0.15
 TALK = ("speech", "made-speech")

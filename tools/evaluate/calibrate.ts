@@ -10,11 +10,11 @@ import { type NotedTrial, replay } from './readings';
 
 /** The shares of recordings that may pass for snoring: beside a real snorer, all night, and briefly. */
 const MAY_ACCUSE = {
-  beside: { breathing: 0.04, other: 0.04 },
+  beside: { breathing: 0.03, other: 0.03 },
   lasting: { breathing: 0.02, other: 0.02 },
   brief: { breathing: 0.007, other: 0.004 },
   // A busy room tries many more sounds in a night, so each must pass more rarely.
-  briefWhenBusy: { breathing: 0.002, other: 0.001 },
+  briefWhenBusy: { breathing: 0.001, other: 0.0005 },
 };
 const STEP = 0.1;
 const MAX_LOG_ODDS = 30;

@@ -11,14 +11,14 @@ import { maxBy, sumOf } from '@/utils/numbers';
 import type { NotedTrial } from './readings';
 
 /** What a false alarm costs, beside 1 for missing a snorer. Most sounds of a night come once. */
-const COSTS = { once: 10, goingOn: 3, contrived: 0.7 };
+const COSTS = { once: 3, goingOn: 1, contrived: 0.25 };
 /** How far to either side a cut reaches: to a few snores, or to one of any other sound. */
 const CUT_SEC = { snore: 5.5, breathing: 2.5, other: 2.5 };
 /** Some marked snores are other sounds, and a few breathers snore, so no mistake costs without limit. */
 const LABEL_NOISE = { snore: 0.03, other: 0.003 };
 const SHARPNESS = 2;
 const STEPS = 400;
-const LEARNING_RATE = 2e-4;
+const LEARNING_RATE = 0.5;
 const MOMENTUM = 0.9;
 
 /** Frames that count as snoring if any of them does: one snore, or all of another sound. */
@@ -67,6 +67,7 @@ export function fitRhythm(trials: NotedTrial[]): Weights {
       ...(isAsRecorded(trial) ? bagsOf(cutShort(trial), COSTS.once) : []),
     ])
     .filter(({ frames }) => frames.length > 0);
+  const totalCost = sumOf(bags, ({ cost }) => cost);
   const weights = { thisSound: 0, likelySounds: 0, comesAgain: 0, length: 0, noRest: 0, bias: 0 };
   const climb = { ...weights };
   const names = Object.keys(weights) as (keyof Weights)[];
@@ -84,7 +85,7 @@ export function fitRhythm(trials: NotedTrial[]): Weights {
       });
     }
     for (const name of names) {
-      weights[name] += LEARNING_RATE * climb[name];
+      weights[name] += (LEARNING_RATE * climb[name]) / totalCost;
       climb[name] *= MOMENTUM;
     }
   }
