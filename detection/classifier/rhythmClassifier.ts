@@ -23,7 +23,7 @@ const MIN_EDGE_PROBABILITY = 0.1;
 /** Snoring that is proven or under way vouches for a weaker breath too, most of all between snores. */
 const MIN_VOUCHED_PROBABILITY = { any: 0.25, between: 0.05 };
 /** How much less evidence is needed while snoring is under way. */
-const UNDER_WAY_LOG_ODDS = 1;
+const UNDER_WAY_LOG_ODDS = 2;
 /** Snoring must pass unaided this often, or one false alarm could feed itself all night. */
 const UNAIDED_EVERY_TICKS = toTicks(60);
 const SPEECH_PROBABILITY = 0.5;

@@ -10,7 +10,7 @@ import { type NotedTrial, replay } from './readings';
 
 /** The shares of recordings that may pass for snoring: beside a real snorer, all night, and briefly. */
 const MAY_ACCUSE = {
-  beside: { breathing: 0.03, other: 0.03 },
+  beside: { breathing: 0.025, other: 0.025 },
   lasting: { breathing: 0.02, other: 0.02 },
   brief: { breathing: 0.007, other: 0.004 },
   // A busy room tries many more sounds in a night, so each must pass more rarely.
