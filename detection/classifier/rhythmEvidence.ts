@@ -23,7 +23,7 @@ export type Weights = Evidence & { bias: number };
 export interface Rule extends Weights {
   /** The log odds from which snores prove the snoring around them, if they go on. */
   lastingFrom: number;
-  /** The log odds from which one is enough. */
+  /** The log odds from which one snore proves its run. */
   plainFrom: number;
   /** How much more that takes in a busy room. */
   extraWhenBusy: number;
