@@ -1,62 +1,20 @@
 import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
-import { createRhythmClassifier } from '@/detection/classifier/rhythmClassifier';
 
-const toLogOdds = (probability) => Math.log(probability / (1 - probability));
-
-/** The samples are the frame's reading, and the network only hands them on. */
-const frameOf = ({
-  startSec,
-  snore,
-  breathing = 0.27,
-  speech = 0.01,
-  loudness = 0,
-  bands = [1, -1],
-}) => ({
-  startSec,
-  samples: Float32Array.of(...[snore, breathing, speech].map(toLogOdds), loudness, ...bands),
-});
-/** Near the shipped ones, but fixed, so that these cases outlive a calibration. */
-const RULE = {
-  thisSound: 0.1,
-  likelySounds: 2.4,
-  comesAgain: 1.05,
-  length: -2.05,
-  noRest: -1.5,
-  bias: -4.4,
-  lastingFrom: 1.5,
-  plainFrom: 4,
-  extraWhenBusy: 4,
-};
-const scriptedClassifier = () => createRhythmClassifier((reading) => reading, RULE);
-
-/** Overlapping frames from `atSec`, to which the network gives these probabilities of a snore. */
-const sound = (atSec, probabilities, more = {}) =>
-  probabilities.map((snore, index) => ({ startSec: atSec + index / 2, snore, ...more }));
-
-const LIKELY = [0.93, 0.93, 0.93];
-const CERTAIN = [0.999, 0.999];
-const SURE = [0.99, 0.99, 0.99];
-const FAINTLY_LIKELY = [0.77, 0.77];
-const UNCLEAR = [0.7, 0.7];
-const breaths = (times, probabilities, more?) =>
-  times.flatMap((atSec) => sound(atSec, probabilities, more));
-const paced = (fromSec, count, everySec = 4) =>
-  Array.from({ length: count }, (_, index) => fromSec + index * everySec);
-
-async function judge(frames, { advancing = false } = {}) {
-  const classifier = scriptedClassifier();
-  const verdicts = [];
-  for (const frame of frames.toSorted((a, b) => a.startSec - b.startSec)) {
-    if (advancing) verdicts.push(...classifier.advance(frame.startSec));
-    verdicts.push(...(await classifier.classify(frameOf(frame))));
-  }
-  return [...verdicts, ...classifier.flush()];
-}
-
-const startsOf = (frames) => frames.map(({ startSec }) => startSec);
-const startsWhere = async (frames, holds) => startsOf((await judge(frames)).filter(holds));
-const isSnore = ({ snore }) => snore >= SNORE_CONFIDENCE;
-const snoresAmong = (frames) => startsWhere(frames, isSnore);
+import {
+  breaths,
+  frameOf,
+  isSnore,
+  judge,
+  LIKELY,
+  paced,
+  scriptedClassifier,
+  snoresAmong,
+  sound,
+  startsOf,
+  startsWhere,
+  SURE,
+  UNCLEAR,
+} from './scriptedFrames';
 
 describe('rhythm', () => {
   it('confirms likely snores that come at the pace of breathing', async () => {
@@ -155,106 +113,6 @@ describe('rhythm', () => {
     const snores = breaths([0, 5, 10, 15], SURE);
     const others = [...sound(6.5, [0.02, 0.02]), ...sound(12.5, [0.2, 0.2], { loudness: -3 })];
     expect(await snoresAmong([...snores, ...others])).toEqual(startsOf(snores));
-  });
-});
-
-describe('proof', () => {
-  const provenAmong = (frames) => startsWhere(frames, (each) => isSnore(each) && !each.awaitsProof);
-  const unlike = { bands: [-1, 1] };
-
-  it('comes from the second plain snore', async () => {
-    expect(await provenAmong(breaths([0, 4, 8], SURE))).toEqual([5, 8, 8.5, 9]);
-  });
-
-  it.each([
-    [3, 90],
-    [4, 92],
-    [8, 96],
-    [14, 140],
-  ])('comes from a likely snore every %d s after %d s', async (everySec, provenSec) => {
-    const frames = breaths(paced(0, 40, everySec), LIKELY);
-    const proven = await provenAmong(frames);
-    expect(proven).toEqual(startsOf(frames).filter((sec) => sec >= provenSec));
-  });
-
-  it('comes within minutes for a sleeper who snores twice and then rests', async () => {
-    const frames = paced(0, 20, 60).flatMap((atSec) => breaths(paced(atSec, 2), LIKELY));
-    expect((await provenAmong(frames))[0]).toBe(420);
-  });
-
-  it('never comes from faintly likely sounds, as of a heavy breather, however long', async () => {
-    const frames = breaths(paced(0, 500), FAINTLY_LIKELY);
-    expect((await snoresAmong(frames)).length).toBeGreaterThan(900);
-    expect(await provenAmong(frames)).toEqual([]);
-  });
-
-  it('does not come from one growl, however plain', async () => {
-    const growl = breaths([0, 3], CERTAIN);
-    expect(await snoresAmong(growl)).toEqual(startsOf(growl));
-    expect(await provenAmong(growl)).toEqual([]);
-  });
-
-  it('never comes from short runs of different sounds, however many the night holds', async () => {
-    const runs = paced(0, 30, 700).flatMap((atSec, index) =>
-      breaths(paced(atSec, 12), LIKELY, { bands: [index, -index] }),
-    );
-    expect(await snoresAmong(runs)).toEqual(startsOf(runs));
-    expect(await provenAmong(runs)).toEqual([]);
-  });
-
-  it('comes from short bouts of the same sound, even hours apart', async () => {
-    const bouts = [0, 7000].flatMap((atSec) => breaths(paced(atSec, 12), LIKELY));
-    expect((await provenAmong(bouts))[0]).toBe(7005);
-  });
-
-  it.each([
-    ['holds for a sleeper who then turns over and sounds different', 12, 200, unlike, true],
-    ['lets a short bout within half an hour prove itself', 3, 1700, unlike, true],
-    ['runs out for other sounds', 12, 1900, unlike, false],
-    ['holds all night for the same sound', 12, 9000, {}, true],
-    ['does not hold all night after three snores', 3, 9000, {}, false],
-  ])('%s', async (_, snores, atSec, more, isProven) => {
-    const later = breaths(paced(atSec, 3), [0.9, 0.9, 0.9], more);
-    const proven = await provenAmong([...breaths(paced(0, snores), CERTAIN), ...later]);
-    expect(proven.at(-1) >= atSec).toBe(isProven);
-  });
-
-  it('reaches only five minutes into heavy breathing that follows without a pause', async () => {
-    const frames = [
-      ...breaths([0, 4, 8], CERTAIN),
-      ...breaths(paced(12, 200), FAINTLY_LIKELY, unlike),
-    ];
-    expect((await provenAmong(frames)).at(-1)).toBeCloseTo(300, -2);
-  });
-
-  it('is not handed on all night from one creak to the next', async () => {
-    const creaks = paced(1500, 10, 1500).flatMap((atSec) =>
-      breaths([atSec, atSec + 4], LIKELY, { bands: [atSec, -atSec] }),
-    );
-    expect((await provenAmong([...breaths([0, 4, 8], CERTAIN), ...creaks])).at(-1)).toBe(1505);
-  });
-
-  it('comes as surely from a slow breather’s short snores', async () => {
-    const frames = breaths(paced(0, 20, 12), [0.87, 0.87]);
-    expect((await provenAmong(frames))[0]).toBe(120);
-  });
-
-  describe('in a busy room', () => {
-    const noises = (untilSec, more?) => breaths(paced(0, untilSec / 4), [0.01, 0.01, 0.01], more);
-    const bout = (atSec, more?) => breaths(paced(atSec, 8), [0.98, 0.98, 0.98], more);
-    const allNight = [...noises(4100, { loudness: -9 }), ...bout(602)];
-
-    it.each([
-      ['does not come from one short bout', noises(600), bout(620), false],
-      ['comes from a still plainer one', noises(600), breaths(paced(620, 3), CERTAIN), true],
-      ['is as easy as before, once the room is quiet', noises(600), bout(2400), true],
-      ['is no harder after breathing', noises(600, { breathing: 0.95 }), bout(620), true],
-      ['is no harder after talk', noises(600, { speech: 0.95 }), bout(620), true],
-      ['comes when the same sound returns', allNight, bout(4002), true],
-      ['does not come from a second, different sound', allNight, bout(4002, unlike), false],
-    ])('%s', async (_, before, snores, isProven) => {
-      expect((await provenAmong([...before, ...snores])).length > 0).toBe(isProven);
-    });
   });
 });
 
