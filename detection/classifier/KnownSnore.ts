@@ -1,13 +1,9 @@
 import { clamp } from '@/utils/numbers';
 
-import { toTicks } from '../ticks';
-
 /** It is fully known after about six snores, so that one false alarm cannot invite the next. */
 const FRAMES_TO_KNOW = 20;
 /** Without proof that takes longer, yet short bouts of the same sound add up over a night. */
 const UNPROVEN_WEIGHT = 0.2;
-/** Any sound is like itself, so a bout speaks only for those that follow after such a pause. */
-const PAUSE_TICKS = toTicks(60);
 /** Distances between spectra: from one breath to the next, and from one snorer to another. */
 const ALIKE = 0.5;
 const UNLIKE = 1;
@@ -21,14 +17,9 @@ interface Spectrum {
 export class KnownSnore {
   private latest?: Spectrum;
   private earlier?: Spectrum;
-  private lastTick = -Infinity;
 
-  /** Takes the time of each snore, since a pause ends a bout. */
-  advance(tick: number): void {
-    if (this.latest && tick - this.lastTick > PAUSE_TICKS) {
-      this.earlier = { ...this.latest, bands: this.latest.bands.slice() };
-    }
-    this.lastTick = tick;
+  endBout(): void {
+    this.earlier = this.latest && { ...this.latest, bands: this.latest.bands.slice() };
   }
 
   learn(bands: Float32Array, isProven: boolean): void {

@@ -10,6 +10,8 @@ import { PAST_TICKS, type Rule } from './rhythmEvidence';
 const MIN_RUN_TICKS = toTicks(5);
 /** Snoring comes in bouts, so this soon after plain or lasting snores, one likely snore is proof. */
 const EXPECTED_TICKS = toTicks(1800);
+/** Any sound is like itself, so a bout speaks only for those that follow after such a pause. */
+const BOUT_PAUSE_TICKS = toTicks(60);
 
 /** Whether someone is surely snoring about now: there were plain snores, or likely ones went on. */
 export class Proof {
@@ -25,10 +27,11 @@ export class Proof {
 
   /** Takes each frame that is a snore unaided. */
   hear({ tick, bands }: HeardFrame, logOdds: number, isClear: boolean): void {
-    if (tick - this.run.end > PAST_TICKS) this.run = { start: tick, end: tick, holdsPlain: false };
+    const pause = tick - this.run.end;
+    if (pause > BOUT_PAUSE_TICKS) this.known.endBout();
+    if (pause > PAST_TICKS) this.run = { start: tick, end: tick, holdsPlain: false };
     const { run, known, likely } = this;
     run.end = tick;
-    known.advance(tick);
     run.holdsPlain ||= isClear && logOdds >= this.plainFrom(tick, bands);
     if (run.holdsPlain && tick - run.start >= MIN_RUN_TICKS) this.establish(tick);
     if (logOdds < this.rule.lastingFrom) return;
