@@ -3,9 +3,10 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Rule } from '@/detection/classifier/rhythmEvidence';
+import { roundTo } from '@/utils/numbers';
 
 import { formatTable, isWrong, mistakesOf } from './figures';
-import { fitRhythm, isAsRecorded, rounded } from './fitRhythm';
+import { fitRhythm, isAsRecorded } from './fitRhythm';
 import { type NotedTrial, replay } from './readings';
 
 /** The shares of recordings that may pass for snoring: beside a real snorer, all night, and briefly. */
@@ -36,7 +37,7 @@ async function tighten(
     let accused = (await replayAll(innocent, rule)).filter(isWrong);
     while (accused.length > share * innocent.length) {
       if (Math.abs(rule[name]) > MAX_LOG_ODDS) throw new Error(`No ${name} spares enough of them.`);
-      rule[name] = rounded(rule[name] + step);
+      rule[name] = roundTo(rule[name] + step, 2);
       accused = (await replayAll(accused, rule)).filter(isWrong);
     }
   }
@@ -65,7 +66,7 @@ async function main(): Promise<void> {
   lasting.lastingFrom = lasting.plainFrom;
   const brief = await tighten(lasting, ['plainFrom', STEP], recorded, MAY_ACCUSE.brief);
   const busy = await tighten(brief, ['plainFrom', STEP], recorded, MAY_ACCUSE.briefWhenBusy);
-  const rule = { ...brief, extraWhenBusy: rounded(busy.plainFrom - brief.plainFrom) };
+  const rule = { ...brief, extraWhenBusy: roundTo(busy.plainFrom - brief.plainFrom, 2) };
   writeFileSync(OUTPUT, `${JSON.stringify(rule, null, 2)}\n`);
 
   const contrived = trials.filter((trial) => !isAsRecorded(trial));

@@ -6,7 +6,7 @@ import {
   weigh,
   type Weights,
 } from '@/detection/classifier/rhythmEvidence';
-import { maxBy, sumOf } from '@/utils/numbers';
+import { maxBy, roundTo, sumOf } from '@/utils/numbers';
 
 import type { NotedTrial } from './readings';
 
@@ -55,8 +55,6 @@ function cutShort(trial: NotedTrial): NotedTrial {
   };
 }
 
-export const rounded = (weight: number) => Math.round(100 * weight) / 100;
-
 export const isAsRecorded = ({ kind }: NotedTrial) => kind.endsWith(' going-on');
 
 /** Logistic regression on a soft maximum over each bag's frames. */
@@ -89,6 +87,6 @@ export function fitRhythm(trials: NotedTrial[]): Weights {
       climb[name] *= MOMENTUM;
     }
   }
-  for (const name of names) weights[name] = rounded(weights[name]);
+  for (const name of names) weights[name] = roundTo(weights[name], 2);
   return weights;
 }

@@ -4,6 +4,7 @@ import type { Rule } from '@/detection/classifier/rhythmEvidence';
 import { SNORE_CONFIDENCE } from '@/detection/Pipeline';
 import { loadNetwork } from '@/tools/cli/networks';
 import type { Classifier, Network } from '@/types/classifier';
+import { roundTo } from '@/utils/numbers';
 
 import { LEAD_SEC } from './bedrooms';
 import type { Outcome, Trial } from './trials';
@@ -12,8 +13,6 @@ import type { Outcome, Trial } from './trials';
 export type Reading = [startSec: number, ...output: number[]];
 
 export type NotedTrial = Trial & { readings: Reading[] };
-
-const rounded = (value: number) => Math.round(1000 * value) / 1000;
 
 /** The shipped classifier, around another network. */
 export const classifierWith = (network: Network) =>
@@ -24,7 +23,7 @@ export async function notingReadings(network: Network, into: Reading[]): Promise
   let startSec = 0;
   const classifier = await classifierWith(async (samples) => {
     const output = await network(samples);
-    into.push([rounded(startSec), ...Array.from(output, rounded)]);
+    into.push([roundTo(startSec, 3), ...Array.from(output, (value) => roundTo(value, 3))]);
     return output;
   });
   return {
